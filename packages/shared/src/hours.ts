@@ -1,0 +1,42 @@
+import { MAX_SHIFT_HOURS } from './limits';
+import { addDays } from './time/days';
+import { HOUR_MS, minutesBetween } from './time/instants';
+import { dayOf, instantsAt } from './time/zone';
+
+export interface ShiftTimes {
+  startAt: string;
+  endAt: string;
+  breakMinutes: number;
+}
+
+export interface Worked {
+  minutes: number;
+  /** To the nearest quarter, halves up. Summaries add these, not the minutes. */
+  hours: number;
+}
+
+export function workedTime({ startAt, endAt, breakMinutes }: ShiftTimes): Worked {
+  const minutes = minutesBetween(startAt, endAt) - breakMinutes;
+  return { minutes, hours: Math.round(minutes / 15) / 4 };
+}
+
+/** Null while the shift is open. */
+export function workedOn(shift: Omit<ShiftTimes, 'endAt'> & { endAt: string | null }): Worked | null {
+  return shift.endAt === null ? null : workedTime({ ...shift, endAt: shift.endAt });
+}
+
+export type ShiftTimesProblem = 'end_before_start' | 'shift_too_long' | 'break_too_long';
+
+export function shiftTimesProblem({ startAt, endAt, breakMinutes }: ShiftTimes): ShiftTimesProblem | null {
+  const elapsedMs = Date.parse(endAt) - Date.parse(startAt);
+  if (elapsedMs <= 0) return 'end_before_start';
+  if (elapsedMs > MAX_SHIFT_HOURS * HOUR_MS) return 'shift_too_long';
+  return breakMinutes > 0 && breakMinutes >= minutesBetween(startAt, endAt) ? 'break_too_long' : null;
+}
+
+/** The first time after the start that the clock shows `time`, so an earlier clock time means the next day. */
+export function endAtClockTime(startAt: string, time: string, zone: string): string {
+  const day = dayOf(startAt, zone);
+  const sameDay = instantsAt({ day, time }, zone).find((instant) => instant > startAt);
+  return sameDay ?? instantsAt({ day: addDays(day, 1), time }, zone)[0];
+}

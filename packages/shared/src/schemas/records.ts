@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { MAX_BREAK_MINUTES, TEXT_LIMITS } from '../limits';
+import {
+  directionSchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  optional,
+  optionalTextSchema,
+  quantitySchema,
+  textSchema,
+  unitSchema,
+  VEHICLE_TYPES,
+} from './values';
+
+export const REGISTER_ENTITIES = ['site', 'vehicle', 'material'] as const;
+export const ENTITIES = [...REGISTER_ENTITIES, 'shift', 'load'] as const;
+export type RegisterEntity = (typeof REGISTER_ENTITIES)[number];
+export type Entity = (typeof ENTITIES)[number];
+
+const versioned = { id: idSchema, updatedAt: instantSchema };
+const register = { ...versioned, status: z.enum(['active', 'archived']).default('active') };
+const entry = { ...versioned, userId: idSchema, siteId: idSchema, deleted: z.boolean().default(false) };
+
+export const siteSchema = z.object({
+  ...register,
+  name: textSchema(1, TEXT_LIMITS.siteName),
+  customerName: optionalTextSchema(TEXT_LIMITS.customerName),
+  address: optionalTextSchema(TEXT_LIMITS.address),
+  lat: optional(latitudeSchema),
+  lon: optional(longitudeSchema),
+});
+
+export const vehicleSchema = z.object({
+  ...register,
+  registration: textSchema(1, TEXT_LIMITS.registration),
+  label: optionalTextSchema(TEXT_LIMITS.vehicleLabel),
+  type: z.enum(VEHICLE_TYPES),
+});
+
+export const materialSchema = z.object({
+  ...register,
+  name: textSchema(1, TEXT_LIMITS.materialName),
+  defaultUnit: unitSchema,
+});
+
+export const shiftSchema = z.object({
+  ...entry,
+  vehicleId: optional(idSchema),
+  startAt: instantSchema,
+  endAt: optional(instantSchema),
+  breakMinutes: z.int().min(0).max(MAX_BREAK_MINUTES).default(0),
+  state: z.enum(['open', 'closed']),
+  tracking: z.boolean().default(false),
+});
+
+export const loadSchema = z.object({
+  ...entry,
+  shiftId: idSchema,
+  vehicleId: idSchema,
+  materialId: idSchema,
+  quantity: quantitySchema,
+  unit: unitSchema,
+  direction: directionSchema,
+  otherSiteId: optional(idSchema),
+  note: textSchema(0, TEXT_LIMITS.note)
+    .nullish()
+    .transform((note) => note ?? '')
+    .pipe(z.string()),
+  at: instantSchema,
+});
+
+export const pointSchema = z.object({
+  id: idSchema,
+  shiftId: idSchema,
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  accuracyM: optional(z.number()),
+  at: instantSchema,
+});
+
+export type Site = z.output<typeof siteSchema>;
+export type Vehicle = z.output<typeof vehicleSchema>;
+export type Material = z.output<typeof materialSchema>;
+export type Shift = z.output<typeof shiftSchema>;
+export type Load = z.output<typeof loadSchema>;
+export type LocationPoint = z.output<typeof pointSchema>;
+
+/** What a client writes, by entity. */
+export const payloadSchemas = {
+  site: siteSchema,
+  vehicle: vehicleSchema,
+  material: materialSchema,
+  shift: shiftSchema,
+  load: loadSchema,
+} as const;
+export type Payloads = { [E in Entity]: z.output<(typeof payloadSchemas)[E]> };
+
+/** Who last changed a record after it was made, under the name they had then. */
+export const editorSchema = z.object({ userId: idSchema, displayName: z.string() });
+export type Editor = z.output<typeof editorSchema>;
+
+const addedByServer = { companyId: idSchema, editedBy: editorSchema.nullable() };
+
+/** What the server holds and returns, by entity. */
+export const recordSchemas = {
+  site: siteSchema.extend(addedByServer),
+  vehicle: vehicleSchema.extend(addedByServer),
+  material: materialSchema.extend(addedByServer),
+  shift: shiftSchema.extend({ ...addedByServer, noTracking: z.boolean() }),
+  load: loadSchema.extend(addedByServer),
+} as const;
+export type Records = { [E in Entity]: z.output<(typeof recordSchemas)[E]> };
+
+export const changeSchema = z.discriminatedUnion('entity', [
+  z.object({ entity: z.literal('site'), record: recordSchemas.site }),
+  z.object({ entity: z.literal('vehicle'), record: recordSchemas.vehicle }),
+  z.object({ entity: z.literal('material'), record: recordSchemas.material }),
+  z.object({ entity: z.literal('shift'), record: recordSchemas.shift }),
+  z.object({ entity: z.literal('load'), record: recordSchemas.load }),
+]);
+export type Change = z.output<typeof changeSchema>;

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { MAX_RANGE_YEARS } from '../limits';
+import { pageQuerySchema, searchPageEnd } from './paging';
+import { pointSchema, recordSchemas } from './records';
+import { daySchema, directionSchema, idSchema, LANGUAGES, unitSchema } from './values';
+
+export const GROUPINGS = ['site', 'person', 'vehicle', 'material', 'day'] as const;
+export const PERIODS = ['day', 'week'] as const;
+export const SUMMARY_MODES = ['hours', 'contract'] as const;
+export type Grouping = (typeof GROUPINGS)[number];
+export type Period = (typeof PERIODS)[number];
+export type SummaryMode = (typeof SUMMARY_MODES)[number];
+
+export type RangeProblem = 'range_reversed' | 'range_too_long';
+
+export function rangeProblem(from: string, to: string): RangeProblem | null {
+  if (to < from) return 'range_reversed';
+  const limit = `${Number(from.slice(0, 4)) + MAX_RANGE_YEARS}${from.slice(4)}`;
+  return to > limit ? 'range_too_long' : null;
+}
+
+const RANGE_MESSAGES: Record<RangeProblem, string> = {
+  range_reversed: 'must not be before from',
+  range_too_long: `must be at most ${MAX_RANGE_YEARS} years after from`,
+};
+
+function checkRange({ from, to }: { from?: string; to?: string }, context: z.RefinementCtx): void {
+  const problem = from && to ? rangeProblem(from, to) : null;
+  if (problem) context.addIssue({ code: 'custom', path: ['to'], message: RANGE_MESSAGES[problem] });
+}
+
+const output = { format: z.enum(['json', 'csv']).default('json'), lang: z.enum(LANGUAGES).default('en') };
+const entryFilters = {
+  from: daySchema.optional(),
+  to: daySchema.optional(),
+  siteId: idSchema.optional(),
+  userId: idSchema.optional(),
+};
+
+export const shiftsQuerySchema = pageQuerySchema.extend(entryFilters).superRefine(checkRange);
+
+export const loadsQuerySchema = pageQuerySchema
+  .extend({
+    ...entryFilters,
+    vehicleId: idSchema.optional(),
+    materialId: idSchema.optional(),
+    shiftId: idSchema.optional(),
+    groupBy: z.enum(GROUPINGS).optional(),
+    ...output,
+  })
+  .superRefine(checkRange);
+
+export const summaryQuerySchema = z
+  .object({
+    from: daySchema,
+    to: daySchema,
+    period: z.enum(PERIODS).default('day'),
+    mode: z.enum(SUMMARY_MODES).default('hours'),
+    ...output,
+  })
+  .superRefine(checkRange);
+
+export type ShiftsQuery = z.input<typeof shiftsQuerySchema>;
+export type LoadsQuery = z.input<typeof loadsQuerySchema>;
+export type SummaryQuery = z.input<typeof summaryQuerySchema>;
+
+export const totalSchema = z.object({ unit: unitSchema, quantity: z.number(), count: z.int() });
+export const loadGroupSchema = z.object({ key: z.string(), label: z.string(), totals: z.array(totalSchema) });
+
+export const loadsPageSchema = z.object({
+  loads: z.array(recordSchemas.load),
+  totals: z.array(totalSchema),
+  groups: z.array(loadGroupSchema),
+  ...searchPageEnd,
+});
+
+export const shiftRowSchema = recordSchemas.shift.extend({
+  hours: z.number().nullable(),
+  minutes: z.int().nullable(),
+  overlapping: z.boolean(),
+});
+export const shiftsPageSchema = z.object({ shifts: z.array(shiftRowSchema), ...searchPageEnd });
+
+export const loadReplySchema = z.object({ load: recordSchemas.load });
+export const shiftReplySchema = z.object({ shift: recordSchemas.shift });
+
+const worked = { period: z.string(), hours: z.number(), minutes: z.int() };
+export const hoursRowSchema = z.object({ ...worked, userId: idSchema, displayName: z.string() });
+export const contractRowSchema = z.object({
+  ...worked,
+  siteId: idSchema,
+  siteName: z.string(),
+  customerName: z.string().nullable(),
+  totals: z.array(totalSchema),
+  materials: z.array(
+    totalSchema.extend({ materialId: idSchema, materialName: z.string(), direction: directionSchema }),
+  ),
+});
+export const summarySchema = z.object({
+  rows: z.array(z.union([hoursRowSchema, contractRowSchema])),
+  openShifts: z.int(),
+  overlappingShifts: z.int(),
+});
+
+export const routeSchema = z.object({
+  points: z.array(pointSchema.extend({ userId: idSchema, accuracyM: z.number() })),
+  distanceM: z.number(),
+  minutesOnSite: z.int(),
+});
+
+export type Total = z.output<typeof totalSchema>;
+export type LoadGroup = z.output<typeof loadGroupSchema>;
+export type LoadsPage = z.output<typeof loadsPageSchema>;
+export type ShiftRow = z.output<typeof shiftRowSchema>;
+export type ShiftsPage = z.output<typeof shiftsPageSchema>;
+export type HoursRow = z.output<typeof hoursRowSchema>;
+export type ContractRow = z.output<typeof contractRowSchema>;
+export type Summary = z.output<typeof summarySchema>;
+export type ShiftRoute = z.output<typeof routeSchema>;

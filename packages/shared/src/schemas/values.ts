@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { MAX_QUANTITY } from '../limits';
+import { hasAtMostThreeDecimals } from '../quantity';
+import { isTimeZone } from '../time/zone';
+
+export const UNITS = ['t', 'm3', 'pcs'] as const;
+export const DIRECTIONS = ['in', 'out'] as const;
+export const ROLES = ['worker', 'foreman', 'admin'] as const;
+export const TRACKING_POLICIES = ['off', 'optional', 'required'] as const;
+export const VEHICLE_TYPES = ['truck', 'excavator', 'loader', 'other'] as const;
+export const LANGUAGES = ['en', 'fi'] as const;
+
+export type Unit = (typeof UNITS)[number];
+export type Direction = (typeof DIRECTIONS)[number];
+export type Role = (typeof ROLES)[number];
+export type TrackingPolicy = (typeof TRACKING_POLICIES)[number];
+export type VehicleType = (typeof VEHICLE_TYPES)[number];
+export type Language = (typeof LANGUAGES)[number];
+
+// PostgreSQL cannot store NUL or half of a surrogate pair.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+const isStorable = (value: string): boolean => !UNSTORABLE.test(value);
+
+export function textSchema(min: number, max: number): z.ZodString {
+  const error =
+    min > 0 ? `must be text of ${min} to ${max} characters` : `must be text of at most ${max} characters`;
+  return z
+    .string({ error })
+    .trim()
+    .normalize('NFC')
+    .min(min, { error })
+    .max(max, { error })
+    .refine(isStorable, { error: 'holds a character that cannot be stored' });
+}
+
+/** Absent and null mean the same; both parse to null. */
+export function optional<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
+  return schema.nullable().default(null);
+}
+
+export function optionalTextSchema(max: number): z.ZodDefault<z.ZodNullable<z.ZodString>> {
+  return optional(textSchema(0, max)).overwrite((value) => value || null);
+}
+
+export const idSchema = z.guid({ error: 'must be a UUID' }).toLowerCase();
+
+const inSupportedYears = (value: string): boolean => value >= '1970' && value < '2200';
+const YEARS_ERROR = { error: 'must lie between the years 1970 and 2199' };
+const isCanonicalInstant = (value: string): boolean => value.length === 24 && value.endsWith('Z');
+
+/** Parses to UTC with milliseconds, so that instants compare correctly as strings. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, abort: true, error: 'must be an ISO 8601 instant, such as 2026-03-16T08:38:00Z' })
+  .overwrite((value) => (isCanonicalInstant(value) ? value : new Date(value).toISOString()))
+  .refine(inSupportedYears, YEARS_ERROR);
+
+export const daySchema = z.iso
+  .date({ abort: true, error: 'must be a date, such as 2026-03-16' })
+  .refine(inSupportedYears, YEARS_ERROR);
+
+const QUANTITY_ERROR = {
+  error: `must be a number above 0 and at most ${MAX_QUANTITY}, with up to three decimals`,
+};
+export const quantitySchema = z
+  .number(QUANTITY_ERROR)
+  .positive(QUANTITY_ERROR)
+  .max(MAX_QUANTITY, QUANTITY_ERROR)
+  .refine(hasAtMostThreeDecimals, QUANTITY_ERROR);
+
+export const emailSchema = z
+  .string({ error: 'must be an e-mail address' })
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true, error: 'must be at most 254 characters' })
+  .check(z.email({ error: 'must be an e-mail address, such as name@example.com' }));
+
+export const timeZoneSchema = z
+  .string()
+  .trim()
+  .max(64, { abort: true })
+  .refine(isTimeZone, { error: 'must be an IANA time zone, such as Europe/Helsinki' });
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const unitSchema = z.enum(UNITS);
+export const directionSchema = z.enum(DIRECTIONS);
+export const roleSchema = z.enum(ROLES);

@@ -1,0 +1,75 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { DAY_MS, MINUTE_MS, toInstant } from './instants';
+
+// The only zone-aware code. date-fns-tz is asked for offsets alone, because its other
+// conversions pass through the device's own zone and go wrong near a clock change.
+
+export function isTimeZone(name: string): boolean {
+  if (!/^[A-Za-z]/.test(name)) return false;
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function lookUpOffset(ms: number, zone: string): number {
+  const offset = formatInTimeZone(ms, zone, 'xx');
+  const minutes = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(3));
+  return (offset.startsWith('-') ? -minutes : minutes) * MINUTE_MS;
+}
+
+const midnightOffsets = new Map<string, Map<number, number>>();
+
+function offsetAtUtcMidnight(dayNumber: number, zone: string): number {
+  let offsets = midnightOffsets.get(zone);
+  if (!offsets) midnightOffsets.set(zone, (offsets = new Map()));
+  let offset = offsets.get(dayNumber);
+  if (offset === undefined) offsets.set(dayNumber, (offset = lookUpOffset(dayNumber * DAY_MS, zone)));
+  return offset;
+}
+
+// A look-up is slow, and the offset moves on two days of the year at most.
+function offsetAt(ms: number, zone: string): number {
+  const dayNumber = Math.floor(ms / DAY_MS);
+  const offset = offsetAtUtcMidnight(dayNumber, zone);
+  return offset === offsetAtUtcMidnight(dayNumber + 1, zone) ? offset : lookUpOffset(ms, zone);
+}
+
+export interface WallClock {
+  /** YYYY-MM-DD */
+  day: string;
+  /** HH:mm */
+  time: string;
+}
+
+export function wallClock(instant: string | number, zone: string): WallClock {
+  const ms = typeof instant === 'string' ? Date.parse(instant) : instant;
+  const shifted = toInstant(ms + offsetAt(ms, zone));
+  return { day: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+}
+
+export const dayOf = (instant: string | number, zone: string): string => wallClock(instant, zone).day;
+
+/** Every instant at which the zone's clocks show this, in order. A skipped time moves forward with the clocks. */
+export function instantsAt({ day, time }: WallClock, zone: string): [string, ...string[]] {
+  const wall = Date.parse(`${day}T${time}:00.000Z`);
+  const before = offsetAt(wall - DAY_MS, zone);
+  const after = offsetAt(wall + DAY_MS, zone);
+  const [first = wall - before, ...rest] = [...new Set([before, after])]
+    .filter((offset) => offsetAt(wall - offset, zone) === offset)
+    .map((offset) => wall - offset);
+  return [toInstant(first), ...rest.map(toInstant)];
+}
+
+export const startOfDay = (day: string, zone: string): string => instantsAt({ day, time: '00:00' }, zone)[0];
+
+/** Changes the day or the time of an instant. In a repeated hour it stays on the nearer side of the change. */
+export function withWallClock(instant: string, change: Partial<WallClock>, zone: string): string {
+  const current = wallClock(instant, zone);
+  const wanted = { ...current, ...change };
+  if (wanted.day === current.day && wanted.time === current.time) return instant;
+  const distance = (other: string): number => Math.abs(Date.parse(other) - Date.parse(instant));
+  return instantsAt(wanted, zone).reduce((best, other) => (distance(other) < distance(best) ? other : best));
+}
