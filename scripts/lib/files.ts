@@ -2,12 +2,13 @@ import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-/** Every file at or under a path, in a fixed order. None where the path is missing. */
-export function filesIn(path: string): string[] {
+/** Every file at or under a path, in a fixed order. `skip` applies to the path's own entries, not to deeper ones. */
+export function filesIn(path: string, skip?: RegExp): string[] {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats) return [];
   if (!stats.isDirectory()) return [path];
   return readdirSync(path)
+    .filter((name) => !skip?.test(name))
     .sort()
     .flatMap((name) => filesIn(join(path, name)));
 }

@@ -24,7 +24,7 @@ const midnightOffsets = new Map<string, Map<number, number>>();
 
 function offsetAtUtcMidnight(dayNumber: number, zone: string): number {
   let offsets = midnightOffsets.get(zone);
-  if (!offsets) midnightOffsets.set(zone, (offsets = new Map()));
+  if (!offsets) midnightOffsets.set(zone, (offsets = new Map<number, number>()));
   let offset = offsets.get(dayNumber);
   if (offset === undefined) offsets.set(dayNumber, (offset = lookUpOffset(dayNumber * DAY_MS, zone)));
   return offset;
