@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radii, space, themedStyles, touchSize } from '@/theme';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  detail?: string | null;
+}
+
+interface Props<T> {
+  /** Names the group for a screen reader. Wrap in a `Field` to show it. */
+  label: string;
+  options: readonly Option<T>[];
+  value: T | null;
+  onChange: (value: T) => void;
+  disabled?: boolean;
+}
+
+function Choices<T>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  look,
+}: Props<T> & { look: 'segment' | 'chip' }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, look === 'segment' ? styles.track : styles.cloud]}
+    >
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={selected}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.choice, styles[look], selected && styles.selected]}
+          >
+            {selected && look === 'chip' && <Icon name="checkmark" size={18} tone="accent" />}
+            <Text
+              variant={selected ? 'strong' : 'body'}
+              tone={selected ? 'accent' : 'text'}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** A few short choices that share one track. */
+export const Segmented = <T,>(props: Props<T>): ReactElement => <Choices {...props} look="segment" />;
+
+/** Choices of any length, which wrap. */
+export const Chips = <T,>(props: Props<T>): ReactElement => <Choices {...props} look="chip" />;
+
+const useStyles = themedStyles((palette) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  track: { borderRadius: radii.md, backgroundColor: palette.muted },
+  cloud: { gap: space.sm },
+  choice: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: touchSize.glove,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderRadius: radii.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  segment: { paddingHorizontal: space.sm },
+  chip: { paddingHorizontal: space.md, backgroundColor: palette.muted },
+  selected: { borderColor: palette.accent, backgroundColor: palette.accentTint },
+  label: { textAlign: 'center' },
+}));

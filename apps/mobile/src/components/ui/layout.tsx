@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '@/theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Column({ gap = 'md', style, ...props }: Props): ReactElement {
+  return <View {...props} style={[gaps[gap], style]} />;
+}
+
+interface InlineProps extends Props {
+  wrap?: boolean;
+  /** Pushes the first and last child to the edges. */
+  spread?: boolean;
+}
+
+export function Inline({ gap = 'sm', wrap, spread, style, ...props }: InlineProps): ReactElement {
+  return (
+    <View
+      {...props}
+      style={[styles.inline, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
+    />
+  );
+}
+
+/** Takes the room that is left in an `Inline`. In a wrapping one it moves down when narrower than `min`. */
+export function Fill({ min = 0, style, ...props }: ViewProps & { min?: number }): ReactElement {
+  return <View {...props} style={[styles.fill, { flexBasis: min }, style]} />;
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  fill: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+});

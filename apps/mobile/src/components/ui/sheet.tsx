@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { maxWidths, radii, space, themedStyles, useIsWide } from '@/theme';
+import { IconButton } from './button';
+import { Fill, Inline } from './layout';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** False when the child is a `List`. The sheet then takes its full height. */
+  scroll?: boolean;
+  /** False for `Row`s, which bring their own padding. */
+  padded?: boolean;
+  children: ReactNode;
+}
+
+/** Shown while mounted: from the bottom on a phone, in the middle of a wide screen. */
+export function Sheet({ title, onClose, scroll = true, padded = true, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centred]}>
+        <View
+          style={[styles.sheet, isWide && styles.floating, !scroll && styles.tall, { paddingBottom: bottom }]}
+        >
+          <Inline style={styles.header}>
+            <Fill>
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+            </Fill>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Inline>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  centred: { justifyContent: 'center' },
+  outside: { ...StyleSheet.absoluteFill, zIndex: 0 },
+  sheet: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: maxWidths.form,
+    maxHeight: '85%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.surface,
+  },
+  floating: { borderRadius: radii.xl },
+  tall: { height: '85%' },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.sm },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));

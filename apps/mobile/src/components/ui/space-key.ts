@@ -1,0 +1,2 @@
+/** Phones press a focused control on the space bar by themselves. */
+export const spaceKeyProps: (onPress: () => void) => object = () => ({});

@@ -1,0 +1,57 @@
+import type { Load, RegisterEntity, Shift, Total } from '@earthworks/shared';
+import { useTranslation } from 'react-i18next';
+import { dotted, useFormat } from '@/i18n/format';
+import { useRecords } from '@/store/records';
+import { useMember } from '@/store/session';
+import { registerName } from './register-options';
+
+type Cargo = Pick<Load, 'materialId' | 'direction' | 'otherSiteId'>;
+
+export interface Wording {
+  name: (entity: RegisterEntity, id: string) => string;
+  /** Such as "out → Quarry tip". */
+  movement: (load: Cargo) => string;
+  /** Such as "12 m³ Clay · out → Quarry tip". */
+  load: (load: Cargo & Pick<Load, 'quantity' | 'unit'>) => string;
+  /** Such as "07:00–15:40", or "07:00–" while open. */
+  span: (shift: Shift) => string;
+  /** Such as "37 t · 24 m³". */
+  totals: (totals: readonly Total[]) => string;
+  /** Such as "8.25 h". */
+  hours: (hours: number) => string;
+}
+
+/** Records in words, the same on every screen. */
+export function useWording(): Wording {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timeZone } = useMember().company;
+  const registers = {
+    site: useRecords((state) => state.sites),
+    vehicle: useRecords((state) => state.vehicles),
+    material: useRecords((state) => state.materials),
+  };
+
+  const name: Wording['name'] = (entity, id) => {
+    const entry = registers[entity].get(id);
+    return entry ? registerName(entry) : t('common.unknown');
+  };
+  const movement: Wording['movement'] = ({ direction, otherSiteId }) => {
+    const word = t(`directions.${direction}`);
+    return otherSiteId ? `${word} ${direction === 'out' ? '→' : '←'} ${name('site', otherSiteId)}` : word;
+  };
+
+  return {
+    name,
+    movement,
+    load: (load) =>
+      dotted(
+        `${format.quantity(load.quantity, load.unit)} ${name('material', load.materialId)}`,
+        movement(load),
+      ),
+    span: ({ startAt, endAt }) =>
+      `${format.time(startAt, timeZone)}–${endAt ? format.time(endAt, timeZone) : ''}`,
+    totals: (totals) => dotted(...totals.map(({ quantity, unit }) => format.quantity(quantity, unit))),
+    hours: (hours) => t('common.hours', { hours: format.hours(hours) }),
+  };
+}
