@@ -1,0 +1,19 @@
+import type { ErrorDetail } from '@earthworks/shared';
+
+/** No valid answer: unreachable, too slow, a server fault, or a reply from something else. */
+export class NetworkError extends Error {
+  override name = 'NetworkError';
+}
+
+/** The server answered, and said no. */
+export class ApiError extends Error {
+  override name = 'ApiError';
+  readonly status: number;
+  readonly detail: ErrorDetail;
+
+  constructor(status: number, detail: ErrorDetail) {
+    super(detail.message);
+    this.status = status;
+    this.detail = detail;
+  }
+}

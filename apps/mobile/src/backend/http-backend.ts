@@ -1,0 +1,80 @@
+import {
+  accountSchema,
+  changesPageSchema,
+  companyReplySchema,
+  issuedKeySchema,
+  keyListSchema,
+  loadReplySchema,
+  loadsPageSchema,
+  pointsReplySchema,
+  registersSchema,
+  routeSchema,
+  shiftReplySchema,
+  shiftsPageSchema,
+  signInSchema,
+  summarySchema,
+  syncReplySchema,
+  teamSchema,
+  userReplySchema,
+  type Write,
+  type WriteResult,
+} from '@earthworks/shared';
+import type { AxiosRequestConfig } from 'axios';
+import type { Backend, BackendOptions } from './backend';
+import { createHttpClient, invalidReply, TIMEOUT_MS } from './http-client';
+
+// Lets a full batch through at about 20 kbit/s, without making a single write wait that long to fail.
+const TIMEOUT_PER_RECORD_MS = 200;
+
+const get = (url: string, params?: object): AxiosRequestConfig => ({ url, params });
+const post = (url: string, data: object = {}): AxiosRequestConfig => ({ method: 'POST', url, data });
+const patch = (url: string, data: object): AxiosRequestConfig => ({ method: 'PATCH', url, data });
+const remove = (url: string): AxiosRequestConfig => ({ method: 'DELETE', url });
+const carrying = (records: number, request: AxiosRequestConfig): AxiosRequestConfig => ({
+  ...request,
+  timeout: TIMEOUT_MS + records * TIMEOUT_PER_RECORD_MS,
+});
+const item = (collection: string, id: string): string => `${collection}/${encodeURIComponent(id)}`;
+
+const answers = (write: Write, result: WriteResult | undefined): boolean =>
+  result?.id === write.id && (result.outcome === 'refused' || result.record.id === write.payload.id);
+
+export function createHttpBackend(options: BackendOptions): Backend {
+  const { json, noContent, csv } = createHttpClient(options);
+  return {
+    requestCode: (email) => noContent(post('/auth/code', { email })),
+    verifyCode: (email, code) => json(signInSchema, post('/auth/verify', { email, code })),
+    signOut: () => noContent(post('/auth/sign-out')),
+    getAccount: () => json(accountSchema, get('/me')),
+    updateProfile: (change) => json(accountSchema, patch('/me', change)),
+    createCompany: (input) => json(accountSchema, post('/companies', input)),
+    updateCompany: async (change) => (await json(companyReplySchema, patch('/company', change))).company,
+
+    getRegisters: () => json(registersSchema, get('/registers')),
+    async sync(writes) {
+      const { results } = await json(syncReplySchema, carrying(writes.length, post('/sync', { writes })));
+      if (!writes.every((write, index) => answers(write, results[index]))) throw invalidReply();
+      return results;
+    },
+    getChanges: (query) =>
+      json(changesPageSchema, carrying(Number(query.limit ?? 0), get('/changes', query))),
+    sendPoints: (points) => json(pointsReplySchema, carrying(points.length, post('/points', { points }))),
+
+    searchLoads: (query) => json(loadsPageSchema, get('/loads', query)),
+    searchShifts: (query) => json(shiftsPageSchema, get('/shifts', query)),
+    getLoad: async (id) => (await json(loadReplySchema, get(item('/loads', id)))).load,
+    getShift: async (id) => (await json(shiftReplySchema, get(item('/shifts', id)))).shift,
+    getSummary: (query) => json(summarySchema, get('/summary', query)),
+    loadsCsv: (query) => csv('/loads', query),
+    summaryCsv: (query) => csv('/summary', query),
+    getRoute: (shiftId) => json(routeSchema, get(`${item('/shifts', shiftId)}/points`)),
+
+    getTeam: async () => (await json(teamSchema, get('/team'))).users,
+    invite: async (input) => (await json(userReplySchema, post('/team', input))).user,
+    updateMember: async (id, change) => (await json(userReplySchema, patch(item('/team', id), change))).user,
+    withdrawInvitation: (id) => noContent(remove(item('/team', id))),
+    getKeys: async () => (await json(keyListSchema, get('/integration-keys'))).keys,
+    createKey: (label) => json(issuedKeySchema, post('/integration-keys', { label })),
+    revokeKey: (id) => noContent(remove(item('/integration-keys', id))),
+  };
+}

@@ -1,0 +1,25 @@
+import type { WatchPosition } from './tracker';
+
+// expo-location's web version gives no fixes on a page's second watch.
+
+const isDenial = (error: GeolocationPositionError): boolean => error.code === error.PERMISSION_DENIED;
+
+/** The timeout runs only once the user has answered, so this waits for the answer and not for a fix. */
+export function requestLocationPermission(): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.geolocation.getCurrentPosition(
+      () => resolve(true),
+      (error) => resolve(!isDenial(error)),
+      { timeout: 1 },
+    );
+  });
+}
+
+export const watchPosition: WatchPosition = ({ onPosition, onDenied }) => {
+  const watchId = navigator.geolocation.watchPosition(
+    ({ coords }) => onPosition({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
+    (error) => isDenial(error) && onDenied(),
+    { enableHighAccuracy: true, maximumAge: 0 },
+  );
+  return () => navigator.geolocation.clearWatch(watchId);
+};

@@ -1,0 +1,37 @@
+import { ENTITIES, type Editor, type Entity, type ErrorDetail, type Payloads } from '@earthworks/shared';
+import { decode } from './format';
+
+/** A record as the device holds it. */
+export type Local<T> = T & { editedBy?: Editor | null };
+export type LocalRecord = Local<Payloads[Entity]>;
+
+export interface QueuedWrite {
+  id: string;
+  payload: Payloads[Entity];
+  replaces: string[];
+  /** How many times the server has turned this write down. */
+  attempts: number;
+  refusal: ErrorDetail | null;
+}
+
+/** All that the device knows of one record. It is stored under one key, so it changes as a whole. */
+export interface Entry {
+  entity: Entity;
+  /** The server's version, as last heard. */
+  confirmed?: LocalRecord;
+  write?: QueuedWrite;
+  notice?: { mine: LocalRecord; theirs: LocalRecord };
+  /** Set on a shift that was checked in on this device. */
+  startedHere?: true;
+}
+
+export const currentVersion = (entry: Entry | undefined): LocalRecord | undefined =>
+  entry?.write?.payload ?? entry?.confirmed;
+
+/** Only a glance at the shape: a full check of every record would slow each start. */
+export function decodeEntry(text: string | null | undefined): Entry | undefined {
+  const entry = decode<Entry>(text);
+  if (!entry || !ENTITIES.includes(entry.entity)) return undefined;
+  const record = currentVersion(entry);
+  return typeof record?.id === 'string' && typeof record.updatedAt === 'string' ? entry : undefined;
+}

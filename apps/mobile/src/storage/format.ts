@@ -1,0 +1,13 @@
+const FORMAT = 1;
+
+export const encode = (value: object): string => JSON.stringify({ v: FORMAT, ...value });
+
+/** Null for text that is missing, damaged or in another release's format. */
+export function decode<T extends object>(text: string | null | undefined): T | null {
+  try {
+    const { v, ...value } = JSON.parse(text ?? '');
+    return v === FORMAT ? value : null;
+  } catch {
+    return null;
+  }
+}

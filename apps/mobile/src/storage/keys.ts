@@ -1,0 +1,34 @@
+/** Whose records these are: one user on one server. */
+export interface Owner {
+  serverUrl: string;
+  userId: string;
+}
+
+export interface OwnerKeys {
+  /** Followed by a record's id. */
+  entries: string;
+  /** Followed by a point's time, so that keys sort oldest first. */
+  points: string;
+  /** Unreadable entries that had to make way. */
+  setAside: string;
+  progress: string;
+}
+
+export const SESSION_KEY = 'ew|session';
+export const TOKEN_KEY = 'ew.token';
+export const OWNED_PREFIX = 'ew|u|';
+
+export const preferenceKey = (name: string): string => `ew|preference|${name}`;
+
+const keysUnder = (prefix: string): OwnerKeys => ({
+  entries: `${prefix}|r|`,
+  points: `${prefix}|p|`,
+  setAside: `${prefix}|x|`,
+  progress: `${prefix}|sync`,
+});
+
+export const keysOf = ({ serverUrl, userId }: Owner): OwnerKeys =>
+  keysUnder(`${OWNED_PREFIX}${serverUrl}|${userId}`);
+
+/** The keys of whoever owns `key`, which starts with OWNED_PREFIX. */
+export const keysBeside = (key: string): OwnerKeys => keysUnder(key.split('|', 4).join('|'));

@@ -1,0 +1,36 @@
+import type { Account } from '@earthworks/shared';
+import { deviceStorage } from './device-storage';
+import { decode, encode } from './format';
+import { SESSION_KEY, type Owner } from './keys';
+import { readSecret, removeSecret, writeSecret } from './secret';
+
+export interface StoredSession extends Account {
+  serverUrl: string;
+  token: string;
+  /** Tracking was accepted on this device, and the server has not heard yet. */
+  consentUnsent: boolean;
+}
+
+export async function readSession(): Promise<StoredSession | null> {
+  const [[text], secret] = await Promise.all([deviceStorage.read([SESSION_KEY]), readSecret()]);
+  const account = decode<Omit<StoredSession, 'token'>>(text);
+  const credential = decode<Owner & { token: string }>(secret);
+  if (!account?.user || !credential) return null;
+  // The two are written apart, and on iOS the token outlives a reinstall.
+  const isSameOwner = credential.serverUrl === account.serverUrl && credential.userId === account.user.id;
+  return isSameOwner ? { ...account, token: credential.token } : null;
+}
+
+export function writeAccount({ serverUrl, user, company, consentUnsent }: StoredSession): Promise<void> {
+  return deviceStorage.write([[SESSION_KEY, encode({ serverUrl, user, company, consentUnsent })]]);
+}
+
+export async function writeSession(session: StoredSession): Promise<void> {
+  await writeSecret(encode({ serverUrl: session.serverUrl, userId: session.user.id, token: session.token }));
+  await writeAccount(session);
+}
+
+/** Losing either half ends the session. */
+export async function removeSession(): Promise<void> {
+  await Promise.allSettled([removeSecret(), deviceStorage.remove([SESSION_KEY])]);
+}

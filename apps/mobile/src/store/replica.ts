@@ -1,0 +1,125 @@
+import type { Entity, Payloads } from '@earthworks/shared';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { currentVersion, type Entry, type Local } from '@/storage/entry';
+import { openEntryTable, type EntryTable, type EntryUpdate } from '@/storage/entry-table';
+import type { KeyValueStore } from '@/storage/key-value';
+import { keysOf, type Owner } from '@/storage/keys';
+import { makingRoom } from '@/storage/make-room';
+import { openPointBuffer, type PointBuffer } from '@/storage/point-buffer';
+import { readProgress, updateProgress, type Progress } from '@/storage/progress';
+import { discarded, saved, type Draft, type Edit } from './entry-changes';
+import { createRecordsView, isOthers, NO_RECORDS, type RecordsState } from './records-view';
+
+export interface Device {
+  storage: KeyValueStore;
+  now(): number;
+  newId(): string;
+}
+
+export interface ReplicaStatus {
+  lastSyncedAt: string | null;
+  /** The registers have been fetched on this device. */
+  hasSyncedOnce: boolean;
+  /** The last write to storage failed. */
+  storageFull: boolean;
+  waitingPoints: number;
+}
+
+export const NO_STATUS: ReplicaStatus = {
+  lastSyncedAt: null,
+  hasSyncedOnce: false,
+  storageFull: false,
+  waitingPoints: 0,
+};
+
+/** One user's records, queue and points on one device. */
+export interface Replica extends EntryTable, Omit<Device, 'storage'> {
+  userId: string;
+  records: StoreApi<RecordsState>;
+  status: StoreApi<ReplicaStatus>;
+  points: PointBuffer;
+  isOpen(): boolean;
+  find<E extends Entity>(entity: E, id: string): Local<Payloads[E]> | undefined;
+  save<E extends Entity>(entity: E, draft: Draft<E>, base?: Local<Payloads[E]>): Promise<Payloads[E]>;
+  discard(recordId: string): Promise<void>;
+  dismissNotice(recordId: string): Promise<void>;
+  readProgress(): Promise<Progress>;
+  updateProgress(patch: Partial<Progress>): Promise<void>;
+}
+
+function reportingFailures(storage: KeyValueStore, status: StoreApi<ReplicaStatus>): KeyValueStore {
+  return {
+    ...storage,
+    async write(pairs) {
+      if (pairs.length === 0) return;
+      let storageFull = true;
+      try {
+        await storage.write(pairs);
+        storageFull = false;
+      } finally {
+        if (storageFull !== status.getState().storageFull) status.setState({ storageFull });
+      }
+    },
+  };
+}
+
+export async function openReplica(device: Device, owner: Owner): Promise<Replica> {
+  const { now, newId } = device;
+  const { userId } = owner;
+  const keys = keysOf(owner);
+  const records = createStore(() => NO_RECORDS);
+  const status = createStore(() => NO_STATUS);
+  const storage = reportingFailures(makingRoom(device.storage, keys), status);
+  const view = createRecordsView(userId);
+  let isOpen = true;
+
+  const showProgress = ({ lastSyncedAt, hasRegisters }: Progress): void =>
+    status.setState({ lastSyncedAt, hasSyncedOnce: hasRegisters });
+
+  const [table, points] = await Promise.all([
+    openEntryTable(storage, keys, newId, (changed) => records.setState(view(changed))),
+    openPointBuffer(storage, keys, (waitingPoints) => status.setState({ waitingPoints })),
+    readProgress(storage, keys).then(showProgress),
+  ]);
+
+  /** Another person's record stays only while there is something to send or to tell. */
+  function ifWanted(entry: Entry | undefined): Entry | undefined {
+    const isDone = entry?.confirmed && !entry.write && !entry.notice && isOthers(entry.confirmed, userId);
+    return isDone ? undefined : entry;
+  }
+
+  const update = (updates: readonly EntryUpdate[]): Promise<void> =>
+    table.update(updates.map(([id, change]) => [id, (entry) => ifWanted(change(entry))]));
+
+  return {
+    userId,
+    now,
+    newId,
+    records,
+    status,
+    points,
+    entries: table.entries,
+    update,
+    isOpen: () => isOpen,
+    close() {
+      isOpen = false;
+      table.close();
+    },
+    find<E extends Entity>(entity: E, id: string) {
+      const entry = table.entries.get(id);
+      return entry?.entity === entity ? (currentVersion(entry) as Local<Payloads[E]>) : undefined;
+    },
+    async save<E extends Entity>(entity: E, draft: Draft<E>, base?: Local<Payloads[E]>) {
+      const edit = { entity, draft, base } as Edit;
+      let entry: Entry | undefined;
+      await update([
+        [edit.draft.id, (stored) => (entry = saved(stored, edit, { writeId: newId(), now: now() }))],
+      ]);
+      return currentVersion(entry) as Payloads[E];
+    },
+    discard: (id) => update([[id, (entry) => entry && discarded(entry, { writeId: newId(), now: now() })]]),
+    dismissNotice: (id) => update([[id, (entry) => entry && { ...entry, notice: undefined }]]),
+    readProgress: () => readProgress(storage, keys),
+    updateProgress: async (patch) => showProgress(await updateProgress(storage, keys, patch)),
+  };
+}
