@@ -30,46 +30,46 @@ import type { ApiError } from './errors';
 
 export interface BackendOptions {
   serverUrl: string;
-  getToken(): string | null;
+  getToken: () => string | null;
   /** Hears of each ApiError before the caller does. */
-  onApiError?(error: ApiError): void;
+  onApiError?: (error: ApiError) => void;
 }
 
 export type InvitationInput = Omit<Invitation, 'displayName'> & Partial<Invitation>;
 
 /** What a crew's day needs. Every method fails with NetworkError or ApiError. */
 export interface CoreBackend {
-  requestCode(email: string): Promise<void>;
-  verifyCode(email: string, code: string): Promise<SignIn>;
-  signOut(): Promise<void>;
-  getAccount(): Promise<Account>;
-  updateProfile(patch: ProfilePatch): Promise<Account>;
-  createCompany(input: NewCompany): Promise<Account>;
-  updateCompany(patch: CompanyPatch): Promise<Company>;
-  invite(input: InvitationInput): Promise<User>;
-  updateMember(id: string, patch: MemberPatch): Promise<User>;
-  getRegisters(): Promise<Registers>;
+  requestCode: (email: string) => Promise<void>;
+  verifyCode: (email: string, code: string) => Promise<SignIn>;
+  signOut: () => Promise<void>;
+  getAccount: () => Promise<Account>;
+  updateProfile: (patch: ProfilePatch) => Promise<Account>;
+  createCompany: (input: NewCompany) => Promise<Account>;
+  updateCompany: (patch: CompanyPatch) => Promise<Company>;
+  invite: (input: InvitationInput) => Promise<User>;
+  updateMember: (id: string, patch: MemberPatch) => Promise<User>;
+  getRegisters: () => Promise<Registers>;
   /** One result for each write, in the same order. */
-  sync(writes: readonly Write[]): Promise<WriteResult[]>;
-  getChanges(query: PageQuery): Promise<ChangesPage>;
-  sendPoints(points: readonly LocationPoint[]): Promise<PointsReply>;
-  searchLoads(query: LoadsQuery): Promise<LoadsPage>;
-  searchShifts(query: ShiftsQuery): Promise<ShiftsPage>;
-  getLoad(id: string): Promise<Records['load']>;
-  getShift(id: string): Promise<Records['shift']>;
+  sync: (writes: readonly Write[]) => Promise<WriteResult[]>;
+  getChanges: (query: PageQuery) => Promise<ChangesPage>;
+  sendPoints: (points: readonly LocationPoint[]) => Promise<PointsReply>;
+  searchLoads: (query: LoadsQuery) => Promise<LoadsPage>;
+  searchShifts: (query: ShiftsQuery) => Promise<ShiftsPage>;
+  getLoad: (id: string) => Promise<Records['load']>;
+  getShift: (id: string) => Promise<Records['shift']>;
 }
 
 /** With the office's reports and administration, which the stand-in leaves out. */
 export interface Backend extends CoreBackend {
-  getSummary(query: SummaryQuery): Promise<Summary>;
+  getSummary: (query: SummaryQuery) => Promise<Summary>;
   /** With its byte order mark. */
-  loadsCsv(query: LoadsQuery): Promise<string>;
+  loadsCsv: (query: LoadsQuery) => Promise<string>;
   /** With its byte order mark. */
-  summaryCsv(query: SummaryQuery): Promise<string>;
-  getRoute(shiftId: string): Promise<ShiftRoute>;
-  getTeam(): Promise<User[]>;
-  withdrawInvitation(id: string): Promise<void>;
-  getKeys(): Promise<IntegrationKey[]>;
-  createKey(label: string): Promise<IssuedKey>;
-  revokeKey(id: string): Promise<void>;
+  summaryCsv: (query: SummaryQuery) => Promise<string>;
+  getRoute: (shiftId: string) => Promise<ShiftRoute>;
+  getTeam: () => Promise<User[]>;
+  withdrawInvitation: (id: string) => Promise<void>;
+  getKeys: () => Promise<IntegrationKey[]>;
+  createKey: (label: string) => Promise<IssuedKey>;
+  revokeKey: (id: string) => Promise<void>;
 }

@@ -12,9 +12,9 @@ const CSV_TIMEOUT_MS = 5 * 60_000;
 const BYTE_ORDER_MARK = '\uFEFF';
 
 export interface HttpClient {
-  json<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T>;
-  noContent(request: AxiosRequestConfig): Promise<void>;
-  csv(url: string, params: object): Promise<string>;
+  json: <T>(schema: z.ZodType<T>, request: AxiosRequestConfig) => Promise<T>;
+  noContent: (request: AxiosRequestConfig) => Promise<void>;
+  csv: (url: string, params: object) => Promise<string>;
 }
 
 export const invalidReply = (cause?: unknown): NetworkError =>
@@ -37,7 +37,7 @@ export function createHttpClient({ serverUrl, getToken, onApiError }: BackendOpt
     return request;
   });
 
-  async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
+  async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     const response = await http.request(request).catch((error: Error) => {
       // No cause is attached, because axios's error holds the token.
       throw new NetworkError(error.message);

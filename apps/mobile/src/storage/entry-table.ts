@@ -12,9 +12,9 @@ export type ChangedEntries = ReadonlyMap<string, Entry | undefined>;
 export interface EntryTable {
   entries: ReadonlyMap<string, Entry>;
   /** `entries` follows only once storage has the change. */
-  update(updates: readonly EntryUpdate[]): Promise<void>;
+  update: (updates: readonly EntryUpdate[]) => Promise<void>;
   /** Updates that were asked for earlier still finish. Later ones fail. */
-  close(): void;
+  close: () => void;
 }
 
 /** One owner's entries, in storage and mirrored in memory. */

@@ -4,10 +4,10 @@ import type { KeyValueStore } from './key-value';
 import type { OwnerKeys } from './keys';
 
 export interface PointBuffer {
-  add(point: LocationPoint): Promise<void>;
+  add: (point: LocationPoint) => Promise<void>;
   /** Oldest first. */
-  list(): Promise<LocationPoint[]>;
-  remove(points: readonly LocationPoint[]): Promise<void>;
+  list: () => Promise<LocationPoint[]>;
+  remove: (points: readonly LocationPoint[]) => Promise<void>;
 }
 
 /** Location points that the server does not have yet, one to a key. */

@@ -12,8 +12,8 @@ import { createRecordsView, isOthers, NO_RECORDS, type RecordsState } from './re
 
 export interface Device {
   storage: KeyValueStore;
-  now(): number;
-  newId(): string;
+  now: () => number;
+  newId: () => string;
 }
 
 export interface ReplicaStatus {
@@ -38,13 +38,13 @@ export interface Replica extends EntryTable, Omit<Device, 'storage'> {
   records: StoreApi<RecordsState>;
   status: StoreApi<ReplicaStatus>;
   points: PointBuffer;
-  isOpen(): boolean;
-  find<E extends Entity>(entity: E, id: string): Local<Payloads[E]> | undefined;
-  save<E extends Entity>(entity: E, draft: Draft<E>, base?: Local<Payloads[E]>): Promise<Payloads[E]>;
-  discard(recordId: string): Promise<void>;
-  dismissNotice(recordId: string): Promise<void>;
-  readProgress(): Promise<Progress>;
-  updateProgress(patch: Partial<Progress>): Promise<void>;
+  isOpen: () => boolean;
+  find: <E extends Entity>(entity: E, id: string) => Local<Payloads[E]> | undefined;
+  save: <E extends Entity>(entity: E, draft: Draft<E>, base?: Local<Payloads[E]>) => Promise<Payloads[E]>;
+  discard: (recordId: string) => Promise<void>;
+  dismissNotice: (recordId: string) => Promise<void>;
+  readProgress: () => Promise<Progress>;
+  updateProgress: (patch: Partial<Progress>) => Promise<void>;
 }
 
 function reportingFailures(storage: KeyValueStore, status: StoreApi<ReplicaStatus>): KeyValueStore {

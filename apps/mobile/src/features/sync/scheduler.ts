@@ -9,16 +9,16 @@ const POLL_MS = MINUTE_MS;
 const AFTER_SAVE_MS = 300;
 
 export interface SchedulerOptions {
-  runPass(): Promise<void>;
-  onPhase(phase: SyncPhase): void;
-  isForeground(): boolean;
+  runPass: () => Promise<void>;
+  onPhase: (phase: SyncPhase) => void;
+  isForeground: () => boolean;
 }
 
 export interface Scheduler {
   /** Never fails. Resolves after a pass that began after this call. */
-  syncNow(): Promise<void>;
-  syncSoon(): void;
-  stop(): void;
+  syncNow: () => Promise<void>;
+  syncSoon: () => void;
+  stop: () => void;
 }
 
 /** Runs one pass at a time: on request, with backoff after a failure, and as a poll in the foreground. */
@@ -53,8 +53,8 @@ export function createScheduler({ runPass, onPhase, isForeground }: SchedulerOpt
     onPhase(phase);
     nextTimer =
       failures > 0
-        ? setTimeout(enqueue, Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS))
-        : setTimeout(() => isForeground() && enqueue(), POLL_MS);
+        ? setTimeout(() => void enqueue(), Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS))
+        : setTimeout(() => isForeground() && void enqueue(), POLL_MS);
   }
 
   function enqueue(): Promise<void> {
@@ -69,7 +69,7 @@ export function createScheduler({ runPass, onPhase, isForeground }: SchedulerOpt
       return enqueue();
     },
     syncSoon() {
-      if (!isStopped) soonTimer ??= setTimeout(enqueue, AFTER_SAVE_MS);
+      if (!isStopped) soonTimer ??= setTimeout(() => void enqueue(), AFTER_SAVE_MS);
     },
     stop() {
       isStopped = true;

@@ -10,7 +10,7 @@ export interface SyncLink {
   replica: Replica;
   backend: CoreBackend;
   /** Reads the account afresh, and gives the user's role. */
-  refreshRole(): Promise<Role | null>;
+  refreshRole: () => Promise<Role | null>;
 }
 
 /** One full exchange with the server. It can stop at any point and be run again. */

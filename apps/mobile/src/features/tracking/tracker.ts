@@ -8,8 +8,8 @@ import {
 } from '@earthworks/shared';
 
 export interface PositionListener {
-  onPosition(position: Omit<Fix, 'at'>): void;
-  onDenied(): void;
+  onPosition: (position: Omit<Fix, 'at'>) => void;
+  onDenied: () => void;
 }
 
 /** Reports the present position and then every change, until the returned function is called. */
@@ -18,10 +18,10 @@ export type WatchPosition = (listener: PositionListener) => () => void;
 export interface TrackerOptions {
   shiftId: string;
   watchPosition: WatchPosition;
-  now(): number;
-  newId(): string;
-  onPoint(point: LocationPoint): void;
-  onActive(isActive: boolean): void;
+  now: () => number;
+  newId: () => string;
+  onPoint: (point: LocationPoint) => void;
+  onActive: (isActive: boolean) => void;
 }
 
 /** Takes one shift's points until the returned function is called. */
