@@ -28,3 +28,6 @@ export function fail(message: string): never {
   console.error(message);
   process.exit(1);
 }
+
+/** The command that brings dist/ up to date. */
+export const BUILD = ['tsx', 'scripts/build.ts'];
