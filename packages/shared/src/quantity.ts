@@ -20,8 +20,11 @@ const UNIT_WORDS: Record<Unit, RegExp> = {
 
 /** Reads a quantity as people type it: either decimal mark, spaced thousands, and the unit after it. */
 export function parseQuantity(typed: string, unit: Unit): ParsedQuantity {
+  // Normalising would turn 12³ into 123.
+  if (/[\d.,][¹²³⁰-⁹]/.test(typed)) return { problem: 'not_a_number' };
   const text = typed
     .normalize('NFKC')
+    .replace(/’/g, "'")
     .replace(/[\u200B-\u200F\uFEFF]/g, '')
     .trim()
     .toLowerCase();
@@ -31,7 +34,7 @@ export function parseQuantity(typed: string, unit: Unit): ParsedQuantity {
   if (figure === undefined) return { problem: 'not_a_number' };
   if (word !== undefined && !UNIT_WORDS[unit].test(word)) return { problem: 'other_unit' };
   // Any other figure with three digits after its mark is over the limit when read as thousands.
-  if (/^1[.,]000$/.test(figure.trim())) return { problem: 'ambiguous' };
+  if (/^0*1 ?[.,] ?000$/.test(figure.trim())) return { problem: 'ambiguous' };
 
   const decimal = figure
     .trim()
