@@ -1,0 +1,77 @@
+import { createHmac } from 'node:crypto';
+import { isAPIError } from 'better-auth/api';
+import { drizzleAdapter } from 'better-auth/adapters/drizzle';
+import { betterAuth } from 'better-auth/minimal';
+import { bearer } from 'better-auth/plugins/bearer';
+import { emailOTP } from 'better-auth/plugins/email-otp';
+import type { Database } from '../db/database';
+import { authAccounts, authSessions, authUsers, authVerifications } from '../db/schema';
+import type { Log } from '../log';
+import { CODE_MINUTES, TOKEN_DAYS, WRONG_TRIES_PER_CODE } from './limits';
+
+export const SESSIONS = Symbol('sessions');
+
+/** Someone who has proved that they read an address. */
+export interface Identity {
+  id: string;
+  email: string;
+}
+
+/** Codes and tokens. The only code that knows better-auth, whose own routes are never mounted. */
+export interface Sessions {
+  issueCode(email: string): Promise<string>;
+  /** Null for a wrong, spent or expired code. */
+  open(email: string, code: string): Promise<{ identity: Identity; token: string } | null>;
+  find(token: string): Promise<Identity | null>;
+  close(token: string): Promise<void>;
+}
+
+const HOUR_S = 60 * 60;
+const asBearer = (token: string): Headers => new Headers({ authorization: `Bearer ${token}` });
+
+export function createSessions(db: Database, secret: string, log: Log): Sessions {
+  const schema = {
+    user: authUsers,
+    session: authSessions,
+    account: authAccounts,
+    verification: authVerifications,
+  };
+  const { api } = betterAuth({
+    secret,
+    // Required, though no link is ever made from it.
+    baseURL: 'http://localhost',
+    database: drizzleAdapter(db, { provider: 'pg', schema }),
+    session: { expiresIn: TOKEN_DAYS * 24 * HOUR_S, updateAge: HOUR_S },
+    telemetry: { enabled: false },
+    // The details that come with a message may hold a token.
+    logger: { level: 'error', log: (_level, message) => log.error(`Sign-in: ${message.split('\n')[0]}`) },
+    plugins: [
+      // A token as it is stored is useless without its signature.
+      bearer({ requireSignature: true }),
+      emailOTP({
+        expiresIn: CODE_MINUTES * 60,
+        allowedAttempts: WRONG_TRIES_PER_CODE,
+        storeOTP: { hash: async (code) => createHmac('sha256', secret).update(`code ${code}`).digest('hex') },
+        // Sending from here would hide a mail failure from the user.
+        sendVerificationOTP: () => Promise.reject(new Error('Codes are sent by the caller of issueCode.')),
+      }),
+    ],
+  });
+
+  return {
+    issueCode: (email) => api.createVerificationOTP({ body: { email, type: 'sign-in' } }),
+    async open(email, otp) {
+      try {
+        const { headers, response } = await api.signInEmailOTP({ body: { email, otp }, returnHeaders: true });
+        const token = headers.get('set-auth-token');
+        if (!token) throw new Error('The sign-in gave no token.');
+        return { identity: response.user, token };
+      } catch (error) {
+        if (isAPIError(error) && error.statusCode < 500) return null;
+        throw error;
+      }
+    },
+    find: async (token) => (await api.getSession({ headers: asBearer(token) }))?.user ?? null,
+    close: async (token) => void (await api.signOut({ headers: asBearer(token) })),
+  };
+}

@@ -1,0 +1,38 @@
+import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+// Many rows cross to and from the database as one JSON value. That keeps the number of statements
+// fixed, is faster than a VALUES list, and reads the same from both drivers.
+
+function jsonValue(column: PgColumn): string {
+  const name = `"${getTableName(column.table)}"."${column.name}"`;
+  return column.getSQLType().startsWith('timestamp')
+    ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : name;
+}
+
+/** The current row of `table` as a JSON object, keyed as in the schema. */
+export function rowJson(table: PgTable, fields?: readonly string[]): SQL {
+  const pairs = Object.entries(getTableColumns(table))
+    .filter(([field]) => fields?.includes(field) ?? true)
+    .map(([field, column]) => `'${field}', ${jsonValue(column)}`);
+  return sql.raw(`json_build_object(${pairs.join(', ')})`);
+}
+
+/** The rows of a query as one JSON array of objects, in the query's order. */
+export const jsonRows = (query: SQL): SQL =>
+  sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
+
+/** As `jsonRows`, for a query with one column. */
+export const jsonValues = (query: SQL): SQL => sql`array_to_json(array(${query}))`;
+
+export const uuidArray = (ids: Iterable<string>): SQL => sql`${sql.param([...ids])}::uuid[]`;
+
+/** An insert to which `on conflict` or `returning` may be added. */
+export function insertRows<T extends PgTable>(table: T, rows: readonly T['$inferSelect'][]): SQL {
+  const columns = Object.entries(getTableColumns<PgTable>(table));
+  const names = columns.map(([, column]) => `"${column.name}"`).join(', ');
+  const shape = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join(', ');
+  return sql`insert into ${table} (${sql.raw(names)})
+    select * from json_to_recordset(${JSON.stringify(rows)}::json) as given(${sql.raw(shape)})`;
+}

@@ -1,0 +1,49 @@
+import type { Role, TrackingPolicy, Unit } from '@earthworks/shared';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+export const companies = pgTable('companies', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  name: text('name').notNull(),
+  timeZone: text('time_zone').notNull(),
+  defaultUnit: text('default_unit').$type<Unit>().notNull(),
+  trackingPolicy: text('tracking_policy').$type<TrackingPolicy>().notNull().default('off'),
+  editWindowDays: integer('edit_window_days').notNull().default(7),
+  createdAt: instant('created_at')
+    .notNull()
+    .default(sql`now()`),
+  /** The highest change number handed out. The row stays locked until commit, so numbers commit in order. */
+  lastChange: bigint('last_change', { mode: 'number' }).notNull().default(0),
+  /** Replaced by a restore, after which change numbers are used a second time. */
+  feedEpoch: uuid('feed_epoch').notNull().defaultRandom(),
+});
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    companyId: uuid('company_id').references(() => companies.id),
+    /** Null while an invitation has not been taken up. */
+    authId: text('auth_id'),
+    email: text('email').notNull().unique(),
+    displayName: text('display_name').notNull(),
+    role: text('role').$type<Role>(),
+    active: boolean('active').notNull().default(true),
+    trackingConsent: boolean('tracking_consent').notNull().default(false),
+  },
+  (table) => [index('users_by_company').on(table.companyId)],
+);
+
+export const integrationKeys = pgTable('integration_keys', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  companyId: uuid('company_id')
+    .notNull()
+    .references(() => companies.id),
+  label: text('label').notNull(),
+  hash: text('hash').notNull().unique(),
+  createdAt: instant('created_at')
+    .notNull()
+    .default(sql`now()`),
+  revokedAt: instant('revoked_at'),
+});

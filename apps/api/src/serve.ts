@@ -1,0 +1,24 @@
+import type { Database } from './db/database';
+import { hasWebApp } from './http/web-app';
+import type { Log } from './log';
+import { startHttpServer } from './server';
+import type { Settings } from './settings';
+
+/** Serves until the process is told to stop. */
+export async function serve(settings: Settings, db: Database, log: Log): Promise<void> {
+  // The listeners stay: Ctrl+C under npm arrives twice, and the second must not cut the shutdown short.
+  const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const server = await startHttpServer(settings, db, log);
+
+  log.info(`Earthworks Log is running at ${server.url}`);
+  log.info(
+    settings.SMTP_URL
+      ? 'Sign in with your e-mail address. The code is sent to it.'
+      : 'Sign in with any e-mail address. SMTP_URL is not set, so the code is printed here.',
+  );
+  if (!hasWebApp(settings.WEB_DIR))
+    log.info(`Only the API is served: ${settings.WEB_DIR} holds no web build.`);
+
+  await stopSignal;
+  await server.close();
+}
