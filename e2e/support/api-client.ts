@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { ServerProcess } from '@earthworks/api/testing';
 import {
   loadsPageSchema,
   MAX_PAGE_SIZE,
@@ -18,7 +19,6 @@ import {
   type SignIn,
 } from '@earthworks/shared';
 import type { z } from 'zod';
-import type { Server } from './server';
 
 type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 
@@ -81,7 +81,7 @@ function searchOf(query: LoadsQuery): string {
   return new URLSearchParams(pairs.map(([name, value]) => [name, String(value)])).toString();
 }
 
-export async function signInByApi(server: Server, email: string): Promise<SignIn> {
+export async function signInByApi(server: ServerProcess, email: string): Promise<SignIn> {
   const anyone = new ApiClient(server.url);
   await anyone.send('POST', '/auth/code', { email });
   return anyone.read(signInSchema, 'POST', '/auth/verify', { email, code: await server.codeFor(email) });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { ServerProcess } from '@earthworks/api/testing';
 import {
   accountSchema,
   addMinutes,
@@ -20,7 +21,6 @@ import {
 } from '@earthworks/shared';
 import { ApiClient, signInByApi } from './api-client';
 import { PHONE } from './browser';
-import type { Server } from './server';
 
 export const ZONE = PHONE.timezoneId;
 
@@ -56,7 +56,7 @@ export class SeededCompany {
   private readonly headcount: Record<Role, number> = { worker: 0, foreman: 0, admin: 1 };
 
   private constructor(
-    private readonly server: Server,
+    private readonly server: ServerProcess,
     readonly admin: Member,
     readonly site: Site,
     readonly vehicle: Vehicle,
@@ -65,7 +65,7 @@ export class SeededCompany {
 
   /** Starts with an admin, the site North Road Culvert, the truck ABC-123 and Crushed rock 0–32 in tonnes. */
   static async create(
-    server: Server,
+    server: ServerProcess,
     { email = newEmail('admin'), displayName = 'Admin 1' }: Person = {},
   ): Promise<SeededCompany> {
     const api = new ApiClient(server.url, (await signInByApi(server, email)).token);

@@ -1,10 +1,11 @@
+import type { ServerProcess } from '@earthworks/api/testing';
 import { test as base, expect } from '@playwright/test';
 import { SeededCompany } from './company';
-import { startBuiltServer, type Server } from './server';
+import { startBuiltServer } from './server';
 
 export { expect };
 
-export const test = base.extend<{ company: SeededCompany }, { server: Server }>({
+export const test = base.extend<{ company: SeededCompany }, { server: ServerProcess }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
