@@ -12,9 +12,9 @@ const BELOW_STORE = ['storage', 'backend', 'theme'];
 const LAYERS = {
   app: ['features', 'components', 'store', 'i18n', ...BELOW_STORE],
   features: ['components', 'store', 'i18n', ...BELOW_STORE],
-  components: ['theme'],
-  store: ['i18n', ...BELOW_STORE],
-  i18n: ['store', ...BELOW_STORE],
+  components: ['i18n', 'theme'],
+  store: BELOW_STORE,
+  i18n: ['storage'],
   backend: ['storage'],
   storage: ['backend'],
   theme: [],
