@@ -1,0 +1,1 @@
+export { KeysScreen as default } from '@/features/settings/keys-screen';

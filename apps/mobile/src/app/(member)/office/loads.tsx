@@ -1,0 +1,1 @@
+export { LoadsScreen as default } from '@/features/reports/loads-screen';

@@ -1,0 +1,1 @@
+export { RegistersScreen as default } from '@/features/registers/registers-screen';

@@ -1,0 +1,125 @@
+import {
+  REGISTER_ENTITIES,
+  type Material,
+  type RegisterEntity,
+  type Site,
+  type Vehicle,
+} from '@earthworks/shared';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  List,
+  matchesSearch,
+  Row,
+  Screen,
+  SearchField,
+  Segmented,
+  type IconName,
+} from '@/components/ui';
+import {
+  byName,
+  isActive,
+  REGISTER_KEYS,
+  registerDetail,
+  registerName,
+} from '@/features/common/register-options';
+import { PendingBadge } from '@/features/sync/pending-badge';
+import { dotted } from '@/i18n/format';
+import { useRecords } from '@/store/records';
+
+const ICONS: Record<RegisterEntity, IconName> = {
+  site: 'location-outline',
+  vehicle: 'bus-outline',
+  material: 'layers-outline',
+};
+
+const openForm = (entity: RegisterEntity, id?: string): void =>
+  router.push({ pathname: '/office/register/[entity]', params: { entity, id } });
+
+function EntryRow({
+  entity,
+  entry,
+}: {
+  entity: RegisterEntity;
+  entry: Site | Vehicle | Material;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isPending = useRecords((state) => state.pending.has(entry.id));
+  const isArchived = !isActive(entry);
+  return (
+    <Row
+      testID="register-row"
+      title={registerName(entry)}
+      detail={dotted(
+        'type' in entry && t(`registers.types.${entry.type}`),
+        'defaultUnit' in entry && t(`units.${entry.defaultUnit}`),
+        registerDetail(entry),
+      )}
+      marks={
+        (isArchived || isPending) && (
+          <>
+            {isArchived && <Badge icon="archive" text={t('common.archived')} />}
+            <PendingBadge recordId={entry.id} />
+          </>
+        )
+      }
+      onPress={() => openForm(entity, entry.id)}
+    />
+  );
+}
+
+export function RegistersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [entity, setEntity] = useState<RegisterEntity>('site');
+  const [query, setQuery] = useState('');
+  const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
+  const found = [...register.values()]
+    .filter((entry) => matchesSearch(query, registerName(entry), registerDetail(entry)))
+    .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || byName(a, b));
+
+  function show(next: RegisterEntity): void {
+    setEntity(next);
+    setQuery('');
+  }
+
+  return (
+    <Screen
+      title={t('office.registers')}
+      width="list"
+      scroll={false}
+      footer={<Button icon="add" label={t(`registers.${entity}.add`)} onPress={() => openForm(entity)} />}
+    >
+      <List
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <EntryRow entity={entity} entry={item} />}
+        header={
+          <>
+            <Segmented
+              label={t('office.registers')}
+              options={REGISTER_ENTITIES.map((value) => ({ value, label: t(`registers.${value}.tab`) }))}
+              value={entity}
+              onChange={show}
+            />
+            {register.size > 0 && <SearchField value={query} onChangeText={setQuery} />}
+          </>
+        }
+        footer={
+          register.size === 0 ? (
+            <EmptyState
+              icon={ICONS[entity]}
+              title={t(`registers.${entity}.empty`)}
+              message={t(`registers.${entity}.emptyMessage`)}
+            />
+          ) : (
+            found.length === 0 && <EmptyState icon="search" title={t('common.nothingFound')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

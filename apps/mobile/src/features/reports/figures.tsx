@@ -1,0 +1,38 @@
+import type { Total } from '@earthworks/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Inline, Stat } from '@/components/ui';
+import { useFormat } from '@/i18n/format';
+import { space } from '@/theme';
+
+/** A report's `Stat`s, side by side. */
+export function Figures({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Inline wrap style={styles.figures}>
+      {children}
+    </Inline>
+  );
+}
+
+export const countOf = (totals: readonly Total[]): number =>
+  totals.reduce((sum, { count }) => sum + count, 0);
+
+/** One figure for each unit, under its count of loads. */
+export function UnitTotals({ totals }: { totals: readonly Total[] }): ReactElement[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return totals.map(({ unit, quantity, count }) => (
+    <Stat
+      key={unit}
+      testID="unit-total"
+      label={t('common.loads', { count })}
+      value={format.number(quantity)}
+      unit={t(`units.${unit}`)}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  figures: { columnGap: space.section, rowGap: space.md, paddingVertical: space.xs },
+});

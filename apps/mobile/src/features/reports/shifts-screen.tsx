@@ -1,0 +1,68 @@
+import { dayOf, type DayRange, type ShiftRow as FoundShift } from '@earthworks/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, EmptyState, List, Screen } from '@/components/ui';
+import { ShiftRow } from '@/features/shifts/shift-row';
+import { dotted, useFormat } from '@/i18n/format';
+import { backend, useMember } from '@/store/session';
+import { Filters, PersonPill, RegisterPill } from './filters';
+import { useReportDates } from './use-report-dates';
+import { useSearch } from './use-search';
+
+export function ShiftsScreen({ initialRange }: { initialRange?: DayRange }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timeZone } = useMember().company;
+  const dates = useReportDates(initialRange ?? 'thisWeek');
+  const [siteId, setSiteId] = useState<string>();
+  const [userId, setUserId] = useState<string>();
+
+  const filters = { ...dates.range, siteId, userId };
+  const search = useSearch({
+    key: ['shifts', filters],
+    enabled: !dates.error,
+    fetchPage: (cursor) => backend().searchShifts({ ...filters, cursor }),
+  });
+
+  const shiftRow = (shift: FoundShift): ReactElement => (
+    <ShiftRow
+      shift={shift}
+      detail={dotted(format.day(dayOf(shift.startAt, timeZone)), search.nameOf(shift.userId))}
+      marks={
+        (shift.overlapping || shift.noTracking) && (
+          <>
+            {shift.overlapping && <Badge tone="warning" text={t('reports.overlapping')} />}
+            {shift.noTracking && (
+              <Badge tone="warning" icon="location-outline" text={t('reports.noTracking')} />
+            )}
+          </>
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen title={t('office.shifts')} subtitle={dates.text} width="list" scroll={false}>
+      <List
+        data={search.pages.flatMap(({ shifts }) => shifts)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => shiftRow(item)}
+        onEndReached={search.loadMore}
+        header={
+          <Filters dates={dates}>
+            <RegisterPill entity="site" value={siteId} onChange={setSiteId} />
+            <PersonPill people={search.people} value={userId} onChange={setUserId} />
+          </Filters>
+        }
+        footer={
+          <>
+            {search.pages[0]?.shifts.length === 0 && (
+              <EmptyState icon="time-outline" title={t('reports.noShifts')} message={t('reports.widen')} />
+            )}
+            {search.status}
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { User } from '@earthworks/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Button, Row, Screen, Section } from '@/components/ui';
+import { QueryStatus } from '@/features/common/query-status';
+import { dotted } from '@/i18n/format';
+import { useMember } from '@/store/session';
+import { useTeam } from './use-team';
+
+function MemberRow({ member }: { member: User }): ReactElement {
+  const { t } = useTranslation();
+  const isSelf = useMember().user.id === member.id;
+
+  function mark(): ReactElement | null {
+    if (!member.active) return <Badge tone="warning" icon="ban" text={t('team.deactivated')} />;
+    if (member.authId === null) return <Badge icon="mail" text={t('team.invited')} />;
+    return isSelf ? <Badge tone="accent" icon="person" text={t('team.you')} /> : null;
+  }
+
+  return (
+    <Row
+      testID="member-row"
+      title={member.displayName}
+      detail={dotted(member.role && t(`roles.${member.role}`), member.email)}
+      marks={mark()}
+      onPress={() => router.push({ pathname: '/office/member/[id]', params: { id: member.id } })}
+    />
+  );
+}
+
+export function TeamScreen(): ReactElement {
+  const { t } = useTranslation();
+  const team = useTeam();
+  return (
+    <Screen
+      title={t('office.team')}
+      width="list"
+      footer={
+        <Button
+          icon="person-add-outline"
+          label={t('team.inviteTitle')}
+          disabled={!team.isSuccess}
+          onPress={() => router.push('/office/invite')}
+        />
+      }
+    >
+      <QueryStatus query={team} />
+      {team.isSuccess && (
+        <Section>
+          {team.data.map((member) => (
+            <MemberRow key={member.id} member={member} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}
