@@ -9,8 +9,7 @@ export const hasWebApp = (folder: string): boolean => existsSync(join(folder, 'i
 const HASHED = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 export async function serveWebApp(fastify: FastifyInstance, folder: string): Promise<void> {
-  // Fonts and icons are exported under a folder named .pnpm.
-  await fastify.register(fastifyStatic, { root: folder, serve: false, dotfiles: 'allow' });
+  await fastify.register(fastifyStatic, { root: folder, serve: false, preCompressed: true });
 
   fastify.get<{ Params: { '*': string } }>('/*', (request, reply) => {
     const path = request.params['*'];
