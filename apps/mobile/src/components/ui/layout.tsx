@@ -12,15 +12,24 @@ export function Column({ gap = 'md', style, ...props }: Props): ReactElement {
 
 interface InlineProps extends Props {
   wrap?: boolean;
+  /** Lines the children up by their tops, not their middles. */
+  top?: boolean;
   /** Pushes the first and last child to the edges. */
   spread?: boolean;
 }
 
-export function Inline({ gap = 'sm', wrap, spread, style, ...props }: InlineProps): ReactElement {
+export function Inline({ gap = 'sm', wrap, top, spread, style, ...props }: InlineProps): ReactElement {
   return (
     <View
       {...props}
-      style={[styles.inline, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        styles.inline,
+        gaps[gap],
+        wrap && styles.wrap,
+        top && styles.top,
+        spread && styles.spread,
+        style,
+      ]}
     />
   );
 }
@@ -37,6 +46,7 @@ const gaps = StyleSheet.create(
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  top: { alignItems: 'flex-start' },
   spread: { justifyContent: 'space-between' },
   fill: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -11,7 +11,8 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-function Input({
+/** Without a visible label, for a `Field` that holds several controls. */
+export function Input({
   label,
   error,
   disabled,

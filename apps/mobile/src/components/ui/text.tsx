@@ -9,9 +9,11 @@ interface Props extends TextProps {
 
 const variants = StyleSheet.create<Record<TextVariant, TextStyle>>(typeScale);
 // Without this, a long word widens its row on the web instead of breaking.
-const { shrinkable } = StyleSheet.create({ shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
+const { shrinkable } = StyleSheet.create<{ shrinkable: TextStyle }>({
+  shrinkable: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+});
 
-const useTones = themedStyles(
+const useTones = themedStyles<Record<Tone, TextStyle>>(
   (palette) =>
     Object.fromEntries(
       [...TONES, 'onAccent' as const].map((tone) => [tone, { color: palette[tone] }]),

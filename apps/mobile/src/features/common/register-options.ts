@@ -50,3 +50,18 @@ export function pickableOptions(
     .sort((a, b) => rank(a) - rank(b) || byName(a, b))
     .map(toOption);
 }
+
+type Register = ReadonlyMap<string, RegisterEntry>;
+
+export function firstActiveId(
+  register: Register,
+  ids: readonly (string | null | undefined)[],
+): string | null {
+  return ids.find((id) => id && isActive(register.get(id))) ?? null;
+}
+
+/** The choice to make for the user when there is no other. */
+export function onlyActiveId(register: Register): string | null {
+  const [first, second] = [...register.values()].filter(isActive);
+  return first && !second ? first.id : null;
+}

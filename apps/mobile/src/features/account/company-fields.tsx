@@ -1,0 +1,40 @@
+import { TEXT_LIMITS, type NewCompany } from '@earthworks/shared';
+import zoneNames from '@vvo/tzdb/time-zones-names.json';
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField, SelectField } from '@/components/ui';
+import { UnitField } from '@/features/common/unit-field';
+
+/** Name, time zone and default unit, inside a `FormProvider` whose form has those fields. */
+export function CompanyFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<NewCompany>();
+  const zone = useController({ control, name: 'timeZone' });
+  const unit = useController({ control, name: 'defaultUnit' });
+  const zones = [...new Set([zone.field.value, ...zoneNames])].map((name) => ({
+    value: name,
+    label: name.replaceAll('_', ' '),
+  }));
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('company.name')}
+        rule={t('rules.text', { max: TEXT_LIMITS.companyName })}
+        autoComplete="organization"
+      />
+      <SelectField
+        label={t('company.timeZone')}
+        hint={t('company.timeZoneHint')}
+        error={zone.fieldState.invalid ? t('company.timeZoneUnknown') : null}
+        options={zones}
+        value={zone.field.value}
+        onChange={zone.field.onChange}
+      />
+      <UnitField label={t('company.defaultUnit')} value={unit.field.value} onChange={unit.field.onChange} />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { codeRequestSchema } from '@earthworks/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import { parseServerUrl } from '@/backend/server-url';
+import { Banner, Button, ErrorBanner, FormTextField, Screen } from '@/components/ui';
+import { useAction } from '@/features/common/use-action';
+import { requestCode, setServerUrl, useSession } from '@/store/session';
+import { Welcome } from './welcome';
+
+const formSchema = codeRequestSchema.extend({ server: z.string().refine((typed) => parseServerUrl(typed)) });
+
+interface Props {
+  lastEmail: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ lastEmail, onSent }: Props): ReactElement {
+  const { t } = useTranslation();
+  const action = useAction();
+  const serverUrl = useSession((session) => session.serverUrl);
+  const endedBecause = useSession((session) => session.endedBecause);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: lastEmail, server: serverUrl },
+  });
+
+  const submit = (): void =>
+    action.run(
+      handleSubmit(async ({ email, server }) => {
+        await setServerUrl(server);
+        await requestCode(email);
+        onSent(email);
+      }),
+    );
+
+  return (
+    <Screen
+      kind="gate"
+      title={t('signIn.title')}
+      footer={
+        <>
+          <ErrorBanner error={action.error} />
+          <Button label={t('signIn.sendCode')} busy={action.isRunning} onPress={submit} />
+        </>
+      }
+    >
+      <Welcome />
+      {endedBecause && (
+        <Banner
+          tone="warning"
+          text={t(endedBecause === 'expired' ? 'signIn.expired' : 'refusals.user_deactivated')}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('signIn.email')}
+        hint={t('signIn.emailHint')}
+        rule={t('rules.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
+      {/* A browser talks to the server that sent it the page. */}
+      {Platform.OS !== 'web' && (
+        <FormTextField
+          control={control}
+          name="server"
+          label={t('signIn.server')}
+          rule={t('signIn.serverRule')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={submit}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { profilePatchSchema, TEXT_LIMITS } from '@earthworks/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorBanner, FormTextField, Sheet } from '@/components/ui';
+import { useAction } from '@/features/common/use-action';
+import { updateProfile, useMember } from '@/store/session';
+
+export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const action = useAction();
+  const { displayName } = useMember().user;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(profilePatchSchema),
+    defaultValues: { displayName },
+  });
+  const submit = (): void => action.run(handleSubmit((patch) => updateProfile(patch).then(onClose)));
+
+  return (
+    <Sheet title={t('profile.nameTitle')} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('profile.name')}
+        rule={t('rules.text', { max: TEXT_LIMITS.displayName })}
+        autoComplete="name"
+        onSubmitEditing={submit}
+      />
+      <ErrorBanner error={action.error} />
+      <Button label={t('common.save')} busy={action.isRunning} onPress={submit} />
+    </Sheet>
+  );
+}

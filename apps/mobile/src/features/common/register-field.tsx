@@ -1,0 +1,39 @@
+import type { RegisterEntity } from '@earthworks/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectField, type Option } from '@/components/ui';
+import { useRecords } from '@/store/records';
+import { pickableOptions, REGISTER_KEYS } from './register-options';
+
+interface Props {
+  entity: RegisterEntity;
+  label?: string;
+  value: string | null;
+  onChange: (id: string) => void;
+  /** Makes the field optional. */
+  onClear?: () => void;
+  recentIds?: readonly string[];
+  error?: string | null;
+  disabled?: boolean;
+}
+
+export function RegisterField({
+  entity,
+  label,
+  onChange,
+  onClear,
+  recentIds,
+  ...field
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
+  const none: Option<string | null>[] = onClear ? [{ value: null, label: t('common.none') }] : [];
+  return (
+    <SelectField
+      {...field}
+      label={label ?? t(`entities.${entity}`)}
+      options={[...none, ...pickableOptions(register, { recentIds, keepId: field.value })]}
+      onChange={(id) => (id === null ? onClear?.() : onChange(id))}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { Load } from '@earthworks/shared';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { Row } from '@/components/ui';
+import { useWording } from '@/features/common/use-wording';
+import { PendingBadge } from '@/features/sync/pending-badge';
+import { dotted, useFormat } from '@/i18n/format';
+import { useRecords } from '@/store/records';
+import { useMember } from '@/store/session';
+
+interface Props {
+  load: Load;
+  detail?: string;
+}
+
+export const LoadRow = memo(function LoadRow({ load, detail }: Props): ReactElement {
+  const format = useFormat();
+  const wording = useWording();
+  const { timeZone } = useMember().company;
+  const isRefused = useRecords(({ pending }) => Boolean(pending.get(load.id)?.refusal));
+  return (
+    <Row
+      testID="load-row"
+      lead={format.time(load.at, timeZone)}
+      title={wording.name('material', load.materialId)}
+      detail={dotted(wording.movement(load), detail, load.note)}
+      value={format.quantity(load.quantity, load.unit)}
+      marks={isRefused && <PendingBadge recordId={load.id} />}
+      onPress={() => router.push(`/load/${load.id}`)}
+    />
+  );
+});

@@ -1,0 +1,113 @@
+import type { Shift } from '@earthworks/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button, ErrorBanner, Fill, goBack, Inline, Screen, signal } from '@/components/ui';
+import { RecentTimeField } from '@/features/common/recent-time-field';
+import { firstActiveId, onlyActiveId } from '@/features/common/register-options';
+import { useAction } from '@/features/common/use-action';
+import { useWording } from '@/features/common/use-wording';
+import { isOutsideShift } from '@/features/shifts/shift-times';
+import { useFormat } from '@/i18n/format';
+import { useRecords } from '@/store/records';
+import { useMember } from '@/store/session';
+import { draftOf, type LoadDraft } from './load-draft';
+import { LoadFields } from './load-fields';
+import { logLoad } from './log-load';
+import { SavedLine } from './saved-line';
+import { useDoubleTapGuard } from './use-double-tap-guard';
+import { useKeptDraft } from './use-kept-draft';
+import { useLoadCheck } from './use-load-check';
+
+export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wording = useWording();
+  const action = useAction();
+  const isFirstTap = useDoubleTapGuard();
+  const { defaultUnit } = useMember().company;
+  const sites = useRecords((state) => state.sites);
+  const vehicles = useRecords((state) => state.vehicles);
+  const materials = useRecords((state) => state.materials);
+  const loads = useRecords((state) => state.loads);
+  const { loadId, entered, enter, clear } = useKeptDraft(shift.id);
+
+  const [last] = loads;
+  const filled: LoadDraft = {
+    vehicleId: null,
+    materialId: null,
+    quantity: '',
+    unit: defaultUnit,
+    direction: last?.direction ?? 'in',
+    otherSiteId: null,
+    note: '',
+    at: null,
+    ...entered,
+  };
+  // A repeat or a kept draft may name something that has been archived since.
+  const vehicleIds = [filled.vehicleId, shift.vehicleId, last?.vehicleId];
+  const draft: LoadDraft = {
+    ...filled,
+    vehicleId: firstActiveId(vehicles, vehicleIds) ?? onlyActiveId(vehicles),
+    materialId: firstActiveId(materials, [filled.materialId]),
+    otherSiteId: firstActiveId(sites, [filled.otherSiteId]),
+  };
+  const check = useLoadCheck(draft);
+
+  async function save(): Promise<void> {
+    const values = await check.accept();
+    if (!values) return;
+    await logLoad(shift, { ...values, id: loadId, at: draft.at });
+    clear();
+    Keyboard.dismiss();
+    signal('saved', t('load.saved', { load: wording.load(values) }));
+  }
+
+  // The second half of a double tap would meet the cleared form and complain about it.
+  function pressSave(): void {
+    if (isFirstTap() || Object.keys(entered).length > 0) action.run(save);
+  }
+
+  const error = action.error ?? check.summary;
+  return (
+    <Screen
+      title={t('load.new')}
+      subtitle={wording.name('site', shift.siteId)}
+      action={<Button kind="secondary" size="pill" label={t('common.done')} onPress={goBack} />}
+      footer={
+        <>
+          {error ? <ErrorBanner error={error} /> : <SavedLine shiftId={shift.id} />}
+          <Inline>
+            {last && (
+              <Fill>
+                <Button
+                  kind="secondary"
+                  label={t('load.repeatLast')}
+                  onPress={() => enter({ ...draftOf(last, format), at: null })}
+                />
+              </Fill>
+            )}
+            <Fill>
+              <Button label={t('common.save')} onPress={pressSave} />
+            </Fill>
+          </Inline>
+        </>
+      }
+    >
+      <LoadFields
+        draft={draft}
+        problems={check.problems}
+        onChange={enter}
+        previous={loads.find((load) => load.materialId === draft.materialId)}
+      >
+        <RecentTimeField
+          label={t('load.time')}
+          value={draft.at}
+          hint={draft.at && isOutsideShift(draft.at, shift) ? t('load.outsideShift') : null}
+          error={check.problems.at && t('refusals.too_far_ahead')}
+          onChange={(at) => enter({ at })}
+        />
+      </LoadFields>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, ErrorBanner } from '@/components/ui';
+import { useAction } from '@/features/common/use-action';
+import { useWording } from '@/features/common/use-wording';
+import { undoLoad, useLastLogged } from './log-load';
+
+/** Confirms the latest save in this shift, and offers to take it back. */
+export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
+  const { t } = useTranslation();
+  const wording = useWording();
+  const action = useAction();
+  const load = useLastLogged((state) => (state.load?.shiftId === shiftId ? state.load : null));
+  const undo = load && !load.deleted && (
+    <Button
+      kind="plain"
+      size="small"
+      label={t('load.undo')}
+      onPress={() => action.run(() => undoLoad(load))}
+    />
+  );
+  return (
+    <View aria-live="polite">
+      {load && (
+        <Banner
+          // A new element, so that a screen reader also hears a second load just like the first.
+          key={load.updatedAt}
+          testID="saved-line"
+          tone={load.deleted ? 'secondary' : 'accent'}
+          icon={load.deleted ? 'arrow-undo' : undefined}
+          text={t(load.deleted ? 'load.undone' : 'load.saved', { load: wording.load(load) })}
+          action={undo}
+        />
+      )}
+      <ErrorBanner error={action.error} />
+    </View>
+  );
+}

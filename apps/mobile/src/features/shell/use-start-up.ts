@@ -1,0 +1,30 @@
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { startClock } from '@/features/common/clock';
+import { keepQueriesCurrent } from '@/features/common/query-client';
+import { startSync } from '@/features/sync/sync-service';
+import { startTracking } from '@/features/tracking/tracking-service';
+import { restoreLanguage } from '@/i18n';
+import { restoreSession } from '@/store/session';
+import { useAppFonts } from '@/theme/use-app-fonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Starts the app's services, and turns true once the first screen can be drawn. It never waits for the network. */
+export function useStartUp(): boolean {
+  const hasFonts = useAppFonts();
+  const [isRestored, setRestored] = useState(false);
+  const isReady = hasFonts && isRestored;
+
+  useEffect(() => {
+    const stops = [startClock(), keepQueriesCurrent(), startSync(), startTracking()];
+    void Promise.allSettled([restoreLanguage(), restoreSession()]).then(() => setRestored(true));
+    return () => stops.forEach((stop) => stop());
+  }, []);
+
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  return isReady;
+}

@@ -1,0 +1,84 @@
+import { isDeleted, isOpenShift } from '@earthworks/shared';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ask, Button, Column, confirm, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
+import { refusalText } from '@/features/common/error-text';
+import { useAction } from '@/features/common/use-action';
+import { dotted } from '@/i18n/format';
+import { discardWrite, saveRecord, useRecords, type PendingWrite } from '@/store/records';
+import { PendingBadge } from './pending-badge';
+import { useRecordText } from './use-record-text';
+
+export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
+  const { t } = useTranslation();
+  const action = useAction();
+  const textOf = useRecordText();
+  const { entity, payload, refusal, isNew } = write;
+  const { title, detail } = textOf(entity, payload);
+  // Nothing in the form can mend these: only a change of role or of the edit window can.
+  const isBeyondUser =
+    isDeleted(payload) || refusal?.code === 'forbidden' || refusal?.code === 'edit_window_closed';
+
+  async function chooseShiftToEnd(): Promise<void> {
+    const answers = useRecords
+      .getState()
+      .shifts.filter(isOpenShift)
+      .map((shift) => {
+        const text = textOf('shift', shift);
+        return { value: shift.id, kind: 'secondary' as const, label: dotted(text.title, text.detail) };
+      });
+    const id = answers.length > 1 ? await ask({ title: t('sync.whichShift'), answers }) : payload.id;
+    if (id) router.push(`/shift/${id}`);
+  }
+
+  async function fix(): Promise<void> {
+    if (isBeyondUser) await saveRecord(entity, payload);
+    else if (refusal?.code === 'shift_already_open') await chooseShiftToEnd();
+    else if (entity === 'load' || entity === 'shift') router.push(`/${entity}/${payload.id}`);
+    else router.push(`/office/register/${entity}?id=${payload.id}`);
+  }
+
+  async function discard(): Promise<void> {
+    const message = !isNew
+      ? t('sync.discardEdit')
+      : entity === 'shift'
+        ? t('shift.loadsAreKept')
+        : t('sync.discardNew');
+    const agreed = await confirm({
+      title: t('sync.discardTitle'),
+      message,
+      confirmLabel: t('sync.discardConfirm'),
+      destructive: true,
+    });
+    if (agreed) await discardWrite(payload.id);
+  }
+
+  return (
+    <Section padded>
+      <Column gap="xs">
+        <Inline>
+          <PendingBadge recordId={payload.id} />
+        </Inline>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      </Column>
+      {refusal && <Text tone="danger">{refusalText(t, refusal)}</Text>}
+      <ErrorBanner error={action.error} />
+      <Inline>
+        <Fill>
+          <Button kind="danger" size="small" label={t('sync.discard')} onPress={() => action.run(discard)} />
+        </Fill>
+        <Fill>
+          <Button
+            size="small"
+            label={t(isBeyondUser ? 'common.retry' : 'sync.fix')}
+            onPress={() => action.run(fix)}
+          />
+        </Fill>
+      </Inline>
+    </Section>
+  );
+}

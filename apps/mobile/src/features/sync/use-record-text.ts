@@ -1,0 +1,38 @@
+import { dayOf, isDeleted, type Entity, type Payloads } from '@earthworks/shared';
+import { useTranslation } from 'react-i18next';
+import { registerDetail, registerName } from '@/features/common/register-options';
+import { useWording } from '@/features/common/use-wording';
+import { dotted, useFormat } from '@/i18n/format';
+import { useMember } from '@/store/session';
+
+export interface RecordText {
+  title: string;
+  detail: string;
+}
+
+/** Any record in full, so that two versions of it can be told apart. */
+export function useRecordText(): (entity: Entity, record: Payloads[Entity]) => RecordText {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wording = useWording();
+  const { timeZone } = useMember().company;
+
+  return (entity, record) => {
+    const kind = dotted(t(`entities.${entity}`), isDeleted(record) && t('sync.deleted'));
+    if (!('userId' in record)) {
+      const archived = record.status === 'archived' && t('common.archived');
+      return { title: registerName(record), detail: dotted(kind, registerDetail(record), archived) };
+    }
+    const site = wording.name('site', record.siteId);
+    const vehicle = record.vehicleId && wording.name('vehicle', record.vehicleId);
+    if ('at' in record) {
+      return {
+        title: wording.load(record),
+        detail: dotted(kind, format.dayAndTime(record.at, timeZone), site, vehicle, record.note),
+      };
+    }
+    const when = `${format.day(dayOf(record.startAt, timeZone))} ${wording.span(record)}`;
+    const rest = record.breakMinutes > 0 && t('shift.breakOf', { minutes: record.breakMinutes });
+    return { title: site, detail: dotted(kind, when, rest, vehicle) };
+  };
+}
