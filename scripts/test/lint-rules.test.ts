@@ -23,11 +23,11 @@ describe.each([
   ],
   [
     app('components/ui'),
-    ['@/theme', 'react-i18next'],
-    ['@/features/loads/x', '@/store/x', '../../store/x', '@/i18n', '@/backend/x'],
+    ['@/theme', '@/i18n/format', 'react-i18next'],
+    ['@/features/loads/x', '@/store/x', '../../store/x', '@/backend/x'],
   ],
   [app('store'), ['@/storage/x', '@/backend/x'], ['@/features/sync/x', '@/components/ui', '../../test/x']],
-  [app('i18n'), ['@/storage/x'], ['@/features/account/x']],
+  [app('i18n'), ['@/storage/x'], ['@/features/account/x', '@/store/x']],
   [app('storage'), ['expo-secure-store', '@react-native-async-storage/async-storage'], ['@/store/x']],
   [
     app('backend'),
