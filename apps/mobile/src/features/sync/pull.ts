@@ -52,13 +52,16 @@ async function recover(
   await replica.updateProgress({ cursor: page.cursor });
 }
 
-/** Stores everything that changed on the server. Returns whether the server had been restored from a backup. */
+/** Stores everything that changed on the server. Returns whether lost records may have been queued again. */
 export async function pullChanges(
   replica: Replica,
   backend: CoreBackend,
   keepsRegisters: boolean,
 ): Promise<boolean> {
   const progress = await replica.readProgress();
+  // Without a cursor the server cannot say that it was restored, so what is already held is checked anyway.
+  const isUnchecked =
+    progress.cursor === null && [...replica.entries.values()].some((entry) => entry.confirmed);
   if (!progress.hasRegisters) {
     // Ahead of the history, so that a new phone can check in at once.
     await storeChanges(replica, asChanges(await backend.getRegisters()));
@@ -68,7 +71,7 @@ export async function pullChanges(
   let { cursor } = progress;
   for (;;) {
     const page = await fetchPage(backend, cursor);
-    if (page.restarted) {
+    if (page.restarted || isUnchecked) {
       await recover(replica, backend, page, keepsRegisters);
       return true;
     }

@@ -19,8 +19,8 @@ export async function runSyncPass({ replica, backend, refreshRole }: SyncLink): 
   await pruneHistory(replica);
   await pushWrites(replica, backend);
   const keepsRegisters = hasRole(await refreshRole(), 'foreman');
-  const wasRestored = await pullChanges(replica, backend, keepsRegisters);
-  if (wasRestored) await pushWrites(replica, backend);
+  const hasRequeued = await pullChanges(replica, backend, keepsRegisters);
+  if (hasRequeued) await pushWrites(replica, backend);
   await pruneHistory(replica);
   await uploadPoints(replica, backend);
   await replica.updateProgress({ lastSyncedAt: toInstant(replica.now()) });

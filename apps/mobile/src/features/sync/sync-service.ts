@@ -35,7 +35,8 @@ function schedulerFor(session: ActiveSession): Scheduler {
       }),
   });
   const stopFollowingSaves = replica.records.subscribe((state, before) => {
-    if (hasNewWrite(state, before)) created.syncSoon();
+    // A hidden tab sees the save too, and leaves it to the tab that made it.
+    if (isForeground() && hasNewWrite(state, before)) created.syncSoon();
   });
   return {
     ...created,

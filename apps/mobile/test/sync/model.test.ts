@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { checkPromises } from './model/promises';
+import { histories, historiesWithRestores } from './model/steps';
+import { createWorld } from './model/world';
+import { realServer, standInServer, type TestServer } from './support/servers';
+
+const seed = Number(process.env.MODEL_SEED ?? 20260316);
+const numRuns = Number(process.env.MODEL_RUNS ?? 300);
+
+async function play(server: TestServer, steps) {
+  const world = await createWorld(server);
+  for (const step of steps) await world.run(step);
+  await world.heal();
+  await checkPromises(world);
+
+  await world.discardAllRefused();
+  await checkPromises(world);
+  expect(world.phones.map(({ state }) => [...state.pending.values()])).toEqual(world.phones.map(() => []));
+}
+
+describe(
+  'whatever happens to devices and the network, no saved record is lost, doubled or silently changed',
+  { timeout: numRuns * 1000 },
+  () => {
+    it('against the stand-in', async () => {
+      await fc.assert(
+        fc.asyncProperty(histories, (steps) => play(standInServer(), steps)),
+        { seed, numRuns },
+      );
+    });
+
+    it('against a stand-in that is restored from backups', async () => {
+      const property = fc.asyncProperty(historiesWithRestores, (steps) => play(standInServer(), steps));
+      await fc.assert(property, { seed, numRuns: Math.ceil(numRuns / 3) });
+    });
+
+    it('against the real server', async ({ onTestFinished }) => {
+      const server = await realServer();
+      onTestFinished(() => server.stop());
+      // Shrinking would run into the server's limit on sign-ins.
+      const property = fc.asyncProperty(histories, (steps) => play(server, steps));
+      await fc.assert(property, { seed, numRuns: 12, endOnFailure: true });
+    });
+  },
+);

@@ -1,0 +1,61 @@
+import { expect, it } from 'vitest';
+import { crew } from './support/crew';
+import { checkedOut, siteDraft } from './support/drafts';
+import { FAULTS } from './support/faults';
+import { once, TestPhone } from './support/test-phone';
+
+it('sends again what a server restored from a backup has lost, or has older', async () => {
+  const { phone, syncedLoad, addLoad, log } = await crew();
+  const { shift, load } = await syncedLoad();
+  const restore = log.backUp();
+  await phone.replica.save('load', { ...load, quantity: 20 });
+  await addLoad(shift, { quantity: 12 });
+  await phone.replica.save('shift', checkedOut(shift));
+  await phone.sync();
+
+  restore();
+  await expect(phone.sync(once('/registers', FAULTS.lostReply))).rejects.toThrow();
+  await phone.sync();
+  expect([...log.records.load.values()].map(({ quantity }) => quantity)).toEqual([20, 12]);
+  expect(log.records.shift.get(shift.id).state).toBe('closed');
+  expect(phone.state).toMatchObject({ pending: new Map(), notices: [] });
+});
+
+it('gets a lost site back from the foreman’s phone, and then the entries that waited for it', async () => {
+  const { phone, foreman, checkIn, log } = await crew();
+  const restore = log.backUp();
+  const site = await foreman.replica.save('site', siteDraft('Quarry tip'));
+  await foreman.sync();
+  const shift = await checkIn(phone, { siteId: site.id });
+  await phone.sync();
+
+  restore();
+  await phone.sync();
+  expect(phone.state.sites.get(site.id)).toMatchObject({ name: 'Quarry tip', status: 'archived' });
+  expect(phone.state.pending.get(shift.id).refusal.code).toBe('unknown_reference');
+  await foreman.sync();
+  await phone.sync();
+  expect(phone.state.sites.get(site.id).status).toBe('active');
+  expect(log.records.shift.has(shift.id)).toBe(true);
+});
+
+it('notices the loss on a phone that never got as far as a cursor', async () => {
+  const { server, hire, checkIn, log } = await crew();
+  const restore = log.backUp();
+  const phone = await TestPhone.open(server, await hire('worker'));
+  const shift = await checkIn(phone);
+  await expect(phone.sync(once('/changes', FAULTS.lostRequest))).rejects.toThrow();
+
+  restore();
+  await phone.sync();
+  expect(log.records.shift.has(shift.id)).toBe(true);
+});
+
+it('starts the feed again when the server cannot read its cursor', async () => {
+  const { phone, syncedLoad, officeEdits } = await crew();
+  const { load } = await syncedLoad();
+  await officeEdits('load', load.id, { quantity: 21 });
+  await phone.replica.updateProgress({ cursor: 'nonsense' });
+  await phone.sync();
+  expect(phone.state.loads).toMatchObject([{ quantity: 21 }]);
+});

@@ -1,0 +1,75 @@
+import { expect, it } from 'vitest';
+import { createPlatform, launchApp } from '../store/app-harness';
+import { signedInDriver, wait } from '../store/signed-in-driver';
+import { checkedOut } from '../sync/support/drafts';
+
+async function checkedIn({ tracking = true, consents = true, mayLocate = true } = {}) {
+  const world = await signedInDriver();
+  const { app, office, platform, registers } = world;
+  platform.mayLocate = mayLocate;
+  await office.updateCompany({ trackingPolicy: 'optional' });
+  await app.syncNow();
+  if (consents) await app.acceptTrackingConsent();
+  const { shift } = await app.logLoad(registers, { tracking });
+  await wait(1);
+
+  async function fixAt(latitude: number, timestamp = Date.now()) {
+    const position = { coords: { latitude, longitude: 24.94, accuracy: 8 }, timestamp };
+    platform.positionListeners.forEach((tell) => tell(position));
+    await wait(1);
+  }
+  return { ...world, shift, fixAt };
+}
+
+it('records a tracked shift, passes over a stale cached fix, and uploads with the next sync', async () => {
+  const { app, fixAt, log } = await checkedIn();
+  expect(app.useTracking.getState().active).toBe(true);
+  await fixAt(61, Date.now() - 600_000);
+  await fixAt(60.17);
+  await fixAt(60.18);
+  expect(app.useSyncStatus.getState().waitingPoints).toBe(2);
+  await app.syncNow();
+  expect([...log.points.values()].map(({ lat }) => lat)).toEqual([60.17, 60.18]);
+});
+
+it.each([
+  ['the shift is untracked', { tracking: false }],
+  ['the user has not consented', { consents: false }],
+  ['permission is denied', { mayLocate: false }],
+])('does not track when %s', async (_, options) => {
+  const { app, platform } = await checkedIn(options);
+  expect([app.useTracking.getState().active, platform.positionListeners.size]).toEqual([false, 0]);
+  expect(await app.requestLocationPermission()).toBe(platform.mayLocate);
+});
+
+it.each([
+  ['check-out', ({ app, shift }) => app.saveRecord('shift', checkedOut(shift, 1))],
+  ['sign-out', ({ app }) => app.signOut()],
+  [
+    'deactivation',
+    ({ app, office, driver }) => office.updateMember(driver.id, { active: false }).then(app.syncNow),
+  ],
+  [
+    'a change of policy',
+    ({ app, office }) => office.updateCompany({ trackingPolicy: 'off' }).then(app.syncNow),
+  ],
+  ['leaving the app', ({ platform }) => platform.appListeners.forEach((tell) => tell('background'))],
+])('stops at %s', async (_, happen) => {
+  const world = await checkedIn();
+  expect(world.platform.positionListeners.size).toBe(1);
+  await happen(world);
+  expect(world.app.useTracking.getState().active).toBe(false);
+  await wait(120);
+  expect(world.platform.positionListeners.size).toBe(0);
+});
+
+it('resumes when the app reopens, but not on the same user’s other device', async () => {
+  const { relaunch, standIn, driver, shift } = await checkedIn();
+  expect((await relaunch()).useTracking.getState().active).toBe(true);
+
+  const other = await launchApp(createPlatform(), standIn);
+  await other.signInAs(driver.email);
+  await other.syncNow();
+  expect(other.useRecords.getState().shifts).toMatchObject([{ id: shift.id, tracking: true }]);
+  expect(other.useTracking.getState().active).toBe(false);
+});
