@@ -65,8 +65,3 @@ export async function tapTile(page: Page): Promise<void> {
   await expect(part(page, 'load-row')).toHaveCount(before + 1);
   await page.waitForTimeout(750);
 }
-
-/** Waits until the app is stored for opening with no network. */
-export async function readyForOffline(page: Page): Promise<void> {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-}
