@@ -7,11 +7,21 @@ import { ErrorFilter } from './http/error-filter';
 import { IntegrationModule } from './integration/integration.module';
 import { LOG, type Log } from './log';
 import { MetaModule } from './meta/meta.module';
+import { PointsModule } from './points/points.module';
+import { ReportsModule } from './reports/reports.module';
 import { SETTINGS, type Settings } from './settings';
 import { SyncModule } from './sync/sync.module';
 
 @Module({
-  imports: [AuthModule, CompanyModule, SyncModule, IntegrationModule, MetaModule],
+  imports: [
+    AuthModule,
+    CompanyModule,
+    SyncModule,
+    ReportsModule,
+    PointsModule,
+    IntegrationModule,
+    MetaModule,
+  ],
   providers: [{ provide: APP_FILTER, useClass: ErrorFilter }],
 })
 export class AppModule {

@@ -27,3 +27,7 @@ export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row.');
   return row;
 }
+
+export async function queryRow<Row>(db: Database, query: SQL): Promise<Row> {
+  return onlyRow(await queryRows<Row>(db, query));
+}

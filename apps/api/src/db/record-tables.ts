@@ -1,5 +1,6 @@
-import { ENTITIES, recordSchemas, type Entity } from '@earthworks/shared';
+import { ENTITIES, recordSchemas, type Entity, type Records } from '@earthworks/shared';
 import { sql, type SQL } from 'drizzle-orm';
+import { queryRows, type Database } from './database';
 import { rowJson, uuidArray } from './json-rows';
 import { loads, materials, shifts, sites, vehicles } from './schema';
 
@@ -32,4 +33,14 @@ export function recordsById(entity: Entity, companyId: string, ids: Iterable<str
     from unnest(${uuidArray(ids)}) as wanted(id),
       lateral (select * from ${table} where id = wanted.id offset 0) as ${table}
     where ${table.companyId} = ${companyId}`;
+}
+
+export async function readRecords<E extends Entity>(
+  db: Database,
+  entity: E,
+  companyId: string,
+  ids: Iterable<string>,
+): Promise<Records[E][]> {
+  const rows = await queryRows<{ record: Records[E] }>(db, recordsById(entity, companyId, ids));
+  return rows.map(({ record }) => record);
 }

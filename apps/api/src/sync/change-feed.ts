@@ -1,15 +1,20 @@
-import { instantSchema, type Entity, type pageQuerySchema } from '@earthworks/shared';
+import {
+  instantSchema,
+  type Change,
+  type ChangesPage,
+  type Entity,
+  type pageQuerySchema,
+} from '@earthworks/shared';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { onlyRow, queryRows, type Database } from '../db/database';
-import { jsonRows } from '../db/json-rows';
 import { RECORD_JSON, RECORD_TABLES } from '../db/record-tables';
 import { companies } from '../db/schema';
 import { decodeCursor, encodeCursor } from '../http/cursor';
 
 export type FeedQuery = z.output<typeof pageQuerySchema>;
 
-export interface FeedSource {
+interface FeedSource {
   entity: Entity;
   where?: SQL;
   /** Which of the records that existed when the feed began are sent. Without it, all are. */
@@ -22,14 +27,7 @@ export interface Feed {
   name: string;
   sources: FeedSource[];
   /** For `backlog`, should the feed begin now. */
-  floor: string;
-}
-
-export interface FeedPage<T> {
-  changes: T[];
-  cursor: string;
-  hasMore: boolean;
-  restarted: boolean;
+  floor?: string;
 }
 
 const changeNumber = z.int().nonnegative();
@@ -37,42 +35,49 @@ const positionSchema = z.object({
   epoch: z.string(),
   after: changeNumber,
   beganAt: changeNumber,
-  floor: instantSchema,
+  floor: instantSchema.optional(),
 });
-type Position = z.output<typeof positionSchema>;
+/** Up to `count` changes after a position, and none past `head`. */
+type Stretch = z.output<typeof positionSchema> & { head: number; count: number };
 
 /** One query for each run of changes that an index can serve by itself. */
-function nextChanges(
+function changesOf(
   companyId: string,
   source: FeedSource,
-  position: Position,
-  head: number,
-  count: number,
+  { after, beganAt, floor, head, count }: Stretch,
 ): SQL[] {
   const { entity, where = sql`true`, backlog } = source;
-  const { after, beganAt, floor } = position;
   const table = RECORD_TABLES[entity];
-  const mine = sql`company_id = ${companyId} and ${where}`;
   const between = (rows: SQL, from: number, to: number): SQL =>
     sql`(select change, ${entity}::text as entity, ${RECORD_JSON[entity]} as record from (
-      select * from ${rows} and change > ${from} and change <= ${to} order by change limit ${count}) as ${table})`;
+      select * from (${rows}) candidates where change > ${from} and change <= ${to} order by change limit ${count}
+    ) as ${table})`;
 
-  const all = sql`${table} where ${mine}`;
-  if (!backlog || after >= beganAt) return [between(all, after, head)];
+  const all = sql`select * from ${table} where company_id = ${companyId} and ${where}`;
+  if (!backlog || !floor || after >= beganAt) return [between(all, after, head)];
   // `offset 0` finds the backlog by time. By change number it would lie behind years of older records.
-  const recent = sql`(select * from ${all} and ${backlog(floor)} offset 0) as recent where true`;
-  return [between(recent, after, beganAt), between(all, beganAt, head)];
+  return [between(sql`${all} and ${backlog(floor)} offset 0`, after, beganAt), between(all, beganAt, head)];
+}
+
+async function readChanges(
+  db: Database,
+  feed: Feed,
+  stretch: Stretch,
+): Promise<(Change & { change: number })[]> {
+  if (stretch.after === stretch.head) return [];
+  const queries = feed.sources.flatMap((source) => changesOf(feed.companyId, source, stretch));
+  const rows = await queryRows<Change & { change: string | number }>(
+    db,
+    sql`select * from (${sql.join(queries, sql` union all `)}) merged order by change limit ${stretch.count}`,
+  );
+  return rows.map((row) => ({ ...row, change: Number(row.change) }));
 }
 
 /**
  * The next changes in the order of their commits. Every number up to the company's `lastChange`
  * is committed, and a record that changes again gets a higher one, so no reader misses anything.
  */
-export async function readFeed<T>(
-  db: Database,
-  feed: Feed,
-  { cursor, limit }: FeedQuery,
-): Promise<FeedPage<T>> {
+export async function readFeed(db: Database, feed: Feed, { cursor, limit }: FeedQuery): Promise<ChangesPage> {
   const { companyId, name } = feed;
   const given = cursor ? decodeCursor(cursor, positionSchema.extend({ name: z.literal(name) })) : null;
   const { epoch, head } = onlyRow(
@@ -84,23 +89,12 @@ export async function readFeed<T>(
   const restarted = given !== null && (given.epoch !== epoch || given.after > head);
   const position = given && !restarted ? given : { epoch, after: 0, beganAt: head, floor: feed.floor };
 
-  const queries = feed.sources.flatMap((source) => nextChanges(companyId, source, position, head, limit + 1));
-  const merged = sql`select * from (${sql.join(queries, sql` union all `)}) merged order by change limit ${limit + 1}`;
-  const { found } =
-    position.after === head
-      ? { found: [] }
-      : onlyRow(
-          await queryRows<{ found: { change: number; entity: Entity; record: unknown }[] }>(
-            db,
-            sql`select ${jsonRows(merged)} as found`,
-          ),
-        );
-
+  const found = await readChanges(db, feed, { ...position, head, count: limit + 1 });
   const page = found.slice(0, limit);
   const hasMore = found.length > limit;
   const after = (hasMore ? page.at(-1)?.change : undefined) ?? head;
   return {
-    changes: page.map(({ entity, record }) => ({ entity, record }) as T),
+    changes: page.map(({ entity, record }) => ({ entity, record }) as Change),
     cursor: encodeCursor({ ...position, name, after }),
     hasMore,
     restarted,

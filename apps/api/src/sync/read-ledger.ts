@@ -10,7 +10,7 @@ import {
 } from '@earthworks/shared';
 import { sql } from 'drizzle-orm';
 import type { Member } from '../auth/caller';
-import { onlyRow, queryRows, type Database } from '../db/database';
+import { queryRow, type Database } from '../db/database';
 import { jsonRows, jsonValues, uuidArray } from '../db/json-rows';
 import { IS_OPEN_SHIFT, RECORD_JSON, recordsById } from '../db/record-tables';
 import { shifts, users, writeLog } from '../db/schema';
@@ -40,7 +40,7 @@ export async function readLedger(tx: Database, { user, company }: Member, lookup
       from unnest(${uuidArray(lookups.writeIds)}) as wanted(id),
         lateral (select * from ${writeLog} where write_id = wanted.id offset 0) as logged
       where user_id = ${user.id} and company_id = ${company.id}`)} as log`;
-  const found = onlyRow(await queryRows<Found>(tx, query));
+  const found = await queryRow<Found>(tx, query);
 
   const records = emptyRecordMaps();
   for (const entity of ENTITIES) addRecords(records, entity, found[entity]);

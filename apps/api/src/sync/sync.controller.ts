@@ -9,7 +9,6 @@ import {
   startOfDay,
   syncReplySchema,
   syncRequestSchema,
-  type Change,
   type ChangesPage,
   type Registers,
   type UncheckedWrite,
@@ -67,7 +66,7 @@ export class SyncController {
     reply: changesPageSchema,
   })
   listChanges(@Caller() member: Member, @Input() query: FeedQuery): Promise<ChangesPage> {
-    return readFeed<Change>(this.db, deviceFeed(member), query);
+    return readFeed(this.db, deviceFeed(member), query);
   }
 
   @Route('GET /registers', {

@@ -1,0 +1,35 @@
+import {
+  pointsReplySchema,
+  pointsRequestSchema,
+  routeSchema,
+  type LocationPoint,
+  type PointsReply,
+  type ShiftRoute,
+} from '@earthworks/shared';
+import { Controller, Inject } from '@nestjs/common';
+import { Caller, type Member } from '../auth/caller';
+import { Input, PathId, Route } from '../http/route';
+import { PointsService } from './points.service';
+
+@Controller()
+export class PointsController {
+  constructor(@Inject(PointsService) private readonly points: PointsService) {}
+
+  @Route('POST /points', {
+    summary: 'Add location points to the caller’s own shifts',
+    access: 'worker',
+    input: pointsRequestSchema,
+    reply: pointsReplySchema,
+  })
+  addPoints(
+    @Caller() member: Member,
+    @Input() { points }: { points: LocationPoint[] },
+  ): Promise<PointsReply> {
+    return this.points.add(member, points);
+  }
+
+  @Route('GET /shifts/:id/points', { summary: 'A shift’s route', access: 'foreman', reply: routeSchema })
+  readRoute(@Caller() member: Member, @PathId() id: string): Promise<ShiftRoute> {
+    return this.points.routeOf(member, id);
+  }
+}

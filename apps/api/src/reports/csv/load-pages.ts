@@ -1,0 +1,53 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import type { Load } from '@earthworks/shared';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { onlyRow, queryRow, type Database } from '../../db/database';
+import { jsonValues } from '../../db/json-rows';
+import { RECORD_JSON } from '../../db/record-tables';
+import { companies, loads } from '../../db/schema';
+import { readNames, type Names } from '../names';
+
+const PAGE_SIZE = 1000;
+
+const packIds = (ids: string[]): Buffer => Buffer.from(ids.join('').replaceAll('-', ''), 'hex');
+
+async function readLoads(db: Database, where: SQL, limit: number | null): Promise<Load[]> {
+  const rows = sql`select * from ${loads} where ${where} order by at, id limit ${limit}`;
+  const query = sql`select ${jsonValues(sql`select ${RECORD_JSON.load} from (${rows}) as ${loads} order by at, id`)} as found`;
+  return (await queryRow<{ found: Load[] }>(db, query)).found;
+}
+
+/**
+ * Every matching load once, oldest first, a page at a time. A transaction would keep phones out of
+ * the embedded database for the whole download, so there is none. Instead a load that is corrected
+ * meanwhile, and so could slip behind the pages or reappear ahead of them, is dealt with at the end.
+ */
+export async function* loadPages(
+  db: Database,
+  companyId: string,
+  where: SQL,
+): AsyncGenerator<{ page: Load[]; names: Names }> {
+  const { head } = onlyRow(
+    await db.select({ head: companies.lastChange }).from(companies).where(eq(companies.id, companyId)),
+  );
+  const names = await readNames(db, companyId);
+  const sentIds: Buffer[] = [];
+
+  let isLater = sql`true`;
+  for (;;) {
+    const page = await readLoads(db, sql`${where} and change <= ${head} and ${isLater}`, PAGE_SIZE);
+    const last = page.at(-1);
+    if (!last) break;
+    isLater = sql`(at, id) > (${last.at}::timestamptz, ${last.id}::uuid)`;
+    sentIds.push(packIds(page.map(({ id }) => id)));
+    yield { page, names };
+    await letRequestsIn();
+  }
+
+  const corrected = await readLoads(db, sql`${where} and change > ${head} and edited_by is not null`, null);
+  const unsent = corrected.filter(({ id }) => {
+    const packed = packIds([id]);
+    return !sentIds.some((ids) => ids.includes(packed));
+  });
+  if (unsent.length > 0) yield { page: unsent, names: await readNames(db, companyId) };
+}
