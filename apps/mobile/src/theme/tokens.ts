@@ -24,6 +24,7 @@ export const typeScale = {
   figure: { ...tabular, fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   amount: { ...tabular, fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
+  action: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
   strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },

@@ -49,7 +49,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Text variant={size === 'large' ? 'amount' : 'strong'} tone={tone} style={styles.label}>
+      <Text variant={size === 'large' ? 'action' : 'strong'} tone={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>

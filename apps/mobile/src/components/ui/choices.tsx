@@ -69,7 +69,12 @@ export const Chips = <T,>(props: Props<T>): ReactElement => <Choices {...props} 
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
-  track: { borderRadius: radii.md, backgroundColor: palette.muted },
+  track: {
+    borderRadius: radii.md + 1,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.muted,
+  },
   cloud: { gap: space.sm },
   choice: {
     flexDirection: 'row',
@@ -85,7 +90,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: 'transparent',
   },
   segment: { paddingHorizontal: space.sm },
-  chip: { paddingHorizontal: space.md, backgroundColor: palette.muted },
+  chip: { paddingHorizontal: space.md, borderColor: palette.divider, backgroundColor: palette.muted },
   selected: { borderColor: palette.accent, backgroundColor: palette.accentTint },
   label: { textAlign: 'center' },
 }));

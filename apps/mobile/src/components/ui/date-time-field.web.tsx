@@ -32,12 +32,12 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
           boxSizing: 'border-box',
           width: '100%',
           minHeight: touchSize.glove,
-          paddingInline: space.md,
+          paddingInline: `${space.sm + 2}px ${space.xs}px`,
           border: `1px solid ${field.error ? palette.danger : palette.outline}`,
           borderRadius: radii.md,
           background: palette.surface,
           color: palette.text,
-          font: `${typeScale.amount.fontSize}px ${typeScale.amount.fontFamily}`,
+          font: `${typeScale.strong.fontSize}px ${typeScale.strong.fontFamily}`,
           opacity: field.disabled ? 0.45 : 1,
         }}
       />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Head from 'expo-router/head';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidths, space, themedStyles, type PageWidth } from '@/theme';
 import { IconButton } from './button';
@@ -61,7 +61,7 @@ export function Screen({
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
+              <Text variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                 {subtitle}
               </Text>
             )}
@@ -95,7 +95,8 @@ const useStyles = themedStyles((palette) => ({
   content: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: {
     gap: space.sm,
-    maxHeight: '60%',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.divider,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.md,

@@ -48,7 +48,11 @@ export function Banner({
   onPress,
   testID,
 }: BannerProps): ReactElement {
-  const style = [styles.banner, { backgroundColor: usePalette()[LOOKS[tone].ground] }];
+  const style = [
+    styles.banner,
+    Boolean(action) && styles.withAction,
+    { backgroundColor: usePalette()[LOOKS[tone].ground] },
+  ];
   const content = (
     <>
       <Icon name={icon ?? LOOKS[tone].icon} tone={tone} />
@@ -83,5 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radii.lg,
   },
+  withAction: { paddingRight: 0 },
   message: { paddingVertical: space.sm + 3 },
 });

@@ -9,6 +9,8 @@ type Cargo = Pick<Load, 'materialId' | 'direction' | 'otherSiteId'>;
 
 export interface Wording {
   name: (entity: RegisterEntity, id: string) => string;
+  /** Such as " → Quarry tip", or nothing. */
+  otherEnd: (load: Cargo) => string;
   /** Such as "out → Quarry tip". */
   movement: (load: Cargo) => string;
   /** Such as "12 m³ Clay · out → Quarry tip". */
@@ -36,13 +38,13 @@ export function useWording(): Wording {
     const entry = registers[entity].get(id);
     return entry ? registerName(entry) : t('common.unknown');
   };
-  const movement: Wording['movement'] = ({ direction, otherSiteId }) => {
-    const word = t(`directions.${direction}`);
-    return otherSiteId ? `${word} ${direction === 'out' ? '→' : '←'} ${name('site', otherSiteId)}` : word;
-  };
+  const otherEnd: Wording['otherEnd'] = ({ direction, otherSiteId }) =>
+    otherSiteId ? ` ${direction === 'out' ? '→' : '←'} ${name('site', otherSiteId)}` : '';
+  const movement: Wording['movement'] = (load) => `${t(`directions.${load.direction}`)}${otherEnd(load)}`;
 
   return {
     name,
+    otherEnd,
     movement,
     load: (load) =>
       dotted(

@@ -32,6 +32,7 @@ export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
   const loads = useRecords((state) => state.loads);
   const { loadId, entered, enter, clear } = useKeptDraft(shift.id);
 
+  const isStarted = Object.keys(entered).length > 0;
   const [last] = loads;
   const filled: LoadDraft = {
     vehicleId: null,
@@ -65,7 +66,7 @@ export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
 
   // The second half of a double tap would meet the cleared form and complain about it.
   function pressSave(): void {
-    if (isFirstTap() || Object.keys(entered).length > 0) action.run(save);
+    if (isFirstTap() || isStarted) action.run(save);
   }
 
   const error = action.error ?? check.summary;
@@ -76,7 +77,8 @@ export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
       action={<Button kind="secondary" size="pill" label={t('common.done')} onPress={goBack} />}
       footer={
         <>
-          {error ? <ErrorBanner error={error} /> : <SavedLine shiftId={shift.id} />}
+          <ErrorBanner error={error} />
+          {!error && !isStarted && <SavedLine shiftId={shift.id} />}
           <Inline>
             {last && (
               <Fill>

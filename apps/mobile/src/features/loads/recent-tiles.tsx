@@ -1,7 +1,7 @@
 import type { Shift } from '@earthworks/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Icon, Inline, signal, Text, Touchable } from '@/components/ui';
 import { errorText } from '@/features/common/error-text';
 import { useWording } from '@/features/common/use-wording';
@@ -11,6 +11,9 @@ import { radii, space, themedStyles } from '@/theme';
 import { logLoad } from './log-load';
 import { combinationKey, combinationOf, recentCombinations, type Combination } from './recent-loads';
 import { useDoubleTapGuard } from './use-double-tap-guard';
+
+// With long names or large text the tiles scroll, and leave room for the day above them.
+const MAX_SHARE_OF_SCREEN = 0.3;
 
 interface Props {
   shift: Shift;
@@ -49,16 +52,22 @@ const Tile = memo(function Tile({ shift, onOutcome, ...load }: Props & Combinati
       style={styles.tile}
     >
       <Inline spread gap="xs">
-        <Text variant="heading">{format.quantity(load.quantity, load.unit)}</Text>
-        <Icon name="add-circle" size={26} tone="accent" />
+        <Text variant="heading">
+          {format.quantity(load.quantity, load.unit)}
+          <Text tone="secondary">{` ${t(`directions.${load.direction}`)}`}</Text>
+        </Text>
+        <Icon name="add-circle" size={24} tone="accent" />
       </Inline>
-      <Text>{dotted(wording.name('material', load.materialId), wording.movement(load), otherVehicle)}</Text>
+      <Text>
+        {dotted(`${wording.name('material', load.materialId)}${wording.otherEnd(load)}`, otherVehicle)}
+      </Text>
     </Touchable>
   );
 });
 
 export function RecentTiles(props: Props): ReactElement | null {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const loads = useRecords((state) => state.loads);
   const registers = {
     sites: useRecords((state) => state.sites),
@@ -68,7 +77,10 @@ export function RecentTiles(props: Props): ReactElement | null {
   const combinations = recentCombinations(loads, props.shift.siteId, registers);
   if (combinations.length === 0) return null;
   return (
-    <ScrollView style={styles.scroller} contentContainerStyle={styles.grid}>
+    <ScrollView
+      style={[styles.scroller, { maxHeight: height * MAX_SHARE_OF_SCREEN }]}
+      contentContainerStyle={styles.grid}
+    >
       {combinations.map((combination) => (
         <Tile key={combinationKey(combination)} {...props} {...combination} />
       ))}
@@ -77,7 +89,7 @@ export function RecentTiles(props: Props): ReactElement | null {
 }
 
 const useStyles = themedStyles((palette) => ({
-  scroller: { flexGrow: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexBasis: '40%',

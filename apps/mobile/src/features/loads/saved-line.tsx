@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { Banner, Button, ErrorBanner } from '@/components/ui';
 import { useAction } from '@/features/common/use-action';
 import { useWording } from '@/features/common/use-wording';
+import { useFormat } from '@/i18n/format';
 import { undoLoad, useLastLogged } from './log-load';
 
 /** Confirms the latest save in this shift, and offers to take it back. */
 export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const wording = useWording();
   const action = useAction();
   const load = useLastLogged((state) => (state.load?.shiftId === shiftId ? state.load : null));
@@ -29,7 +31,9 @@ export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
           testID="saved-line"
           tone={load.deleted ? 'secondary' : 'accent'}
           icon={load.deleted ? 'arrow-undo' : undefined}
-          text={t(load.deleted ? 'load.undone' : 'load.saved', { load: wording.load(load) })}
+          text={t(load.deleted ? 'load.undone' : 'load.saved', {
+            load: `${format.quantity(load.quantity, load.unit)} ${wording.name('material', load.materialId)}`,
+          })}
           action={undo}
         />
       )}

@@ -25,8 +25,8 @@ export function ShiftRow({ shift, detail, marks }: Props): ReactElement {
     <Row
       testID="shift-row"
       icon="time-outline"
-      title={wording.name('site', shift.siteId)}
-      detail={dotted(wording.span(shift), breakText, detail)}
+      title={wording.span(shift)}
+      detail={dotted(detail, wording.name('site', shift.siteId), breakText)}
       value={worked ? wording.hours(worked.hours) : undefined}
       marks={
         (!worked || isRefused || Boolean(marks)) && (

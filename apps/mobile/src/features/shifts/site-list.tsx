@@ -8,18 +8,22 @@ import { useRecords } from '@/store/records';
 interface Props {
   value: string | null;
   onChange: (siteId: string) => void;
+  /** The site being left. */
+  exceptId?: string;
   /** The rest of the form, above the list. */
   children: ReactNode;
   footer?: ReactNode;
 }
 
 /** The sites to check in at, the worker's recent ones first. */
-export function SiteList({ value, onChange, children, footer }: Props): ReactElement {
+export function SiteList({ value, onChange, exceptId, children, footer }: Props): ReactElement {
   const { t } = useTranslation();
   const sites = useRecords((state) => state.sites);
   const shifts = useRecords((state) => state.shifts);
   const [query, setQuery] = useState('');
-  const options = pickableOptions(sites, { recentIds: shifts.map((shift) => shift.siteId) });
+  const options = pickableOptions(sites, { recentIds: shifts.map((shift) => shift.siteId) }).filter(
+    (option) => option.value !== exceptId,
+  );
   const found = options.filter(({ label, detail }) => matchesSearch(query, label, detail));
 
   return (

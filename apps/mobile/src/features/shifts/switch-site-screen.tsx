@@ -65,7 +65,7 @@ export function SwitchSiteScreen({ shift }: { shift: Shift }): ReactElement {
         </>
       }
     >
-      <SiteList value={siteId} onChange={(id) => change({ siteId: id })}>
+      <SiteList value={siteId} exceptId={shift.siteId} onChange={(id) => change({ siteId: id })}>
         <VehicleAndTime
           choices={choices}
           onChange={change}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen, Section } from '@/components/ui';
 import { useToday } from '@/features/common/clock';
 import { LoadRow } from '@/features/loads/load-row';
-import { MaterialTotals } from '@/features/loads/material-totals';
 import { loadsOnDay } from '@/features/loads/recent-loads';
 import { useOpenShift } from '@/features/shifts/open-shift';
 import { SyncBanner } from '@/features/sync/sync-banner';
@@ -12,6 +11,7 @@ import { useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
 import { LoadControls } from './load-controls';
+import { MaterialTotals } from './material-totals';
 import { OffShiftPanel } from './off-shift-panel';
 import { ShiftPanel } from './shift-panel';
 
@@ -57,7 +57,7 @@ export function TodayScreen(): ReactElement {
         <>
           <MaterialTotals loads={loads} />
           {/* One day is short enough to draw whole, and a save then adds one row and redraws none. */}
-          <Section label={t('today.loads')}>
+          <Section>
             {loads.map((load) => (
               <LoadRow key={load.id} load={load} />
             ))}

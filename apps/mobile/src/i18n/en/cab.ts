@@ -6,7 +6,7 @@ export const cab = {
     onShift: 'On shift',
     loads: 'Loads',
     shifts: 'Shifts',
-    totals: 'Totals',
+
     noLoads: 'No loads yet',
     noLoadsOnShift: 'Log the first one below. After that, one tap saves another like it.',
     noLoadsOffShift: 'Check in at a site to start logging.',

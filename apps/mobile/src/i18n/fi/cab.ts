@@ -6,7 +6,7 @@ export const cab = {
     onShift: 'Kesto',
     loads: 'Kuormat',
     shifts: 'Vuorot',
-    totals: 'Yhteensä',
+
     noLoads: 'Ei vielä kuormia',
     noLoadsOnShift: 'Kirjaa ensimmäinen alta. Sen jälkeen samanlainen tallentuu yhdellä napautuksella.',
     noLoadsOffShift: 'Aloita vuoro työmaalla, niin voit kirjata kuormia.',
