@@ -3,6 +3,7 @@ import { StorageError } from './errors';
 import { encode } from './format';
 import type { KeyValueStore } from './key-value';
 import type { OwnerKeys } from './keys';
+import { createWriteGuard } from './write-guard';
 
 /** Returns the entry to store, the same one to leave it, or undefined to remove it. */
 export type EntryChange = (entry: Entry | undefined) => Entry | undefined;
@@ -26,6 +27,7 @@ export async function openEntryTable(
 ): Promise<EntryTable> {
   const entries = new Map<string, Entry>();
   const texts = new Map<string, string>();
+  const guard = createWriteGuard();
   let isClosed = false;
 
   const keyOf = (id: string): string => keys.entries + id;
@@ -53,7 +55,8 @@ export async function openEntryTable(
 
   async function reload(key: string | null): Promise<void> {
     const ids = key ? [idOf(key)] : [...texts.keys(), ...(await storage.keys(keys.entries)).map(idOf)];
-    mirror(await readTexts(ids));
+    await apply(ids.filter(guard.guards).map((id) => [id, (entry) => entry]));
+    mirror(await readTexts(ids.filter((id) => !guard.guards(id))));
   }
 
   // Changes start from storage, not memory, since another tab may have been there first.
@@ -61,10 +64,13 @@ export async function openEntryTable(
     const before = await readTexts(updates.map(([id]) => id));
     const after = new Map(before);
     const unreadable: [string, string][] = [];
+    const queuedHere = new Set<string>();
     for (const [id, change] of updates) {
       const text = after.get(id);
       const entry = decodeEntry(text);
-      const next = change(entry);
+      const repaired = guard.repaired(id, entry);
+      const next = change(repaired);
+      if (next?.write && next.write.id !== repaired?.write?.id) queuedHere.add(id);
       if (next === entry) continue;
       if (text && !entry) unreadable.push([`${keys.setAside}${id}|${newId()}`, text]);
       after.set(id, next ? encode(next) : null);
@@ -75,6 +81,7 @@ export async function openEntryTable(
     await storage.remove(changed.flatMap(([id, text]) => (text === null ? [keyOf(id)] : [])));
     await storage.write(changed.flatMap(([id, text]) => (text === null ? [] : [[keyOf(id), text]])));
     mirror(after);
+    for (const id of after.keys()) guard.note(id, entries.get(id), queuedHere.has(id));
   }
 
   const stopWatching = storage.watch((key) => {

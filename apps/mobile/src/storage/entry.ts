@@ -20,6 +20,8 @@ export interface Entry {
   /** The server's version, as last heard. */
   confirmed?: LocalRecord;
   write?: QueuedWrite;
+  /** How many writes this device has queued for the record. */
+  writeCount?: number;
   notice?: { mine: LocalRecord; theirs: LocalRecord };
   /** Set on a shift that was checked in on this device. */
   startedHere?: true;

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from './key-value';
 
-// Plain HTTP has no Web Locks. localStorage is synchronous, so a task then still runs in one turn of its tab.
+// Plain HTTP has no Web Locks. The write guard keeps saves safe without them.
 export const lockAcrossTabs: KeyValueStore['exclusive'] = async (task) =>
   'locks' in navigator ? await navigator.locks.request('earthworks-storage', task) : task();
 

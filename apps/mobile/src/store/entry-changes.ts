@@ -49,7 +49,8 @@ function withNotice(entry: Entry, replaced: LocalRecord): Entry {
 
 export function queued(entry: Entry, payload: Payloads[Entity], writeId: string): Entry {
   const replaces = entry.write ? [...entry.write.replaces, entry.write.id].slice(-MAX_REPLACED_WRITES) : [];
-  return { ...entry, write: { id: writeId, payload, replaces, attempts: 0, refusal: null } };
+  const write = { id: writeId, payload, replaces, attempts: 0, refusal: null };
+  return { ...entry, write, writeCount: (entry.writeCount ?? 0) + 1 };
 }
 
 /** A form that was opened before the check-out must not undo it. */

@@ -86,3 +86,28 @@ it('lets two tabs save at once, see each other’s records, and send them once',
   await Promise.all([phone.sync(), tab.sync()]);
   expect([log.records.load.size, phone.state.pending.size, tab.state.pending.size]).toEqual([4, 0, 0]);
 });
+
+it('puts back an edit that another tab, with a lagging view of storage, has overwritten', async () => {
+  const { phone, syncedLoad, log } = await crew();
+  const { load } = await syncedLoad();
+  const staleView = [...phone.disk.texts].filter(([key]) => key.endsWith(load.id));
+  await phone.replica.save('load', { ...load, quantity: 20 });
+  await phone.disk.open().write(staleView);
+  await phone.disk.settled();
+
+  await phone.restart();
+  await phone.sync();
+  expect(log.records.load.get(load.id).quantity).toBe(20);
+});
+
+it('lets one tab finish sending what a foreman saved in another', async () => {
+  const { server, foreman, syncedLoad, log } = await crew();
+  const { load } = await syncedLoad();
+  const tab = await TestPhone.open(server, foreman.session, foreman.disk);
+  await foreman.replica.save('load', { ...load, quantity: 21 }, load);
+  await foreman.disk.settled();
+  await tab.sync();
+  await tab.sync();
+  expect([foreman.state.pending.size, tab.state.pending.size]).toEqual([0, 0]);
+  expect([log.records.load.get(load.id).quantity, foreman.state.notices]).toEqual([21, []]);
+});

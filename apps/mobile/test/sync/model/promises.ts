@@ -36,7 +36,7 @@ function checkSave({ phone, entity, record, replaced }: Save, onServer: OnServer
     assert.ok(!replaced.has(contentOf(entity, final)), 'an edit lost to what it replaced');
 }
 
-function checkAgreement(phone: TestPhone, onServer: OnServer) {
+function checkAgreement(phone: TestPhone, onServer: OnServer, { witness }: World) {
   const { pending, shifts, loads, sites } = phone.state;
   const shown = { shift: shifts, load: loads, site: [...sites.values()] };
   for (const entity of ['shift', 'load', 'site'] as const) {
@@ -49,6 +49,9 @@ function checkAgreement(phone: TestPhone, onServer: OnServer) {
   }
   for (const [id, { refusal, payload }] of pending) {
     assert.ok(isVisiblyRefused(phone, id), 'a write is stuck without a badge');
+    if (refusal?.code === 'unknown_shift' && !witness.wasRestored) {
+      assert.ok(witness.discardedDeletions.has(payload.shiftId), 'a load was left without its shift');
+    }
     if (refusal?.code !== 'shift_already_open') continue;
     const isBlocked = onServer.shift.some((shift) => shift.userId === payload.userId && isOpenShift(shift));
     assert.ok(isBlocked, 'a shift still waits for one that has been closed');
@@ -65,5 +68,5 @@ export async function checkPromises(world: World) {
     'the server has a record that nobody saved',
   );
   for (const save of world.witness.lastSaves) checkSave(save, onServer, world);
-  for (const phone of world.phones) checkAgreement(phone, onServer);
+  for (const phone of world.phones) checkAgreement(phone, onServer, world);
 }

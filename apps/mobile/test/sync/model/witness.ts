@@ -23,6 +23,7 @@ export class Witness {
   lastSaves: Save[] = [];
   everSavedIds = new Set<string>();
   everStored = new Set<string>();
+  discardedDeletions = new Set<string>();
   wasRestored = false;
   private lineage = new Map<string, Set<string>>();
   private stamps = new Map<TestPhone, Map<string, string>>();

@@ -1,4 +1,4 @@
-import { addMinutes, isOpenShift } from '@earthworks/shared';
+import { addMinutes, HOUR_MS, isOpenShift } from '@earthworks/shared';
 import { ApiError, NetworkError } from '@/backend/errors';
 import { StorageError } from '@/storage/errors';
 import { checkedOut, loadDraft, shiftDraft, siteDraft } from '../support/drafts';
@@ -9,7 +9,7 @@ import { Witness } from './witness';
 
 const choose = <T>(items: readonly T[], pick: number): T | undefined => items[pick % items.length];
 
-/** Three devices and a foreman's, and what happens to them. The seats are those of SEATS. */
+/** Three devices and a foreman's, and what happens to them. `phones` is in the order of SEATS in steps.ts. */
 export async function createWorld(server: TestServer & { advance?; standIn? }) {
   const { admin, office, registers, hire } = await foundCompany(server);
   const [driver1, driver2] = [await hire('worker'), await hire('worker')];
@@ -90,7 +90,8 @@ export async function createWorld(server: TestServer & { advance?; standIn? }) {
   }
 
   async function discard(phone: TestPhone, recordId: string) {
-    const { id } = phone.state.pending.get(recordId);
+    const { id, payload } = phone.state.pending.get(recordId);
+    if (payload.deleted) witness.discardedDeletions.add(recordId);
     await phone.replica.discard(recordId).catch(() => phone.restart());
     if (phone.state.pending.get(recordId)?.id !== id) witness.discarded(phone, recordId);
   }
@@ -162,6 +163,11 @@ export async function createWorld(server: TestServer & { advance?; standIn? }) {
     for (let round = 0; round < 4; round++) for (const phone of phones) await sync(phone);
     for (const phone of phones) await phone.disk.settled();
   }
+
+  // Every history begins in mid-shift, with one of the driver's clocks fast.
+  await run({ kind: 'addLoad', seat: 0, pick: 0 });
+  for (const phone of phones) await sync(phone);
+  otherPhone.clockSkewMs = HOUR_MS;
 
   return {
     phones,
