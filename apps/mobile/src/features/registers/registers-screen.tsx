@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
+  Banner,
   Button,
   EmptyState,
   List,
@@ -30,6 +31,7 @@ import {
 import { PendingBadge } from '@/features/sync/pending-badge';
 import { dotted } from '@/i18n/format';
 import { useRecords } from '@/store/records';
+import { useSyncStatus } from '@/store/sync-status';
 
 const ICONS: Record<RegisterEntity, IconName> = {
   site: 'location-outline',
@@ -77,6 +79,7 @@ export function RegistersScreen(): ReactElement {
   const [entity, setEntity] = useState<RegisterEntity>('site');
   const [query, setQuery] = useState('');
   const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
+  const hasSyncedOnce = useSyncStatus((status) => status.hasSyncedOnce);
   const found = [...register.values()]
     .filter((entry) => matchesSearch(query, registerName(entry), registerDetail(entry)))
     .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || byName(a, b));
@@ -109,7 +112,9 @@ export function RegistersScreen(): ReactElement {
           </>
         }
         footer={
-          register.size === 0 ? (
+          register.size === 0 && !hasSyncedOnce ? (
+            <Banner icon="cloud-download-outline" text={t('setup.notFetched')} />
+          ) : register.size === 0 ? (
             <EmptyState
               icon={ICONS[entity]}
               title={t(`registers.${entity}.empty`)}

@@ -11,15 +11,16 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, FilterPill, List, Screen, Segmented, Stat } from '@/components/ui';
+import { Banner, EmptyState, FilterPill, Screen, Segmented, Stat } from '@/components/ui';
 import { QueryStatus } from '@/features/common/query-status';
 import { useFormat } from '@/i18n/format';
 import { backend } from '@/store/session';
-import { billingLines, sumWorked } from './billing-lines';
-import { BillingRow, PeriodHeading } from './billing-rows';
+import { BillingRow } from './billing-row';
+import { sumWorked, withWorkerSums } from './billing-sums';
 import { ExportButton } from './export-button';
 import { Figures, UnitTotals } from './figures';
 import { Filters } from './filters';
+import { PeriodList } from './period-list';
 import { useReportDates } from './use-report-dates';
 
 function Overview({ summary, range }: { summary: Summary; range: DayRange }): ReactElement {
@@ -82,15 +83,11 @@ export function BillingScreen(): ReactElement {
         />
       }
     >
-      <List
-        data={billingLines(summary?.rows ?? [])}
-        keyExtractor={(line) =>
-          typeof line === 'string' ? line : `${line.period} ${'siteId' in line ? line.siteId : line.userId}`
-        }
-        getItemType={(line) => typeof line}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? <PeriodHeading period={item} /> : <BillingRow row={item} />
-        }
+      <PeriodList
+        rows={withWorkerSums(summary?.rows ?? [])}
+        periodOf={(row) => row.period}
+        keyOf={(row) => `${row.period} ${'siteId' in row ? row.siteId : row.userId}`}
+        renderRow={(row) => <BillingRow row={row} />}
         header={
           <>
             <Segmented

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Inline, Stat } from '@/components/ui';
-import { useFormat } from '@/i18n/format';
+import { useFormat, type Format } from '@/i18n/format';
 import { space } from '@/theme';
 
 /** A report's `Stat`s, side by side. */
@@ -17,6 +17,10 @@ export function Figures({ children }: { children: ReactNode }): ReactElement {
 
 export const countOf = (totals: readonly Total[]): number =>
   totals.reduce((sum, { count }) => sum + count, 0);
+
+/** A line for each unit. */
+export const stacked = (totals: readonly Total[], format: Format): string =>
+  totals.map(({ quantity, unit }) => format.quantity(quantity, unit)).join('\n');
 
 /** One figure for each unit, under its count of loads. */
 export function UnitTotals({ totals }: { totals: readonly Total[] }): ReactElement[] {

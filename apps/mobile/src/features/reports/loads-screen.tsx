@@ -8,14 +8,15 @@ import {
 } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FilterPill, List, Row, Screen } from '@/components/ui';
+import { EmptyState, FilterPill, Row, Screen } from '@/components/ui';
 import { useWording } from '@/features/common/use-wording';
 import { LoadRow } from '@/features/loads/load-row';
 import { dotted, useFormat } from '@/i18n/format';
 import { backend, useMember } from '@/store/session';
 import { ExportButton } from './export-button';
-import { countOf, Figures, UnitTotals } from './figures';
+import { countOf, Figures, stacked, UnitTotals } from './figures';
 import { Filters, PersonPill, RegisterPill } from './filters';
+import { PeriodList } from './period-list';
 import { useReportDates } from './use-report-dates';
 import { useSearch } from './use-search';
 
@@ -60,7 +61,7 @@ export function LoadsScreen(): ReactElement {
       testID="group-row"
       title={groupBy === 'day' ? format.day(group.key) : group.label}
       detail={t('common.loads', { count: countOf(group.totals) })}
-      value={group.totals.map(({ quantity, unit }) => format.quantity(quantity, unit)).join('\n')}
+      value={stacked(group.totals, format)}
       onPress={() => showLoadsOf(group)}
     />
   );
@@ -69,7 +70,6 @@ export function LoadsScreen(): ReactElement {
     <LoadRow
       load={load}
       detail={dotted(
-        format.day(dayOf(load.at, timeZone)),
         search.nameOf(load.userId),
         wording.name('vehicle', load.vehicleId),
         wording.name('site', load.siteId),
@@ -92,11 +92,11 @@ export function LoadsScreen(): ReactElement {
         />
       }
     >
-      <List
-        data={rows}
-        keyExtractor={(row) => ('key' in row ? row.key : row.id)}
-        getItemType={(row) => ('key' in row ? 'group' : 'load')}
-        renderItem={({ item }) => ('key' in item ? groupRow(item) : loadRow(item))}
+      <PeriodList
+        rows={rows}
+        periodOf={(row) => ('key' in row ? null : dayOf(row.at, timeZone))}
+        keyOf={(row) => ('key' in row ? row.key : row.id)}
+        renderRow={(row) => ('key' in row ? groupRow(row) : loadRow(row))}
         onEndReached={groupBy ? undefined : search.loadMore}
         header={
           <>

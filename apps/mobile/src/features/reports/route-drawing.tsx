@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
+import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 import { Column, Inline, Section, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useMember } from '@/store/session';
@@ -36,7 +36,7 @@ function StartMark({ x, y }: Position): ReactElement {
 }
 
 function EndMark({ x, y }: Position): ReactElement {
-  return <Rect x={x - 4.5} y={y - 4.5} width={9} height={9} fill={usePalette().text} />;
+  return <Path d={`M${x} ${y} m-4.5 -4.5 h9 v9 h-9 z`} fill={usePalette().text} />;
 }
 
 function KeyLine({ text, children }: { text: string; children: ReactNode }): ReactElement {
@@ -93,4 +93,6 @@ export function RouteDrawing({
   );
 }
 
-const styles = StyleSheet.create({ canvas: { width: '100%', aspectRatio: 1 } });
+const styles = StyleSheet.create({
+  canvas: { alignSelf: 'center', width: '100%', maxWidth: 400, aspectRatio: 1 },
+});

@@ -1,17 +1,16 @@
 import { dayOf, type DayRange, type ShiftRow as FoundShift } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, EmptyState, List, Screen } from '@/components/ui';
+import { Badge, EmptyState, Screen } from '@/components/ui';
 import { ShiftRow } from '@/features/shifts/shift-row';
-import { dotted, useFormat } from '@/i18n/format';
 import { backend, useMember } from '@/store/session';
 import { Filters, PersonPill, RegisterPill } from './filters';
+import { PeriodList } from './period-list';
 import { useReportDates } from './use-report-dates';
 import { useSearch } from './use-search';
 
 export function ShiftsScreen({ initialRange }: { initialRange?: DayRange }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { timeZone } = useMember().company;
   const dates = useReportDates(initialRange ?? 'thisWeek');
   const [siteId, setSiteId] = useState<string>();
@@ -27,7 +26,7 @@ export function ShiftsScreen({ initialRange }: { initialRange?: DayRange }): Rea
   const shiftRow = (shift: FoundShift): ReactElement => (
     <ShiftRow
       shift={shift}
-      detail={dotted(format.day(dayOf(shift.startAt, timeZone)), search.nameOf(shift.userId))}
+      detail={search.nameOf(shift.userId)}
       marks={
         (shift.overlapping || shift.noTracking) && (
           <>
@@ -43,10 +42,11 @@ export function ShiftsScreen({ initialRange }: { initialRange?: DayRange }): Rea
 
   return (
     <Screen title={t('office.shifts')} subtitle={dates.text} width="list" scroll={false}>
-      <List
-        data={search.pages.flatMap(({ shifts }) => shifts)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => shiftRow(item)}
+      <PeriodList
+        rows={search.pages.flatMap(({ shifts }) => shifts)}
+        periodOf={({ startAt }) => dayOf(startAt, timeZone)}
+        keyOf={({ id }) => id}
+        renderRow={shiftRow}
         onEndReached={search.loadMore}
         header={
           <Filters dates={dates}>

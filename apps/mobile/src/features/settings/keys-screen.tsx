@@ -12,6 +12,7 @@ import {
   FormTextField,
   Screen,
   Section,
+  SectionLabel,
   Text,
 } from '@/components/ui';
 import { QueryStatus } from '@/features/common/query-status';
@@ -66,12 +67,15 @@ export function KeysScreen(): ReactElement {
       )}
       <QueryStatus query={keys} />
       {keys.isSuccess && (
-        <Section label={t('integration.keys')} padded>
+        <Column gap="sm">
+          <SectionLabel>{t('integration.keys')}</SectionLabel>
           {keys.data.length === 0 && <EmptyState icon="key-outline" title={t('integration.empty')} />}
           {keys.data.map((entry) => (
-            <KeyRow key={entry.id} entry={entry} onRevoked={keys.refetch} />
+            <Section key={entry.id} padded>
+              <KeyRow entry={entry} onRevoked={keys.refetch} />
+            </Section>
           ))}
-        </Section>
+        </Column>
       )}
     </Screen>
   );

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Row, Screen, Section } from '@/components/ui';
 import { QueryStatus } from '@/features/common/query-status';
-import { dotted } from '@/i18n/format';
 import { useMember } from '@/store/session';
 import { useTeam } from './use-team';
 
@@ -12,18 +11,19 @@ function MemberRow({ member }: { member: User }): ReactElement {
   const { t } = useTranslation();
   const isSelf = useMember().user.id === member.id;
 
-  function mark(): ReactElement | null {
-    if (!member.active) return <Badge tone="warning" icon="ban" text={t('team.deactivated')} />;
-    if (member.authId === null) return <Badge icon="mail" text={t('team.invited')} />;
-    return isSelf ? <Badge tone="accent" icon="person" text={t('team.you')} /> : null;
-  }
-
   return (
     <Row
       testID="member-row"
       title={member.displayName}
-      detail={dotted(member.role && t(`roles.${member.role}`), member.email)}
-      marks={mark()}
+      detail={member.email}
+      marks={
+        <>
+          {member.role && <Badge icon="person" text={t(`roles.${member.role}`)} />}
+          {isSelf && <Badge tone="accent" text={t('team.you')} />}
+          {member.authId === null && <Badge icon="mail" text={t('team.invited')} />}
+          {!member.active && <Badge tone="warning" icon="ban" text={t('team.deactivated')} />}
+        </>
+      }
       onPress={() => router.push({ pathname: '/office/member/[id]', params: { id: member.id } })}
     />
   );

@@ -91,7 +91,7 @@ export const office = {
   },
   billing: {
     mode: 'Kooste',
-    modes: { hours: 'Työntekijöiden tunnit', contract: 'Työmaiden urakat' },
+    modes: { hours: 'Henkilötunnit', contract: 'Työmaaurakat' },
     period: 'Jakso',
     periods: { day: 'Päivittäin', week: 'Viikoittain' },
     siteTotal: 'Yhteensä',

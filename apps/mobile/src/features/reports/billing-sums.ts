@@ -20,9 +20,8 @@ function workerSums(rows: readonly SummaryRow[]): HoursRow[] {
   return [...sums.values()].sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
 
-/** The rows with each period before its own. Over several periods, each worker's sum comes first. */
-export function billingLines(rows: readonly SummaryRow[]): (string | SummaryRow)[] {
+/** Over several periods, each worker's sum comes before the rows. */
+export function withWorkerSums(rows: readonly SummaryRow[]): readonly SummaryRow[] {
   const isOnePeriod = rows[0]?.period === rows.at(-1)?.period;
-  const all = isOnePeriod ? rows : [...workerSums(rows), ...rows];
-  return all.flatMap((row, index) => (row.period === all[index - 1]?.period ? [row] : [row.period, row]));
+  return isOnePeriod ? rows : [...workerSums(rows), ...rows];
 }
