@@ -7,7 +7,7 @@ import { emailOTP } from 'better-auth/plugins/email-otp';
 import type { Database } from '../db/database';
 import { authAccounts, authSessions, authUsers, authVerifications } from '../db/schema';
 import type { Log } from '../log';
-import { CODE_MINUTES, TOKEN_DAYS, WRONG_TRIES_PER_CODE } from './limits';
+import { CODE_MINUTES, RATES, TOKEN_DAYS, WRONG_TRIES_PER_CODE } from './limits';
 
 export const SESSIONS = Symbol('sessions');
 
@@ -58,8 +58,18 @@ export function createSessions(db: Database, secret: string, log: Log): Sessions
     ],
   });
 
+  // Requests for one address that arrive together can collide. The rate limit keeps them few.
+  async function issueCode(email: string, tries: number): Promise<string> {
+    try {
+      return await api.createVerificationOTP({ body: { email, type: 'sign-in' } });
+    } catch (error) {
+      if (tries > 1) return issueCode(email, tries - 1);
+      throw error;
+    }
+  }
+
   return {
-    issueCode: (email) => api.createVerificationOTP({ body: { email, type: 'sign-in' } }),
+    issueCode: (email) => issueCode(email, RATES.codesPerAddress),
     async open(email, otp) {
       try {
         const { headers, response } = await api.signInEmailOTP({ body: { email, otp }, returnHeaders: true });

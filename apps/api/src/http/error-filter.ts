@@ -10,13 +10,13 @@ function asRefusal(error: unknown): ApiError | null {
   if (!(error instanceof Error)) return null;
   const status = error instanceof HttpException ? error.getStatus() : (error as FastifyError).statusCode;
   if (status === undefined || status >= 500) return null;
-  if (status === 404) return notFound('route or file');
+  if (status === 403 || status === 404) return notFound('route or file');
   return status === 413
     ? new ApiError(413, { code: 'too_large', message: `The body is over ${MAX_BODY_BYTES / 2 ** 20} MB.` })
     : new ApiError(400, { code: 'bad_request', message: error.message });
 }
 
-export function sendError(error: unknown, reply: FastifyReply, log: Log): void {
+function sendError(error: unknown, reply: FastifyReply, log: Log): void {
   const refusal = asRefusal(error);
   if (!refusal) log.error(stackOf(error));
   const { status, detail } =
@@ -25,6 +25,14 @@ export function sendError(error: unknown, reply: FastifyReply, log: Log): void {
   reply.removeHeader('content-disposition');
   void reply.status(status).type('application/json').send({ error: detail });
 }
+
+export type ErrorHandler = (error: unknown, request: unknown, reply: FastifyReply) => void;
+
+/** For the errors that arise outside Nest. */
+export const errorHandlerFor =
+  (log: Log): ErrorHandler =>
+  (error, _request, reply) =>
+    sendError(error, reply, log);
 
 @Catch()
 export class ErrorFilter implements ExceptionFilter {

@@ -2,10 +2,10 @@ import { MAX_BODY_BYTES } from '@earthworks/shared';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
-import { sendError } from './error-filter';
+import { errorHandlerFor } from './error-filter';
 import { acceptOnlyJson } from './json-body';
 import { hasWebApp, serveWebApp } from './web-app';
 
@@ -37,7 +37,7 @@ export async function createHttpAdapter(settings: Settings, log: Log): Promise<F
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
-    frameworkErrors: (error: unknown, _request: unknown, reply: FastifyReply) => sendError(error, reply, log),
+    frameworkErrors: errorHandlerFor(log),
   });
   const fastify = adapter.getInstance<FastifyInstance>();
   acceptOnlyJson(fastify);
@@ -57,6 +57,6 @@ export async function createHttpAdapter(settings: Settings, log: Log): Promise<F
       exposedHeaders: ['content-disposition'],
     });
   }
-  if (hasWebApp(settings.WEB_DIR)) await serveWebApp(fastify, settings.WEB_DIR);
+  if (hasWebApp(settings.WEB_DIR)) await serveWebApp(fastify, settings.WEB_DIR, errorHandlerFor(log));
   return adapter;
 }

@@ -1,0 +1,95 @@
+import { MINUTE_MS } from '@earthworks/shared';
+import { sql } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { loadPages } from '../../src/reports/csv/load-pages';
+import { ago, createCompany, edited, idsOf, newRecord, times, write } from '../support/client';
+import { parseCsv } from '../support/csv';
+import { serveHere } from '../support/harness';
+
+const server = await serveHere();
+const { admin, hire, shift, load } = await createCompany(server);
+const worker = await hire('worker', 'Driver 1');
+const tip = newRecord({ name: 'Jätemäki' });
+const day = shift(worker, {
+  startAt: '2026-03-16T05:00:00Z',
+  endAt: '2026-03-16T13:40:00Z',
+  breakMinutes: 30,
+});
+const hauled = load(day, { at: '2026-03-16T08:38:00Z', unit: 'm3', direction: 'out', otherSiteId: tip.id });
+await admin.save([write('site', tip), write('shift', day), write('load', hauled)]);
+
+const RANGE = 'format=csv&from=2026-03-16&to=2026-03-22';
+const file = (...lines: string[]) => `\uFEFF${lines.join('\r\n')}\r\n`;
+
+it('writes loads with commas and a decimal point in English', async () => {
+  const { body, headers } = await admin.request('GET', `/loads?${RANGE}`);
+  expect(body).toBe(
+    file(
+      'Date,Time,Site,Customer,Person,Vehicle,Material,Quantity,Unit,Direction,Other site,Note,Load id',
+      `2026-03-16,10:38,North Road Culvert,Road Authority,Driver 1,ABC-123,Crushed rock 0–32,18.5,m³,out,Jätemäki,,${hauled.id}`,
+    ),
+  );
+  expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
+  expect(headers.get('content-disposition')).toBe('attachment; filename="loads_2026-03-16_2026-03-22.csv"');
+});
+
+it('writes hours with semicolons and a decimal comma in Finnish', async () => {
+  expect(await admin.get(`/summary?${RANGE}&period=week&lang=fi`)).toBe(
+    file('Viikko;Henkilö;Tunnit;Minuutit', '2026-W12;Driver 1;8,25;490'),
+  );
+});
+
+it('gives a site’s hours a line of their own', async () => {
+  expect(await admin.get(`/summary?${RANGE}&mode=contract`)).toBe(
+    file(
+      'Date,Site,Customer,Hours,Minutes,Material,Direction,Loads,Quantity,Unit',
+      '2026-03-16,North Road Culvert,Road Authority,8.25,490,,,,,',
+      '2026-03-16,North Road Culvert,Road Authority,,,Crushed rock 0–32,out,1,18.5,m³',
+    ),
+  );
+});
+
+it('gives a worker only their own loads', async () => {
+  expect(parseCsv(await (await hire('worker')).get(`/loads?${RANGE}`))).toEqual([]);
+});
+
+it.each([
+  ['en', ',', 'Note'],
+  ['fi', ';', 'Lisätieto'],
+])('keeps text as text in %s', async (lang, delimiter, heading) => {
+  const company = await createCompany(server);
+  const open = company.shift(company.admin);
+  const formulas = ['=1+1', '+358 40', '-2+3', '@SUM(A1)'];
+  const plain = ['a, "b"; c', 'two\nlines', 'x;=1+1', 'x,=1+1', 'x\t=1+1', 'x\r=1+1'];
+  const loads = [...formulas, ...plain].map((note, index) =>
+    company.load(open, { note, at: ago((99 - index) * MINUTE_MS) }),
+  );
+  await company.admin.save([write('shift', open), ...loads.map((each) => write('load', each))]);
+
+  const text = await company.admin.get(`/loads?format=csv&lang=${lang}`);
+  expect(parseCsv(text, delimiter).map((line) => line[heading])).toEqual([
+    ...formulas.map((note) => `'${note}`),
+    ...plain,
+  ]);
+  for (const note of plain.slice(1)) expect(text).toContain(`"${note}"`);
+});
+
+it('exports each load once though times are corrected during the download', async () => {
+  const company = await createCompany(server);
+  const open = company.shift(company.admin);
+  const loads = times(2500, (index) => company.load(open, { at: ago((5000 - index) * MINUTE_MS) }));
+  await company.admin.save([write('shift', open), ...loads.map((each) => write('load', each))]);
+  const companyId = (await company.admin.get('/me')).company.id;
+
+  const exported: string[] = [];
+  for await (const { page } of loadPages(server.db, companyId, sql`company_id = ${companyId}`)) {
+    if (exported.length === 0) {
+      await company.admin.save([
+        write('load', edited(loads[0]!, { at: ago(0) })),
+        write('load', edited(loads[2400]!, { at: ago(9000 * MINUTE_MS) })),
+      ]);
+    }
+    exported.push(...idsOf(page));
+  }
+  expect(exported.sort()).toEqual(idsOf(loads).sort());
+});

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { addMinutes, shouldSample, type Fix } from '@earthworks/shared';
+import { publicData } from '@earthworks/shared/testing';
+import { eq } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { points } from '../../src/db/schema';
+import { createCompany, edited, write } from '../support/client';
+import { serveHere } from '../support/harness';
+
+const server = await serveHere();
+const START = '2020-12-18T06:00:00.000Z';
+
+async function onShift({ trackingPolicy = 'optional', ...fields }: Record<string, unknown> = {}) {
+  const { admin, shift } = await createCompany(server);
+  await admin.patch('/company', { trackingPolicy });
+  const open = shift(admin, { startAt: START, tracking: true, ...fields });
+  await admin.save([write('shift', open)]);
+  const point = (minute: number, more = {}) => ({
+    id: randomUUID(),
+    shiftId: open.id,
+    lat: 60 + minute / 1000,
+    lon: 25,
+    accuracyM: 5,
+    at: addMinutes(START, minute),
+    ...more,
+  });
+  return {
+    admin,
+    open,
+    point,
+    send: (...sent: object[]) => admin.post('/points', { points: sent }),
+    route: () => admin.get(`/shifts/${open.id}/points`),
+    stored: () => server.db.$count(points, eq(points.shiftId, open.id)),
+  };
+}
+
+it('stores a resent point once, and gives the route in time order', async () => {
+  const { admin, point, send, route } = await onShift({ endAt: addMinutes(START, 90), breakMinutes: 30 });
+  const [first, second] = [point(0), point(9)];
+  expect(await send(second, first, first)).toEqual({ accepted: 3, dropped: 0 });
+  await send(second);
+  expect(await route()).toEqual({
+    points: [first, second].map((each) => ({ ...each, userId: admin.id })),
+    distanceM: 1001,
+    minutesOnSite: 90,
+  });
+});
+
+it('drops points that are vague, at 0,0, outside the shift or of no known shift', async () => {
+  const { point, send, stored } = await onShift({ endAt: addMinutes(START, 60) });
+  const unfit = [{ accuracyM: 101 }, { accuracyM: null }, { lat: 0, lon: 0 }, { shiftId: randomUUID() }].map(
+    (each) => point(1, each),
+  );
+  expect(await send(...unfit, point(-1), point(61), point(60, { accuracyM: 100 }))).toEqual({
+    accepted: 1,
+    dropped: 6,
+  });
+  expect(await stored()).toBe(1);
+});
+
+it.each([{ trackingPolicy: 'off' }, { tracking: false }, { deleted: true }])(
+  'takes none with %o',
+  async (fields) => {
+    const { point, send, stored } = await onShift(fields);
+    expect(await send(point(1))).toEqual({ accepted: 0, dropped: 1 });
+    expect(await stored()).toBe(0);
+  },
+);
+
+it('erases the points that a check-out, a correction or a deletion leaves outside', async () => {
+  const { admin, open, point, send, stored } = await onShift();
+  await send(point(1), point(20), point(30), point(50));
+  let shift = open;
+  const storedAfter = async (changes: Record<string, unknown>) => {
+    await admin.save([write('shift', (shift = edited(shift, changes)))]);
+    return stored();
+  };
+  expect(await storedAfter({ state: 'closed', endAt: addMinutes(START, 30) })).toBe(3);
+  expect(await storedAfter({ startAt: addMinutes(START, 20) })).toBe(2);
+  expect(await storedAfter({ deleted: true })).toBe(0);
+});
+
+it('marks an untracked shift by the policy at its arrival', async () => {
+  const [required, optional] = [
+    await onShift({ trackingPolicy: 'required', tracking: false }),
+    await onShift({ tracking: false }),
+  ];
+  await required.admin.patch('/company', { trackingPolicy: 'off' });
+  await optional.admin.patch('/company', { trackingPolicy: 'required' });
+  expect((await required.admin.get('/shifts')).shifts).toMatchObject([{ noTracking: true }]);
+  expect((await optional.admin.get('/shifts')).shifts).toMatchObject([{ noTracking: false }]);
+  expect(await required.route()).toMatchObject({ points: [], distanceM: 0 });
+});
+
+const drive = publicData('drive-b.csv');
+
+it.skipIf(!drive)('measures a real drive within 10% of its 2,733 m', async () => {
+  const { point, send, route } = await onShift();
+  const sampled: Fix[] = [];
+  for (const { at, lat, lon } of drive!) {
+    const fix = point(0, { at, lat: Number(lat), lon: Number(lon), accuracyM: 10 });
+    if (shouldSample(fix, sampled.at(-1))) sampled.push(fix);
+  }
+  expect(await send(...sampled)).toEqual({ accepted: 28, dropped: 0 });
+  expect(Math.abs((await route()).distanceM - 2733)).toBeLessThan(273);
+});
