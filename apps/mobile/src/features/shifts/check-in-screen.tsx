@@ -1,4 +1,3 @@
-import { floorToMinute } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, goBack, Screen, signal, Text, Toggle } from '@/components/ui';
@@ -52,11 +51,7 @@ export function CheckInScreen(): ReactElement {
 
   async function confirm(): Promise<void> {
     if (siteId === null) return;
-    await checkIn({
-      ...choices,
-      siteId,
-      startAt: floorToMinute(choices.startAt ? Date.parse(choices.startAt) : Date.now()),
-    });
+    await checkIn({ ...choices, siteId });
     signal('saved', t('shift.checkedIn'));
     goBack();
   }

@@ -1,4 +1,4 @@
-import type { Shift } from '@earthworks/shared';
+import { floorToMinute, type Shift } from '@earthworks/shared';
 import { t } from 'i18next';
 import { confirm } from '@/components/ui';
 import { useClock } from '@/features/common/clock';
@@ -22,13 +22,16 @@ async function obtainTracking(): Promise<boolean> {
   return requestLocationPermission();
 }
 
-export interface Opening extends Pick<Shift, 'siteId' | 'vehicleId' | 'startAt'> {
+export interface Opening extends Pick<Shift, 'siteId' | 'vehicleId'> {
+  /** Null means now. */
+  startAt: string | null;
   /** The worker's choice. The company's policy may overrule it either way. */
   wantsTracking: boolean;
 }
 
 export async function checkIn({ wantsTracking, ...opening }: Opening): Promise<void> {
   const { user, company } = currentMember();
+  const startAt = floorToMinute(opening.startAt ? Date.parse(opening.startAt) : Date.now());
   const isAsked =
     company.trackingPolicy === 'required' || (company.trackingPolicy === 'optional' && wantsTracking);
   const tracking = isAsked && (await obtainTracking());
@@ -41,6 +44,7 @@ export async function checkIn({ wantsTracking, ...opening }: Opening): Promise<v
   await saveRecord('shift', {
     ...opening,
     id,
+    startAt,
     userId: user.id,
     endAt: null,
     breakMinutes: 0,

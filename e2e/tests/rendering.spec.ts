@@ -1,0 +1,64 @@
+import { addMinutes, DAY_MS, dayOf } from '@earthworks/shared';
+import type { Page } from '@playwright/test';
+import { part, signIn } from '../support/app';
+import { companyTime, ZONE } from '../support/company';
+import { expect, test } from '../support/fixtures';
+
+interface Fiber {
+  flags: number;
+  child: Fiber | null;
+  sibling: Fiber | null;
+  alternate: Fiber | null;
+  memoizedProps: { children?: unknown } | null;
+}
+
+/** Listens where React's developer tools do, and notes the text of each component that renders. */
+async function watchRenders(page: Page): Promise<() => Promise<string[]>> {
+  await page.addInitScript(() => {
+    const PERFORMED_WORK = 1;
+    const rendered: string[] = [];
+    const visit = (fiber: Fiber | null): void => {
+      for (; fiber; fiber = fiber.sibling) {
+        const text = [fiber.memoizedProps?.children].flat()[0];
+        if (fiber.flags & PERFORMED_WORK && typeof text === 'string') rendered.push(text);
+        if (fiber.child !== fiber.alternate?.child) visit(fiber.child);
+      }
+    };
+    const hook = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: (_: number, root: { current: Fiber }) => visit(root.current),
+    };
+    Object.assign(window, { rendered, __REACT_DEVTOOLS_GLOBAL_HOOK__: hook });
+  });
+  return () =>
+    page.evaluate(() => [...new Set((window as unknown as { rendered: string[] }).rendered.splice(0))]);
+}
+
+test('the clock redraws only itself, and a saved load redraws no earlier row', async ({
+  page,
+  server,
+  company,
+}) => {
+  const worker = await company.addMember('worker');
+  const startAt = companyTime(dayOf(Date.now() - 3 * DAY_MS, ZONE), '07:00');
+  await company.addLoads(worker, await company.addShift(worker, { startAt }), [
+    { at: addMinutes(startAt, 5) },
+  ]);
+  const takeRendered = await watchRenders(page);
+  await page.clock.install({ time: addMinutes(startAt, 60) });
+  await signIn(page, server, worker.email);
+  await expect(part(page, 'running-time')).toHaveText('1:00');
+  await expect(part(page, 'load-row')).toHaveCount(1);
+  expect(await takeRendered()).toContain('07:05');
+
+  await page.clock.fastForward('01:00');
+  await expect(part(page, 'running-time')).toHaveText('1:01');
+  expect(await takeRendered()).toEqual(['1:01']);
+
+  await part(page, 'load-tile').click();
+  await expect(part(page, 'load-row')).toHaveCount(2);
+  const afterSave = await takeRendered();
+  expect(afterSave).toContain('08:01');
+  expect(afterSave).not.toContain('07:05');
+});
