@@ -38,7 +38,10 @@ const results = new Map<string, Counts>();
 for (const [name, runSuite] of pickByArguments(SUITES)) {
   console.log(`\n== ${name} tests ==\n`);
   const reportFile = join(reportsDir, `${name}.json`);
-  const succeeded = await runSuite(reportFile);
+  const succeeded = await runSuite(reportFile).catch((error: unknown) => {
+    console.error(String(error));
+    return false;
+  });
   const report = existsSync(reportFile) ? (JSON.parse(readFileSync(reportFile, 'utf8')) as Report) : null;
   results.set(name, countsOfRun(succeeded, report));
 }
