@@ -11,7 +11,7 @@ export const TIMEOUT_MS = 20_000;
 const CSV_TIMEOUT_MS = 5 * 60_000;
 const BYTE_ORDER_MARK = '\uFEFF';
 
-export interface HttpClient {
+interface HttpClient {
   json: <T>(schema: z.ZodType<T>, request: AxiosRequestConfig) => Promise<T>;
   noContent: (request: AxiosRequestConfig) => Promise<void>;
   csv: (url: string, params: object) => Promise<string>;

@@ -6,7 +6,7 @@ import type { OwnerKeys } from './keys';
 import { createWriteGuard } from './write-guard';
 
 /** Returns the entry to store, the same one to leave it, or undefined to remove it. */
-export type EntryChange = (entry: Entry | undefined) => Entry | undefined;
+type EntryChange = (entry: Entry | undefined) => Entry | undefined;
 export type EntryUpdate = readonly [recordId: string, change: EntryChange];
 export type ChangedEntries = ReadonlyMap<string, Entry | undefined>;
 

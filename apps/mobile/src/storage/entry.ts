@@ -5,7 +5,7 @@ import { decode } from './format';
 export type Local<T> = T & { editedBy?: Editor | null };
 export type LocalRecord = Local<Payloads[Entity]>;
 
-export interface QueuedWrite {
+interface QueuedWrite {
   id: string;
   payload: Payloads[Entity];
   replaces: string[];

@@ -1,6 +1,6 @@
 import type { Entry } from './entry';
 
-export interface WriteGuard {
+interface WriteGuard {
   guards: (recordId: string) => boolean;
   /** Notes an entry as storage now has it. `isOwn` says that this tab has just queued its write. */
   note: (recordId: string, entry: Entry | undefined, isOwn: boolean) => void;

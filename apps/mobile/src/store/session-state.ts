@@ -4,7 +4,7 @@ import { defaultServerUrl } from '@/backend/default-server';
 
 export type EndReason = 'expired' | 'deactivated';
 
-export interface SessionState {
+interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
   serverUrl: string;
   user: User | null;

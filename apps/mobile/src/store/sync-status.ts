@@ -3,7 +3,7 @@ import { NO_STATUS, type ReplicaStatus } from './replica';
 
 export type SyncPhase = 'idle' | 'syncing' | 'offline';
 
-export interface SyncStatus extends ReplicaStatus {
+interface SyncStatus extends ReplicaStatus {
   phase: SyncPhase;
 }
 

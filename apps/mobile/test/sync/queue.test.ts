@@ -138,8 +138,8 @@ describe('sending', () => {
       ...siteDraft(widest(TEXT_LIMITS.siteName)),
       customerName: widest(TEXT_LIMITS.customerName),
       address: widest(TEXT_LIMITS.address),
-      lat: -1.2345678901234567e-7,
-      lon: -1.2345678901234567e-7,
+      lat: -1e-5 / 3,
+      lon: -1e-5 / 3,
     };
     for (let edit = 0; edit < MAX_REPLACED_WRITES + 5; edit++) await foreman.replica.save('site', site);
     await foreman.sync();

@@ -8,7 +8,7 @@ const POLL_MS = MINUTE_MS;
 // Long enough for the saved row to be painted, and for a check-out and its check-in to share a call.
 const AFTER_SAVE_MS = 300;
 
-export interface SchedulerOptions {
+interface SchedulerOptions {
   runPass: () => Promise<void>;
   onPhase: (phase: SyncPhase) => void;
   isForeground: () => boolean;

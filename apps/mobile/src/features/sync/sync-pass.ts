@@ -6,7 +6,7 @@ import { pullChanges } from './pull';
 import { pushWrites } from './push';
 import { uploadPoints } from './upload-points';
 
-export interface SyncLink {
+interface SyncLink {
   replica: Replica;
   backend: CoreBackend;
   /** Reads the account afresh, and gives the user's role. */

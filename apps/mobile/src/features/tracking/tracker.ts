@@ -7,7 +7,7 @@ import {
   type LocationPoint,
 } from '@earthworks/shared';
 
-export interface PositionListener {
+interface PositionListener {
   onPosition: (position: Omit<Fix, 'at'>) => void;
   onDenied: () => void;
 }
@@ -15,7 +15,7 @@ export interface PositionListener {
 /** Reports the present position and then every change, until the returned function is called. */
 export type WatchPosition = (listener: PositionListener) => () => void;
 
-export interface TrackerOptions {
+interface TrackerOptions {
   shiftId: string;
   watchPosition: WatchPosition;
   now: () => number;
