@@ -114,7 +114,7 @@ test('a refused edit shows its reason, and Discard brings back the server’s ve
 
   await company.configure({ editWindowDays: 1 });
   await context.setOffline(false);
-  await expect(part(page, 'load-row')).toContainText(/Refused.*20\st/);
+  await expect(part(page, 'load-row')).toContainText(/20\st.*Refused/);
   await tab(page, 'Today').click();
   await part(page, 'sync-banner').click();
   await expect(text(page, 'This is too old for you to change. Ask your foreman.')).toBeVisible();

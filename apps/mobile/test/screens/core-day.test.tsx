@@ -61,7 +61,7 @@ test('the core day runs from sign-in to check-out, through a spell with no signa
   notificationAsync.mockClear();
   await press(/^Save another: 18.5/);
   expect(notificationAsync.mock.calls).toEqual([['success']]);
-  expect(await screen.findByTestId('material-total')).toHaveTextContent(/3 loads.*55.5\st/);
+  expect(await screen.findByTestId('material-total')).toHaveTextContent(/3\s×55.5\st/);
 
   await press('Check out');
   await pickTime('Start', '07:00');

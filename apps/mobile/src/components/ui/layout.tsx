@@ -35,7 +35,7 @@ export function Inline({ gap = 'sm', wrap, top, spread, style, ...props }: Inlin
 }
 
 /** Takes the room that is left in an `Inline`. In a wrapping one it moves down when narrower than `min`. */
-export function Fill({ min = 0, style, ...props }: ViewProps & { min?: number }): ReactElement {
+export function Fill({ min = 0, style, ...props }: ViewProps & { min?: number | 'auto' }): ReactElement {
   return <View {...props} style={[styles.fill, { flexBasis: min }, style]} />;
 }
 

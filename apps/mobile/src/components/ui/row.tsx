@@ -48,7 +48,14 @@ export function Row({
         </Text>
       )}
       <Fill>
-        <Text variant="strong">{title}</Text>
+        <Inline top spread>
+          <Text variant="strong">{title}</Text>
+          {value !== undefined && (
+            <Text variant="amount" style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </Inline>
         {detail ? (
           <Text variant="caption" tone="secondary">
             {detail}
@@ -60,11 +67,6 @@ export function Row({
           </Inline>
         ) : null}
       </Fill>
-      {value !== undefined && (
-        <Text variant="amount" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {isChoice ? (
         <Icon
           name={selected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -112,5 +114,5 @@ const useStyles = themedStyles((palette) => ({
   iconTile: { padding: space.sm, borderRadius: radii.md, backgroundColor: palette.muted },
   lead: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   marks: { paddingTop: space.xs },
-  value: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '60%', textAlign: 'right' },
 }));

@@ -48,11 +48,9 @@ export function Banner({
   onPress,
   testID,
 }: BannerProps): ReactElement {
-  const style = [
-    styles.banner,
-    Boolean(action) && styles.withAction,
-    { backgroundColor: usePalette()[LOOKS[tone].ground] },
-  ];
+  const palette = usePalette();
+  const colours = { backgroundColor: palette[LOOKS[tone].ground], borderColor: palette.divider };
+  const style = [styles.banner, Boolean(action) && styles.withAction, colours];
   const content = (
     <>
       <Icon name={icon ?? LOOKS[tone].icon} tone={tone} />
@@ -86,6 +84,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radii.lg,
+    borderWidth: 1,
   },
   withAction: { paddingRight: 0 },
   message: { paddingVertical: space.sm + 3 },

@@ -22,8 +22,8 @@ export const LoadRow = memo(function LoadRow({ load, detail }: Props): ReactElem
     <Row
       testID="load-row"
       lead={format.time(load.at, timeZone)}
-      title={dotted(wording.name('material', load.materialId), wording.movement(load))}
-      detail={dotted(detail, load.note)}
+      title={wording.name('material', load.materialId)}
+      detail={dotted(wording.movement(load), detail, load.note)}
       value={format.quantity(load.quantity, load.unit)}
       marks={isRefused && <PendingBadge recordId={load.id} />}
       onPress={() => router.push(`/load/${load.id}`)}

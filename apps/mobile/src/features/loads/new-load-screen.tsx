@@ -34,12 +34,15 @@ export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
 
   const isStarted = Object.keys(entered).length > 0;
   const [last] = loads;
+  const previous = entered.materialId
+    ? loads.find((load) => load.materialId === entered.materialId)
+    : undefined;
   const filled: LoadDraft = {
     vehicleId: null,
     materialId: null,
     quantity: '',
     unit: defaultUnit,
-    direction: last?.direction ?? 'in',
+    direction: (previous ?? last)?.direction ?? 'in',
     otherSiteId: null,
     note: '',
     at: null,
@@ -96,12 +99,7 @@ export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
         </>
       }
     >
-      <LoadFields
-        draft={draft}
-        problems={check.problems}
-        onChange={enter}
-        previous={loads.find((load) => load.materialId === draft.materialId)}
-      >
+      <LoadFields draft={draft} problems={check.problems} onChange={enter} previous={previous}>
         <RecentTimeField
           label={t('load.time')}
           value={draft.at}

@@ -1,9 +1,10 @@
 import { totalsByMaterial, type Load } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Fill, Inline, Text } from '@/components/ui';
 import { useWording } from '@/features/common/use-wording';
-import { dotted, useFormat } from '@/i18n/format';
+import { useFormat } from '@/i18n/format';
 
 /** `loads` is newest first. The lines keep the order in which the materials first came. */
 export function MaterialTotals({ loads }: { loads: readonly Load[] }): ReactElement {
@@ -17,12 +18,17 @@ export function MaterialTotals({ loads }: { loads: readonly Load[] }): ReactElem
           <Fill>
             <Text>
               {wording.name('material', materialId)}
-              <Text tone="secondary">{`  ${dotted(t(`directions.${direction}`), t('common.loads', { count }))}`}</Text>
+              <Text tone="secondary">{` · ${t(`directions.${direction}`)}`}</Text>
             </Text>
           </Fill>
-          <Text variant="amount">{format.quantity(quantity, unit)}</Text>
+          <Text tone="secondary">{`${count}\u00A0×`}</Text>
+          <Text variant="amount" style={styles.amount}>
+            {format.quantity(quantity, unit)}
+          </Text>
         </Inline>
       ))}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ amount: { minWidth: 76, textAlign: 'right' } });

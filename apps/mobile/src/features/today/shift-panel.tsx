@@ -29,7 +29,7 @@ export function ShiftPanel({ shift, loadCount }: { shift: Shift; loadCount: numb
   return (
     <Column testID="open-shift">
       <Inline wrap top>
-        <Fill min={170}>
+        <Fill min="auto">
           <Text variant="heading">{wording.name('site', shift.siteId)}</Text>
           <Inline wrap>
             {shift.vehicleId && <Text tone="secondary">{wording.name('vehicle', shift.vehicleId)}</Text>}
