@@ -4,6 +4,9 @@ import { newEmail, type SeededCompany } from '../support/company';
 import { expect, test } from '../support/fixtures';
 import { expectRows, openOffice, rowButton, sheet } from '../support/office';
 
+// `page.route` does not see the requests of a page that a service worker controls.
+test.use({ serviceWorkers: 'block' });
+
 const teamOf = async (company: SeededCompany) =>
   (await company.admin.api.read(teamSchema, 'GET', '/team')).users;
 
@@ -74,13 +77,17 @@ test.describe('an admin', () => {
     await expect(button(page, /^Team/)).toBeHidden();
   });
 
-  test('saves settings without undoing another admin’s change', async ({ page, company }) => {
+  test('saves settings without undoing another admin’s change', async ({ page, context, company }) => {
     await openOffice(page, 'Company settings');
     await field(page, 'Edit window (days)').fill('31');
     await choice(page, /^Worker’s choice/).click();
     await button(page, 'Save').click();
     await expect(page.getByRole('alert')).toContainText('from 1 to 30');
 
+    await context.setOffline(true);
+    await company.configure({ defaultUnit: 'm3' });
+    await context.setOffline(false);
+    await expect(choice(page, 'm³')).toBeChecked();
     await company.configure({ name: 'Renamed Earthworks' });
     await field(page, 'Edit window (days)').fill(' 14 ');
     await button(page, 'Save').click();
@@ -88,6 +95,7 @@ test.describe('an admin', () => {
     await expect(text(page, 'Renamed Earthworks')).toBeVisible();
     expect((await company.admin.api.read(accountSchema, 'GET', '/me')).company).toMatchObject({
       name: 'Renamed Earthworks',
+      defaultUnit: 'm3',
       editWindowDays: 14,
       trackingPolicy: 'optional',
     });

@@ -102,6 +102,8 @@ test('a half-edited site keeps the typing when another foreman’s edit arrives'
   ]);
   await context.setOffline(false);
   await expect(field(page, 'Address (optional)')).toHaveValue('North Road 1');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect
     .poll(async () => (await registersOf(company)).sites)
