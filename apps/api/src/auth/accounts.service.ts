@@ -1,6 +1,6 @@
 import { TEXT_LIMITS, type Account } from '@earthworks/shared';
 import { Inject, Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { DATABASE, onlyRow, type Database } from '../db/database';
 import { companies, users } from '../db/schema';
 import { ApiError } from '../http/api-error';
@@ -14,11 +14,20 @@ export const nameFromEmail = (email: string): string =>
 
 @Injectable()
 export class AccountsService {
-  constructor(@Inject(DATABASE) private readonly db: Database) {}
+  private readonly byEmail: { execute(values: { email: string }): Promise<Account[]> };
+
+  constructor(@Inject(DATABASE) private readonly db: Database) {
+    this.byEmail = db
+      .select({ user: users, company: COMPANY_FIELDS })
+      .from(users)
+      .leftJoin(companies, eq(companies.id, users.companyId))
+      .where(eq(users.email, sql.placeholder('email')))
+      .prepare('account_by_email');
+  }
 
   /** The account behind a sign-in. The first request after an invitation takes it up. */
   async admit({ id: authId, email }: Identity): Promise<Account> {
-    const [account] = await this.find(email);
+    const [account] = await this.byEmail.execute({ email });
     if (account && !account.user.active) {
       throw new ApiError(403, { code: 'user_deactivated', message: 'This account has been deactivated.' });
     }
@@ -28,14 +37,6 @@ export class AccountsService {
       .insert(users)
       .values({ email, authId, displayName: nameFromEmail(email) })
       .onConflictDoUpdate({ target: users.email, set: { authId } });
-    return onlyRow(await this.find(email));
-  }
-
-  private find(email: string): Promise<Account[]> {
-    return this.db
-      .select({ user: users, company: COMPANY_FIELDS })
-      .from(users)
-      .leftJoin(companies, eq(companies.id, users.companyId))
-      .where(eq(users.email, email));
+    return onlyRow(await this.byEmail.execute({ email }));
   }
 }

@@ -1,9 +1,11 @@
 import { createHmac } from 'node:crypto';
+import { HOUR_MS } from '@earthworks/shared';
 import { isAPIError } from 'better-auth/api';
 import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { betterAuth } from 'better-auth/minimal';
 import { bearer } from 'better-auth/plugins/bearer';
 import { emailOTP } from 'better-auth/plugins/email-otp';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { authAccounts, authSessions, authUsers, authVerifications } from '../db/schema';
 import type { Log } from '../log';
@@ -26,7 +28,8 @@ export interface Sessions {
   close(token: string): Promise<void>;
 }
 
-const HOUR_S = 60 * 60;
+const HOUR_S = HOUR_MS / 1000;
+const MAX_VOUCHED = 5000;
 const asBearer = (token: string): Headers => new Headers({ authorization: `Bearer ${token}` });
 
 export function createSessions(db: Database, secret: string, log: Log): Sessions {
@@ -68,6 +71,30 @@ export function createSessions(db: Database, secret: string, log: Log): Sessions
     }
   }
 
+  // better-auth's check costs as much as a whole write, so it runs once an hour for each token. In between
+  // it is enough that the session's row is still there, which notices a sign-out through any process.
+  const vouchedFor = new Map<string, { sessionId: string; identity: Identity }>();
+  let vouchedInHour = 0;
+  const sessionRow = db
+    .select({ id: authSessions.id })
+    .from(authSessions)
+    .where(eq(authSessions.id, sql.placeholder('sessionId')))
+    .prepare('session_row');
+
+  async function find(token: string): Promise<Identity | null> {
+    const hour = Math.floor(Date.now() / HOUR_MS);
+    if (hour !== vouchedInHour) vouchedFor.clear();
+    vouchedInHour = hour;
+    const known = vouchedFor.get(token);
+    if (known) return (await sessionRow.execute(known)).length > 0 ? known.identity : null;
+
+    const found = await api.getSession({ headers: asBearer(token) });
+    if (!found) return null;
+    if (vouchedFor.size < MAX_VOUCHED)
+      vouchedFor.set(token, { sessionId: found.session.id, identity: found.user });
+    return found.user;
+  }
+
   return {
     issueCode: (email) => issueCode(email, RATES.codesPerAddress),
     async open(email, otp) {
@@ -81,7 +108,7 @@ export function createSessions(db: Database, secret: string, log: Log): Sessions
         throw error;
       }
     },
-    find: async (token) => (await api.getSession({ headers: asBearer(token) }))?.user ?? null,
+    find,
     close: async (token) => void (await api.signOut({ headers: asBearer(token) })),
   };
 }

@@ -77,10 +77,11 @@ describe('a code', () => {
 });
 
 describe('a token', () => {
-  it('ends at sign-out, leaving the person’s other devices signed in', async () => {
+  it('ends at sign-out in every process, leaving the person’s other devices signed in', async () => {
     const phone = await signIn(server);
     const tablet = await signIn(server, phone.email);
-    await phone.post('/auth/sign-out');
+    await phone.get('/me');
+    await clientOf(await server.alongside({}), phone.token).post('/auth/sign-out');
     expect(await phone.refusal('GET', '/me')).toBe('401 unauthorized');
     expect((await tablet.get('/me')).user.id).toBe(phone.id);
   });
