@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { AxeBuilder } from '@axe-core/playwright';
 import { addMinutes, dayOf } from '@earthworks/shared';
 import { signIn, text } from '../support/app';
+import { seriousFaults } from '../support/axe';
 import { companyTime, ZONE, type SeededCompany } from '../support/company';
 import { expect, test } from '../support/fixtures';
 
@@ -54,14 +54,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     for (const [path, content] of Object.entries(screens)) {
       await page.goto(path);
       await expect(text(page, content)).toBeVisible();
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      expect
-        .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`),
-          path,
-        )
-        .toEqual([]);
+      expect.soft(await seriousFaults(page), path).toEqual([]);
     }
   });
 }
