@@ -40,9 +40,9 @@ test('acceptance 7: a search by site and person shows only their loads, with tot
   await filterBy(page, 'Person', 'Driver 1');
   await expect(part(page, 'unit-total')).toHaveText(['35.75 t', '12 m³']);
   await expectRows(page, 'load-row', [
-    /Clay.*Driver 1.*North Road Culvert.* 12 m³/,
-    /Crushed rock.*Driver 1.*North Road Culvert.* 17.25 t/,
-    /Crushed rock.*Driver 1.*North Road Culvert.* 18.5 t/,
+    /Clay.* 12 m³ .*Driver 1.*North Road Culvert/,
+    /Crushed rock.* 17.25 t .*Driver 1.*North Road Culvert/,
+    /Crushed rock.* 18.5 t .*Driver 1.*North Road Culvert/,
   ]);
 });
 
@@ -69,7 +69,7 @@ test('acceptance 8: shifts on Monday and Wednesday make one billing row for week
   await filterBy(page, 'Period', 'By week');
 
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Week 12 · 2026']);
-  await expectRows(page, 'billing-row', [/^Driver 1 977 min 16.25 h$/]);
+  await expectRows(page, 'billing-row', [/^Driver 1 16.25 h 977 min$/]);
 });
 
 test('acceptance 10: the route shows the points of a tracked shift, and none from after check-out', async ({
