@@ -17,3 +17,14 @@ export class ApiError extends Error {
     this.detail = detail;
   }
 }
+
+/** The server itself failed. It is retried like any missing answer, but the connection is not to blame. */
+export class ServerFault extends NetworkError {
+  override name = 'ServerFault';
+  readonly code: string;
+
+  constructor({ code, message }: ErrorDetail) {
+    super(message);
+    this.code = code;
+  }
+}

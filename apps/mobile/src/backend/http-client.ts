@@ -2,7 +2,7 @@ import { errorBodySchema } from '@earthworks/shared';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import type { BackendOptions } from './backend';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError, ServerFault } from './errors';
 
 // Otherwise zod tries `eval`, which the web build's content security policy reports as a violation.
 z.config({ jitless: true });
@@ -22,7 +22,8 @@ export const invalidReply = (cause?: unknown): NetworkError =>
 
 function failureOf({ status, data }: AxiosResponse): ApiError | NetworkError {
   const body = errorBodySchema.safeParse(data);
-  if (body.success && status < 500) return new ApiError(status, body.data.error);
+  if (body.success)
+    return status < 500 ? new ApiError(status, body.data.error) : new ServerFault(body.data.error);
   // A proxy with a lower limit than the server's answers with a page of its own.
   if (status === 413)
     return new ApiError(status, { code: 'too_large', message: 'The request is too large.' });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NetworkError } from '@/backend/errors';
+import { NetworkError, ServerFault } from '@/backend/errors';
 import { Button, EmptyState, Loading } from '@/components/ui';
 import { errorText } from './error-text';
 
@@ -12,7 +12,7 @@ interface Props {
 export function QueryStatus({ query }: Props): ReactElement | null {
   const { t } = useTranslation();
   if (!query.error) return query.isPending ? <Loading /> : null;
-  const isOffline = query.error instanceof NetworkError;
+  const isOffline = query.error instanceof NetworkError && !(query.error instanceof ServerFault);
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
