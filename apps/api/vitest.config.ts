@@ -1,6 +1,6 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
-const project = (database: 'embedded' | 'postgres', include: string[]) => ({
+const project = (database: 'embedded' | 'postgres', include: string[]): TestProjectInlineConfiguration => ({
   test: {
     name: database,
     provide: { database },

@@ -6,7 +6,6 @@ import type { Database } from './db/database';
 import { openDatabase } from './db/open-database';
 import { VERSION } from './installation';
 import { messageOf } from './log';
-import { serve } from './serve';
 import { readSettings, type Settings } from './settings';
 import { USAGE } from './usage';
 
@@ -26,7 +25,11 @@ async function run(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, strict: false });
   if (values.help) return console.info(USAGE);
   if (values.version) return console.info(VERSION);
-  if (args.length === 0) return withDatabase((db, settings) => serve(settings, db, console));
+  if (args.length === 0) {
+    // The other commands start much faster without the HTTP stack.
+    const { serve } = await import('./serve');
+    return withDatabase((db, settings) => serve(settings, db, console));
+  }
 
   const [command, file, ...extra] = positionals;
   const isFileCommand = command === 'backup' || command === 'restore';

@@ -54,7 +54,9 @@ export function createSessions(db: Database, secret: string, log: Log): Sessions
       emailOTP({
         expiresIn: CODE_MINUTES * 60,
         allowedAttempts: WRONG_TRIES_PER_CODE,
-        storeOTP: { hash: async (code) => createHmac('sha256', secret).update(`code ${code}`).digest('hex') },
+        storeOTP: {
+          hash: (code) => Promise.resolve(createHmac('sha256', secret).update(`code ${code}`).digest('hex')),
+        },
         // Sending from here would hide a mail failure from the user.
         sendVerificationOTP: () => Promise.reject(new Error('Codes are sent by the caller of issueCode.')),
       }),

@@ -15,7 +15,7 @@ export interface OpenOptions {
   /** Refuse to set up a new database. */
   mustExist?: boolean;
   /** Told of a failure outside any request. */
-  onError(error: unknown): void;
+  onError: (error: unknown) => void;
 }
 
 export async function queryRows<Row>(db: Database, query: SQL): Promise<Row[]> {

@@ -62,7 +62,7 @@ async function lockWithPipe(folder: string): Promise<Unlock> {
   const server = await listen(`\\\\.\\pipe\\earthworks-log-${name}`).catch(() =>
     Promise.reject(inUse(folder)),
   );
-  return async () => void server.close();
+  return () => server[Symbol.asyncDispose]();
 }
 
 export async function lockFolder(folder: string): Promise<Unlock> {

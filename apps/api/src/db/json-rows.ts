@@ -19,6 +19,10 @@ export function rowJson(table: PgTable, fields?: readonly string[]): SQL {
   return sql.raw(`json_build_object(${pairs.join(', ')})`);
 }
 
+/** Some columns of the current row as a JSON array, which the database builds much faster than an object. */
+export const rowTuple = (columns: readonly PgColumn[]): SQL =>
+  sql.raw(`json_build_array(${columns.map(jsonValue).join(', ')})`);
+
 /** The rows of a query as one JSON array of objects, in the query's order. */
 export const jsonRows = (query: SQL): SQL =>
   sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;

@@ -20,7 +20,7 @@ function parseJson(bytes: Buffer): unknown {
   }
 }
 
-async function readBody(request: FastifyRequest, bytes: Buffer): Promise<unknown> {
+function readBody(request: FastifyRequest, bytes: Buffer): unknown {
   // Clients label a missing body in all sorts of ways.
   if (bytes.length === 0) return undefined;
   // Insisting on the type also stops another site's page from posting here.
@@ -34,5 +34,9 @@ async function readBody(request: FastifyRequest, bytes: Buffer): Promise<unknown
 
 export function acceptOnlyJson(fastify: FastifyInstance): void {
   fastify.removeAllContentTypeParsers();
-  fastify.addContentTypeParser('*', { parseAs: 'buffer' }, readBody);
+  fastify.addContentTypeParser(
+    '*',
+    { parseAs: 'buffer' },
+    (request: FastifyRequest, bytes: Buffer) => new Promise((resolve) => resolve(readBody(request, bytes))),
+  );
 }

@@ -44,7 +44,7 @@ export function Route(
 }
 
 export const routeSpecOf = (handler: object): RouteSpec | undefined =>
-  Reflect.getMetadata(ROUTE_SPEC, handler);
+  Reflect.getMetadata(ROUTE_SPEC, handler) as RouteSpec | undefined;
 
 export const requestOf = (context: ExecutionContext): FastifyRequest => context.switchToHttp().getRequest();
 

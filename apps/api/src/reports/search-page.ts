@@ -15,7 +15,7 @@ export function pageRows(entity: EntryEntity, where: SQL, { cursor, limit }: Pag
   const table = RECORD_TABLES[entity];
   const time = TIME_COLUMNS[entity];
   const last = cursor && decodeCursor(cursor, z.tuple([z.literal(entity), instantSchema, idSchema]));
-  const isOlder = last ? sql`(${time}, id) < (${last[1]}::timestamptz, ${last[2]}::uuid)` : sql`true`;
+  const isOlder = last ? sql`${time} <= ${last[1]} and (${time} < ${last[1]} or id < ${last[2]})` : sql`true`;
   const newestFirst = sql`order by ${time} desc, id desc`;
   return sql`(select * from ${table} where ${where} and ${isOlder} ${newestFirst} limit ${limit + 1})
     as ${table} ${newestFirst}`;

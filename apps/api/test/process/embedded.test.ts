@@ -24,6 +24,11 @@ async function open(dataDir?: string) {
 const addRows = (from: number, to: number) =>
   sql`insert into rate_limits select n, '{}' from generate_series(${from}::int, ${to}::int) n`;
 
+function holdSchedule() {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+}
+
 it('syncs to disk at each commit, and not for a read', async () => {
   const db = await open();
   const fsync = vi.spyOn(fs, 'fsyncSync');
@@ -38,10 +43,9 @@ it('syncs to disk at each commit, and not for a read', async () => {
 });
 
 it('checkpoints, and vacuums what has changed, on a schedule', async () => {
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-  onTestFinished(() => void vi.useRealTimers());
+  holdSchedule();
   const db = await open();
-  await db.execute(addRows(1, 500));
+  await db.execute(addRows(1, 100));
   const { written } = await queryRow<{ written: string }>(
     db,
     sql`select pg_current_wal_lsn()::text as written`,
@@ -54,7 +58,20 @@ it('checkpoints, and vacuums what has changed, on a schedule', async () => {
     );
   expect(await state()).toEqual({ checkpointed: false, rows: -1 });
   vi.advanceTimersByTime(UPKEEP_INTERVAL_MS);
-  await expect.poll(state, { timeout: 20_000 }).toEqual({ checkpointed: true, rows: 500 });
+  await expect.poll(state, { timeout: 20_000 }).toEqual({ checkpointed: true, rows: 100 });
+});
+
+it('also vacuums what grew before the last restart', async () => {
+  const { DATA_DIR } = await newStorage();
+  const earlier = await openEmbedded(DATA_DIR, { onError: console.error });
+  await earlier.db.execute(addRows(1, 2000));
+  await earlier.close();
+
+  holdSchedule();
+  const db = await open(DATA_DIR);
+  vi.advanceTimersByTime(UPKEEP_INTERVAL_MS);
+  const countedRows = () => queryRow(db, sql`select reltuples from pg_class where relname = 'rate_limits'`);
+  await expect.poll(countedRows, { timeout: 20_000 }).toEqual({ reltuples: 2000 });
 });
 
 it('keeps the PostgreSQL major that released data folders were made with', async () => {

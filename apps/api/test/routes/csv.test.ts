@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@earthworks/shared';
 import { sql } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { loadPages } from '../../src/reports/csv/load-pages';
-import { ago, createCompany, edited, idsOf, newRecord, times, write } from '../support/client';
+import { ago, clientOf, createCompany, edited, idsOf, newRecord, times, write } from '../support/client';
 import { parseCsv } from '../support/csv';
 import { serveHere } from '../support/harness';
 
@@ -92,4 +92,16 @@ it('exports each load once though times are corrected during the download', asyn
     exported.push(...idsOf(page));
   }
   expect(exported.sort()).toEqual(idsOf(loads).sort());
+});
+
+it.each(['identity', 'gzip'])('never passes a failed download for a whole one (%s)', async (encoding) => {
+  await server.db.execute(sql`alter table loads rename to unreachable`);
+  onTestFinished(async () => void (await server.db.execute(sql`alter table unreachable rename to loads`)));
+  const client = clientOf(server, admin.token, { 'accept-encoding': encoding });
+  const outcome = await client.request('GET', `/loads?${RANGE}`).then(
+    ({ status }) => status,
+    () => 'cut off',
+  );
+  expect([500, 'cut off']).toContain(outcome);
+  expect(server.lines.splice(0).join('\n')).toContain('relation "loads" does not exist');
 });

@@ -2,8 +2,7 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import type { Load } from '@earthworks/shared';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, queryRow, type Database } from '../../db/database';
-import { jsonValues } from '../../db/json-rows';
-import { RECORD_JSON } from '../../db/record-tables';
+import { rowTuple } from '../../db/json-rows';
 import { companies, loads } from '../../db/schema';
 import { readNames, type Names } from '../names';
 
@@ -11,10 +10,35 @@ const PAGE_SIZE = 1000;
 
 const packIds = (ids: string[]): Buffer => Buffer.from(ids.join('').replaceAll('-', ''), 'hex');
 
-async function readLoads(db: Database, where: SQL, limit: number | null): Promise<Load[]> {
+const FIELDS = [
+  'id',
+  'at',
+  'userId',
+  'siteId',
+  'vehicleId',
+  'materialId',
+  'otherSiteId',
+  'quantity',
+  'unit',
+  'direction',
+  'note',
+] as const;
+const TUPLE = rowTuple(FIELDS.map((field) => loads[field]));
+type ExportedLoad = Pick<Load, (typeof FIELDS)[number]>;
+
+function toLoad(tuple: unknown[]): ExportedLoad {
+  const load: Record<string, unknown> = {};
+  FIELDS.forEach((field, index) => (load[field] = tuple[index]));
+  return load as ExportedLoad;
+}
+
+async function readLoads(db: Database, where: SQL, limit: number | null): Promise<ExportedLoad[]> {
   const rows = sql`select * from ${loads} where ${where} order by at, id limit ${limit}`;
-  const query = sql`select ${jsonValues(sql`select ${RECORD_JSON.load} from (${rows}) as ${loads} order by at, id`)} as found`;
-  return (await queryRow<{ found: Load[] }>(db, query)).found;
+  const { tuples } = await queryRow<{ tuples: unknown[][] }>(
+    db,
+    sql`select coalesce(json_agg(${TUPLE}), '[]') as tuples from (${rows}) as ${loads}`,
+  );
+  return tuples.map(toLoad);
 }
 
 /**
@@ -26,7 +50,7 @@ export async function* loadPages(
   db: Database,
   companyId: string,
   where: SQL,
-): AsyncGenerator<{ page: Load[]; names: Names }> {
+): AsyncGenerator<{ page: ExportedLoad[]; names: Names }> {
   const { head } = onlyRow(
     await db.select({ head: companies.lastChange }).from(companies).where(eq(companies.id, companyId)),
   );
@@ -38,7 +62,7 @@ export async function* loadPages(
     const page = await readLoads(db, sql`${where} and change <= ${head} and ${isLater}`, PAGE_SIZE);
     const last = page.at(-1);
     if (!last) break;
-    isLater = sql`(at, id) > (${last.at}::timestamptz, ${last.id}::uuid)`;
+    isLater = sql`at >= ${last.at} and (at > ${last.at} or id > ${last.id})`;
     sentIds.push(packIds(page.map(({ id }) => id)));
     yield { page, names };
     await letRequestsIn();
