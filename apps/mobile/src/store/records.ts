@@ -20,7 +20,7 @@ let shown: Replica | null = null;
 export function showReplica(replica: Replica | null): void {
   shown = replica;
   useRecords.setState(replica?.records.getState() ?? NO_RECORDS);
-  useSyncStatus.setState({ ...(replica?.status.getState() ?? NO_STATUS), phase: 'idle' });
+  useSyncStatus.setState({ ...(replica?.status.getState() ?? NO_STATUS), isOffline: false });
   replica?.records.subscribe((state) => shown === replica && useRecords.setState(state));
   replica?.status.subscribe((state) => shown === replica && useSyncStatus.setState(state));
 }

@@ -1,10 +1,9 @@
 import { create } from 'zustand';
 import { NO_STATUS, type ReplicaStatus } from './replica';
 
-export type SyncPhase = 'idle' | 'syncing' | 'offline';
-
 interface SyncStatus extends ReplicaStatus {
-  phase: SyncPhase;
+  /** The last sync got no answer. It stays set while the next one is tried. */
+  isOffline: boolean;
 }
 
-export const useSyncStatus = create<SyncStatus>(() => ({ ...NO_STATUS, phase: 'idle' }));
+export const useSyncStatus = create<SyncStatus>(() => ({ ...NO_STATUS, isOffline: false }));

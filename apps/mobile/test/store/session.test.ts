@@ -154,11 +154,14 @@ describe('syncing', () => {
     standIn.isUnreachable = true;
     await app.logLoad(registers);
     await wait(400);
-    expect(app.useSyncStatus.getState().phase).toBe('offline');
+    expect(app.useSyncStatus.getState().isOffline).toBe(true);
 
     standIn.isUnreachable = false;
     happen(platform);
     await wait(0);
-    expect([app.useSyncStatus.getState().phase, app.useRecords.getState().pending.size]).toEqual(['idle', 0]);
+    expect([app.useSyncStatus.getState().isOffline, app.useRecords.getState().pending.size]).toEqual([
+      false,
+      0,
+    ]);
   });
 });

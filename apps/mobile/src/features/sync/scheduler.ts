@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@earthworks/shared';
 import { StorageError } from '@/storage/errors';
-import type { SyncPhase } from '@/store/sync-status';
 
 const FIRST_RETRY_MS = 5_000;
 const LAST_RETRY_MS = 5 * MINUTE_MS;
@@ -10,7 +9,7 @@ const AFTER_SAVE_MS = 300;
 
 interface SchedulerOptions {
   runPass: () => Promise<void>;
-  onPhase: (phase: SyncPhase) => void;
+  onPassEnd: (isOffline: boolean) => void;
   isForeground: () => boolean;
 }
 
@@ -22,7 +21,7 @@ export interface Scheduler {
 }
 
 /** Runs one pass at a time: on request, with backoff after a failure, and as a poll in the foreground. */
-export function createScheduler({ runPass, onPhase, isForeground }: SchedulerOptions): Scheduler {
+export function createScheduler({ runPass, onPassEnd, isForeground }: SchedulerOptions): Scheduler {
   let running: Promise<void> = Promise.resolve();
   let waiting: Promise<void> | null = null;
   let nextTimer: ReturnType<typeof setTimeout> | undefined;
@@ -40,17 +39,16 @@ export function createScheduler({ runPass, onPhase, isForeground }: SchedulerOpt
     waiting = null;
     if (isStopped) return;
     clearTimers();
-    onPhase('syncing');
-    let phase: SyncPhase = 'idle';
+    let isOffline = false;
     try {
       await runPass();
       failures = 0;
     } catch (error) {
       failures += 1;
-      if (!(error instanceof StorageError)) phase = 'offline';
+      isOffline = !(error instanceof StorageError);
     }
     if (isStopped) return;
-    onPhase(phase);
+    onPassEnd(isOffline);
     nextTimer =
       failures > 0
         ? setTimeout(() => void enqueue(), Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS))

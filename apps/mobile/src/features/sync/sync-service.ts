@@ -23,7 +23,7 @@ function schedulerFor(session: ActiveSession): Scheduler {
   const { replica, backend } = session;
   const created = createScheduler({
     isForeground,
-    onPhase: (phase) => useSyncStatus.setState({ phase }),
+    onPassEnd: (isOffline) => useSyncStatus.setState({ isOffline }),
     runPass: () =>
       runSyncPass({
         replica,

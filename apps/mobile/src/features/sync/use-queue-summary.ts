@@ -15,7 +15,7 @@ export function useQueueSummary(): QueueSummary {
   const { t } = useTranslation();
   const unsent = useRecords(({ pending }) => pending.size);
   const refused = useRecords(({ pending }) => [...pending.values()].filter((write) => write.refusal).length);
-  const isOffline = useSyncStatus((status) => status.phase === 'offline');
+  const isOffline = useSyncStatus((status) => status.isOffline);
   const text = dotted(
     unsent > 0 ? t('sync.unsent', { count: unsent }) : t('sync.allSent'),
     refused > 0 && t('sync.refusedCount', { count: refused }),
