@@ -5,7 +5,6 @@ import {
   type AppliedWrites,
   type Entity,
   type Records,
-  type WriteContext,
 } from '@earthworks/shared';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
@@ -16,7 +15,7 @@ import { points, writeLog } from '../db/schema';
 
 function toRow(record: Records[Entity], change: number): Record<string, unknown> {
   const worked = 'state' in record && !record.deleted ? workedOn(record) : null;
-  return { ...record, ...worked, change };
+  return { change, ...record, ...worked };
 }
 
 function upsert(table: PgTable, rows: Record<string, unknown>[]): SQL {
@@ -34,16 +33,20 @@ const DROP_STRAY_POINTS = sql`delete from ${points} using stored_shift shift
 /** Stores the changed records and the log in one statement, numbering changes upwards from `firstChange`. */
 export async function storeWrites(
   tx: Database,
-  { changed, logEntries }: AppliedWrites,
-  { writer, company, now }: WriteContext,
-  firstChange: number,
+  calls: (AppliedWrites & { userId: string })[],
+  { companyId, now, firstChange }: { companyId: string; now: number; firstChange: number },
 ): Promise<void> {
-  if (logEntries.length === 0) return;
+  const receivedAt = toInstant(now);
+  const logRows = calls.flatMap(({ userId, logEntries }) =>
+    logEntries.map((entry) => ({ companyId, userId, receivedAt, ...entry })),
+  );
+  if (logRows.length === 0) return;
 
   let change = firstChange;
   const steps: SQL[] = [];
   for (const entity of ENTITIES) {
-    const rows = [...changed[entity].values()].map((record) => toRow(record, change++));
+    const latest = new Map(calls.flatMap(({ changed }): [string, Records[Entity]][] => [...changed[entity]]));
+    const rows = [...latest.values()].map((record) => toRow(record, change++));
     if (rows.length === 0) continue;
     const stored = upsert(RECORD_TABLES[entity], rows);
     steps.push(
@@ -53,10 +56,6 @@ export async function storeWrites(
     );
   }
 
-  const sender = { companyId: company.id, userId: writer.id, receivedAt: toInstant(now) };
-  const logged = insertRows(
-    writeLog,
-    logEntries.map((entry) => ({ ...sender, ...entry })),
-  );
+  const logged = insertRows(writeLog, logRows);
   await tx.execute(steps.length > 0 ? sql`with ${sql.join(steps, sql`, `)} ${logged}` : logged);
 }

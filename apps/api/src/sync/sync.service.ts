@@ -2,6 +2,7 @@ import {
   applyWrites,
   checkWrite,
   lookupsFor,
+  type CheckedWrite,
   type UncheckedWrite,
   type WriteResult,
 } from '@earthworks/shared';
@@ -9,26 +10,46 @@ import { Inject, Injectable } from '@nestjs/common';
 import type { Member } from '../auth/caller';
 import { withCompanyLock } from '../db/company-lock';
 import { DATABASE, type Database } from '../db/database';
-import { readLedger } from './read-ledger';
+import { BatchQueue } from './batch-queue';
+import { readLedgers } from './read-ledgers';
 import { storeWrites } from './store-writes';
+
+const MAX_CALLS_PER_COMMIT = 8;
+
+interface Call {
+  writer: Member['user'];
+  checked: CheckedWrite[];
+}
 
 @Injectable()
 export class SyncService {
+  // A company's calls have to take turns anyway, so those that are waiting share one commit.
+  private readonly queue = new BatchQueue<Call, WriteResult[]>(MAX_CALLS_PER_COMMIT, (companyId, calls) =>
+    this.commit(companyId, calls),
+  );
+
   constructor(@Inject(DATABASE) private readonly db: Database) {}
 
   /** Resolves only after the commit. Every rule is in the shared `applyWrites`. */
-  apply(member: Member, unchecked: UncheckedWrite[]): Promise<WriteResult[]> {
-    const checked = unchecked.map(checkWrite);
-    const writes = checked.flatMap((each) => ('write' in each ? [each.write] : []));
+  apply({ user, company }: Member, writes: UncheckedWrite[]): Promise<WriteResult[]> {
+    return this.queue.add(company.id, { writer: user, checked: writes.map(checkWrite) });
+  }
+
+  private commit(companyId: string, calls: Call[]): Promise<WriteResult[][]> {
+    const writes = calls.flatMap(({ checked }) =>
+      checked.filter((each) => 'write' in each).map(({ write }) => write),
+    );
     const lookups = lookupsFor(writes);
 
-    const lock = { companyId: member.company.id, changes: writes.length };
-    return withCompanyLock(this.db, lock, async (tx, company) => {
-      const ledger = await readLedger(tx, member, lookups);
-      const context = { writer: member.user, company, now: Date.now() };
-      const applied = applyWrites(checked, ledger, context);
-      await storeWrites(tx, applied, context, company.lastChange - writes.length + 1);
-      return applied.results;
+    return withCompanyLock(this.db, { companyId, changes: writes.length }, async (tx, company) => {
+      const ledgerOf = await readLedgers(tx, companyId, lookups);
+      const now = Date.now();
+      const decided = calls.map(({ writer, checked }) => ({
+        userId: writer.id,
+        ...applyWrites(checked, ledgerOf(writer.id), { writer, company, now }),
+      }));
+      await storeWrites(tx, decided, { companyId, now, firstChange: company.lastChange - writes.length + 1 });
+      return decided.map(({ results }) => results);
     });
   }
 }
