@@ -59,7 +59,7 @@ test('a day takes 2 taps to check in, 1 for a recent load, 2 to repeat and save,
     await expect(field(page, 'Quantity')).toHaveValue('');
   });
   expect(repeat).toBe(2);
-  await button(page, 'Done').tap();
+  await button(page, 'Back').tap();
 
   const checkOut = await tapsIn(page, async () => {
     await button(page, 'Check out').tap();

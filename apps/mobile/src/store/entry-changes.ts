@@ -68,7 +68,8 @@ export function saved(
 ): Entry {
   const isCheckIn = entity === 'shift' && !base;
   const known = stored ?? { entity, ...(isCheckIn && { startedHere: true }) };
-  const entry = base ? withServerVersion(known, base) : known;
+  // With a write waiting, what the caller saw was that write and not the server's version.
+  const entry = base && !known.write ? withServerVersion(known, base) : known;
   const current = currentVersion(entry);
   const seenStamp =
     base && current && base.updatedAt > current.updatedAt ? base.updatedAt : current?.updatedAt;

@@ -19,6 +19,9 @@ const PAGES = [
   'queue',
 ];
 
+// A page opened from its address still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
 export default function MemberLayout(): ReactElement {
   const { user } = useMember();
   const isWide = useIsWide();

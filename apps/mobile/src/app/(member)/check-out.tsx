@@ -5,9 +5,5 @@ import { WithOpenShift } from '@/features/shifts/with-open-shift';
 
 export default function CheckOutRoute(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <WithOpenShift endsShift title={t('shift.checkOut')}>
-      {(shift) => <CheckOutScreen shift={shift} />}
-    </WithOpenShift>
-  );
+  return <WithOpenShift title={t('shift.checkOut')} page={CheckOutScreen} />;
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { useAction } from '@/features/common/use-action';
 import { CheckOutScreen } from '@/features/shifts/check-out-screen';
 import { useForgottenShift } from '@/features/shifts/open-shift';
 
 export default function ForgotCheckOutRoute(): ReactElement | null {
+  const action = useAction();
   const shift = useForgottenShift();
-  return shift ? <CheckOutScreen key={shift.id} shift={shift} isForgotten /> : null;
+  return shift ? <CheckOutScreen key={shift.id} shift={shift} action={action} isForgotten /> : null;
 }

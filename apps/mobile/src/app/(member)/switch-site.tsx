@@ -5,9 +5,5 @@ import { WithOpenShift } from '@/features/shifts/with-open-shift';
 
 export default function SwitchSiteRoute(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <WithOpenShift endsShift title={t('shift.switchSite')}>
-      {(shift) => <SwitchSiteScreen shift={shift} />}
-    </WithOpenShift>
-  );
+  return <WithOpenShift title={t('shift.switchSite')} page={SwitchSiteScreen} />;
 }

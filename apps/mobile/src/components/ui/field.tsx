@@ -11,7 +11,7 @@ export interface FieldProps {
   disabled?: boolean;
 }
 
-/** A label over a control, with its error or hint right under it. */
+/** A label over a control, with its error and hint right under it. */
 export function Field({ label, error, hint, children }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Column gap="xs">
@@ -24,7 +24,8 @@ export function Field({ label, error, hint, children }: FieldProps & { children:
           <Icon name="alert-circle" size={16} tone="danger" />
           <Text tone="danger">{error}</Text>
         </Inline>
-      ) : hint ? (
+      ) : null}
+      {hint ? (
         <Text variant="caption" tone="secondary">
           {hint}
         </Text>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidths, radii, space, themedStyles, useIsWide } from '@/theme';
 import { IconButton } from './button';
+import { isSecondTap } from './double-tap';
 import { Fill, Inline } from './layout';
 import { Text } from './text';
 
@@ -26,6 +27,7 @@ export function Sheet({ title, onClose, scroll = true, padded = true, children }
   return (
     <Modal
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
@@ -51,7 +53,12 @@ export function Sheet({ title, onClose, scroll = true, padded = true, children }
             children
           )}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={({ nativeEvent }) => !isSecondTap(nativeEvent) && onClose()}
+          style={styles.outside}
+        />
       </KeyboardAvoidingView>
     </Modal>
   );

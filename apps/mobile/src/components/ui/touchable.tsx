@@ -1,6 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { themedStyles, touchSize } from '@/theme';
+import { isSecondTap } from './double-tap';
 import { spaceKeyProps } from './space-key';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -18,7 +25,7 @@ export function Touchable({ role = 'button', style, pressedStyle, onPress, ...pr
       {...props}
       {...(role !== 'button' && !props.disabled && spaceKeyProps(onPress))}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event?: GestureResponderEvent) => !isSecondTap(event?.nativeEvent) && onPress()}
       style={({ pressed }) => [
         styles.base,
         style,

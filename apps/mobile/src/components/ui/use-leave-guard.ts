@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from './dialog';
 import { goBack } from './screen';
+import { useBrowserExits } from './use-browser-exits';
 
 /** Asks before a form with changes is left. Returns the way out that does not ask, for after a save. */
 export function useLeaveGuard(hasChanges: boolean): () => void {
@@ -11,19 +12,25 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const isFinished = useRef(false);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
+  function finish(leave: () => void): void {
+    isFinished.current = true;
+    leave();
+  }
+
+  function askToLeave(leave: () => void): void {
     if (isFinished.current) return leave();
     void confirm({
       title: t('common.leaveTitle'),
       confirmLabel: t('common.leave'),
       cancelLabel: t('common.keepEditing'),
       destructive: true,
-    }).then((agreed) => agreed && leave());
-  });
+    }).then((agreed) => agreed && finish(leave));
+  }
 
-  return () => {
-    isFinished.current = true;
-    goBack();
-  };
+  usePreventRemove(hasChanges, ({ data }) => askToLeave(() => navigation.dispatch(data.action)));
+  useBrowserExits(
+    () => hasChanges && !isFinished.current,
+    () => askToLeave(goBack),
+  );
+  return () => finish(goBack);
 }

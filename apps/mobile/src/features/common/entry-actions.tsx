@@ -27,7 +27,12 @@ export function EntryActions({ action, problem, isLocked, save, remove }: Props)
           onPress={() => action.run(remove)}
         />
         <Fill>
-          <Button label={t('common.save')} disabled={isLocked} onPress={() => action.run(save)} />
+          <Button
+            label={t('common.save')}
+            busy={action.isRunning}
+            disabled={isLocked}
+            onPress={() => action.run(save)}
+          />
         </Fill>
       </Inline>
     </>

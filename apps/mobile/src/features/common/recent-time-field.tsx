@@ -1,7 +1,7 @@
 import { wallClock } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '@/components/ui';
+import { Button, Column, DateTimeField } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useMember } from '@/store/session';
 import { useClock, useToday } from './clock';
@@ -11,7 +11,7 @@ interface Props {
   label: string;
   /** Null follows the clock until the user sets a time. */
   value: string | null;
-  onChange: (instant: string) => void;
+  onChange: (instant: string | null) => void;
   error?: string | null;
   hint?: string | null;
 }
@@ -26,12 +26,17 @@ export function RecentTimeField({ value, onChange, hint, ...field }: Props): Rea
   const isAhead = value !== null && Date.parse(value) > now;
   const ownHint = day !== today ? format.day(day) : isAhead ? t('shift.laterThanNow') : null;
   return (
-    <DateTimeField
-      {...field}
-      mode="time"
-      value={time}
-      hint={hint ?? ownHint}
-      onChange={(entered) => onChange(recentInstantAt(entered, now, timeZone))}
-    />
+    <Column gap="xs">
+      <DateTimeField
+        {...field}
+        mode="time"
+        value={time}
+        hint={hint ?? ownHint}
+        onChange={(entered) => onChange(recentInstantAt(entered, now, timeZone))}
+      />
+      {value !== null && (
+        <Button kind="plain" size="small" label={t('shift.useNow')} onPress={() => onChange(null)} />
+      )}
+    </Column>
   );
 }

@@ -2,6 +2,7 @@ import { wallClock, withWallClock, type Load } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, DateTimeField, Screen, signal, useLeaveGuard } from '@/components/ui';
+import { changeEntry, saveEdit } from '@/features/common/entries';
 import { EntryActions } from '@/features/common/entry-actions';
 import { EntryStatus } from '@/features/common/entry-status';
 import { RegisterField } from '@/features/common/register-field';
@@ -10,7 +11,7 @@ import { useEditRights } from '@/features/common/use-edit-rights';
 import { useWording } from '@/features/common/use-wording';
 import { isOutsideShift } from '@/features/shifts/shift-times';
 import { useFormat } from '@/i18n/format';
-import { findRecord, saveRecord, useRecords, type Local } from '@/store/records';
+import { findRecord, useRecords, type Local } from '@/store/records';
 import { useMember } from '@/store/session';
 import { draftOf, type LoadDraft } from './load-draft';
 import { LoadFields } from './load-fields';
@@ -41,7 +42,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
     if (!hasChanges && !isRefused) return leave();
     const values = await check.accept();
     if (!values || tooOld) return;
-    await saveRecord('load', { ...load, ...values, siteId: draft.siteId, at }, load);
+    await saveEdit('load', load, { ...values, siteId: draft.siteId, at });
     signal('saved', t('load.saved', { load: wording.load(values) }));
     leave();
   }
@@ -53,7 +54,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
       confirmLabel: t('load.deleteConfirm'),
     };
     if (!(await confirm({ ...question, destructive: true }))) return;
-    await saveRecord('load', { ...load, deleted: true }, load);
+    await changeEntry('load', load, { deleted: true });
     leave();
   }
 

@@ -6,6 +6,7 @@ import {
   unitSchema,
   type Load,
   type QuantityProblem,
+  type Shift,
 } from '@earthworks/shared';
 import { z } from 'zod';
 import type { Format } from '@/i18n/format';
@@ -37,6 +38,13 @@ export type LoadValues = Combination & Pick<Load, 'note'>;
 
 export function draftOf(load: Load, format: Format): LoadDraft {
   return loadDraftSchema.parse({ ...load, quantity: format.typed(load.quantity) });
+}
+
+/** An earlier shift's vehicle and note do not carry over, nor a trip from this site to itself. */
+export function repeatOf(load: Load, shift: Shift, format: Format): LoadDraft {
+  const otherSiteId = load.otherSiteId === shift.siteId ? null : load.otherSiteId;
+  const fromEarlierShift = load.shiftId !== shift.id && { vehicleId: null, note: '' };
+  return { ...draftOf(load, format), otherSiteId, at: null, ...fromEarlierShift };
 }
 
 export function checkDraft(

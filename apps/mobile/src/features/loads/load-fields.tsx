@@ -37,6 +37,7 @@ export function LoadFields({ draft, problems, onChange, previous, disabled, chil
         error={problems.material && t('load.chooseMaterial')}
         disabled={disabled}
         onChange={(materialId) =>
+          materialId !== draft.materialId &&
           onChange({ materialId, unit: materials.get(materialId)?.defaultUnit ?? draft.unit })
         }
       />

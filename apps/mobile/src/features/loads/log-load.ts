@@ -1,6 +1,7 @@
 import { toInstant, type Load, type Shift } from '@earthworks/shared';
 import { create } from 'zustand';
-import { findRecord, saveRecord } from '@/store/records';
+import { changeEntry } from '@/features/common/entries';
+import { newId, saveRecord } from '@/store/records';
 import type { LoadValues } from './load-draft';
 
 const UNDO_OFFERED_MS = 60_000;
@@ -16,15 +17,13 @@ function show(load: Load): void {
   expiry = setTimeout(() => useLastLogged.setState({ load: null }), UNDO_OFFERED_MS);
 }
 
-export async function logLoad(
-  shift: Shift,
-  values: LoadValues & { id: string; at: string | null },
-): Promise<void> {
+export async function logLoad(shift: Shift, values: LoadValues & { at: string | null }): Promise<void> {
   const { id: shiftId, userId, siteId } = shift;
   const at = values.at ?? toInstant(Date.now());
-  show(await saveRecord('load', { ...values, shiftId, userId, siteId, at, deleted: false }));
+  show(await saveRecord('load', { ...values, id: newId(), shiftId, userId, siteId, at, deleted: false }));
 }
 
 export async function undoLoad(load: Load): Promise<void> {
-  show(await saveRecord('load', { ...(findRecord('load', load.id) ?? load), deleted: true }));
+  await changeEntry('load', load, { deleted: true });
+  show(load);
 }

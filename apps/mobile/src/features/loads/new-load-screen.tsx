@@ -1,17 +1,17 @@
-import type { Shift } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button, ErrorBanner, Fill, goBack, Inline, Screen, signal } from '@/components/ui';
 import { RecentTimeField } from '@/features/common/recent-time-field';
 import { firstActiveId, onlyActiveId } from '@/features/common/register-options';
-import { useAction } from '@/features/common/use-action';
+
 import { useWording } from '@/features/common/use-wording';
 import { isOutsideShift } from '@/features/shifts/shift-times';
-import { useFormat } from '@/i18n/format';
+import type { OpenShiftProps } from '@/features/shifts/with-open-shift';
+import { dotted, useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
-import { draftOf, type LoadDraft } from './load-draft';
+import { repeatOf, type LoadDraft } from './load-draft';
 import { LoadFields } from './load-fields';
 import { logLoad } from './log-load';
 import { SavedLine } from './saved-line';
@@ -19,20 +19,19 @@ import { useDoubleTapGuard } from './use-double-tap-guard';
 import { useKeptDraft } from './use-kept-draft';
 import { useLoadCheck } from './use-load-check';
 
-export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
+export function NewLoadScreen({ shift, action }: OpenShiftProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
-  const action = useAction();
+
   const isFirstTap = useDoubleTapGuard();
-  const { defaultUnit } = useMember().company;
+  const { defaultUnit, timeZone } = useMember().company;
   const sites = useRecords((state) => state.sites);
   const vehicles = useRecords((state) => state.vehicles);
   const materials = useRecords((state) => state.materials);
   const loads = useRecords((state) => state.loads);
-  const { loadId, entered, enter, clear } = useKeptDraft(shift.id);
+  const { entered, isStarted, enter, clear } = useKeptDraft(shift.id);
 
-  const isStarted = Object.keys(entered).length > 0;
   const [last] = loads;
   const previous = entered.materialId
     ? loads.find((load) => load.materialId === entered.materialId)
@@ -61,7 +60,7 @@ export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
   async function save(): Promise<void> {
     const values = await check.accept();
     if (!values) return;
-    await logLoad(shift, { ...values, id: loadId, at: draft.at });
+    await logLoad(shift, { ...values, at: draft.at });
     clear();
     Keyboard.dismiss();
     signal('saved', t('load.saved', { load: wording.load(values) }));
@@ -88,12 +87,15 @@ export function NewLoadScreen({ shift }: { shift: Shift }): ReactElement {
                 <Button
                   kind="secondary"
                   label={t('load.repeatLast')}
-                  onPress={() => enter({ ...draftOf(last, format), at: null })}
+                  onPress={() => enter(repeatOf(last, shift, format))}
                 />
               </Fill>
             )}
             <Fill>
-              <Button label={t('common.save')} onPress={pressSave} />
+              <Button
+                label={dotted(t('common.save'), draft.at && format.time(draft.at, timeZone))}
+                onPress={pressSave}
+              />
             </Fill>
           </Inline>
         </>

@@ -6,7 +6,7 @@ import { Icon, Inline, signal, Text, Touchable } from '@/components/ui';
 import { errorText } from '@/features/common/error-text';
 import { useWording } from '@/features/common/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
-import { newId, useRecords } from '@/store/records';
+import { useRecords } from '@/store/records';
 import { radii, space, themedStyles } from '@/theme';
 import { logLoad } from './log-load';
 import { combinationKey, combinationOf, recentCombinations, type Combination } from './recent-loads';
@@ -32,7 +32,7 @@ const Tile = memo(function Tile({ shift, onOutcome, ...load }: Props & Combinati
 
   function save(): void {
     if (!isFirstTap()) return;
-    logLoad(shift, { ...combinationOf(load), id: newId(), note: '', at: null }).then(
+    logLoad(shift, { ...combinationOf(load), note: '', at: null }).then(
       () => {
         onOutcome(null);
         signal('saved', t('load.saved', { load: wording.load(load) }));

@@ -5,6 +5,7 @@ import { Banner, Button, ErrorBanner } from '@/components/ui';
 import { useAction } from '@/features/common/use-action';
 import { useWording } from '@/features/common/use-wording';
 import { useFormat } from '@/i18n/format';
+import { findRecord, useRecords } from '@/store/records';
 import { undoLoad, useLastLogged } from './log-load';
 
 /** Confirms the latest save in this shift, and offers to take it back. */
@@ -13,7 +14,9 @@ export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
   const format = useFormat();
   const wording = useWording();
   const action = useAction();
-  const load = useLastLogged((state) => (state.load?.shiftId === shiftId ? state.load : null));
+  const logged = useLastLogged((state) => (state.load?.shiftId === shiftId ? state.load : null));
+  // It may have been corrected or deleted since.
+  const load = useRecords(() => logged && findRecord('load', logged.id));
   const undo = load && !load.deleted && (
     <Button
       kind="plain"
@@ -27,7 +30,7 @@ export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
       {load && (
         <Banner
           // A new element, so that a screen reader also hears a second load just like the first.
-          key={load.updatedAt}
+          key={load.id}
           testID="saved-line"
           tone={load.deleted ? 'secondary' : 'accent'}
           icon={load.deleted ? 'arrow-undo' : undefined}

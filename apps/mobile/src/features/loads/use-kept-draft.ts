@@ -1,52 +1,69 @@
+import { HOUR_MS, MINUTE_MS } from '@earthworks/shared';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { readPreference, writePreference } from '@/storage/preferences';
-import { findRecord, newId } from '@/store/records';
 import { useMember } from '@/store/session';
 import { loadDraftSchema, type LoadDraft } from './load-draft';
 
-const keptSchema = z.object({ loadId: z.string(), shiftId: z.string(), entered: loadDraftSchema.partial() });
-type Kept = z.output<typeof keptSchema>;
+const DRAFT_KEPT_MS = 8 * HOUR_MS;
+const TIME_KEPT_MS = 15 * MINUTE_MS;
 
-export interface KeptDraft extends Omit<Kept, 'shiftId'> {
-  enter: (changes: Partial<LoadDraft>) => void;
+const keptSchema = z.object({ shiftId: z.string(), keptAt: z.number(), entered: loadDraftSchema.partial() });
+type Entered = Partial<LoadDraft>;
+
+export interface KeptDraft {
+  entered: Entered;
+  isStarted: boolean;
+  enter: (changes: Entered) => void;
   clear: () => void;
 }
 
-const isUntouched = ({ entered }: Kept): boolean => Object.keys(entered).length === 0;
+const hasAnything = (entered: Entered): boolean => Object.keys(entered).length > 0;
 
-async function readKept(key: string, shiftId: string): Promise<Kept | null> {
+async function readKept(key: string, shiftId: string): Promise<Entered> {
   const stored = await readPreference(key);
-  const kept = stored === null ? null : keptSchema.parse(JSON.parse(stored));
-  // The app may have been killed between saving the load and clearing the form.
-  return kept?.shiftId === shiftId && !findRecord('load', kept.loadId) ? kept : null;
+  if (stored === null) return {};
+  const kept = keptSchema.parse(JSON.parse(stored));
+  const age = Date.now() - kept.keptAt;
+  if (age > DRAFT_KEPT_MS) return {};
+  // An old time or another shift's vehicle would pass unnoticed onto a later load.
+  const { at, vehicleId, ...rest } = kept.entered;
+  return {
+    ...rest,
+    ...(at && age <= TIME_KEPT_MS && { at }),
+    ...(vehicleId && kept.shiftId === shiftId && { vehicleId }),
+  };
 }
 
 // A draft is only a convenience. Failing storage is reported when the load itself is saved.
 const ignoreFailure = (): void => undefined;
 
+function writeKept(key: string, shiftId: string, entered: Entered): void {
+  const stored = hasAnything(entered) ? JSON.stringify({ shiftId, keptAt: Date.now(), entered }) : null;
+  writePreference(key, stored).catch(ignoreFailure);
+}
+
 /** What has been entered in the New load form. It outlasts leaving the form, and the app being killed. */
 export function useKeptDraft(shiftId: string): KeptDraft {
   const key = `load-draft.${useMember().user.id}`;
-  const blank = (): Kept => ({ loadId: newId(), shiftId, entered: {} });
-  const [kept, setKept] = useState(blank);
+  const [entered, setEntered] = useState<Entered>({});
 
   useEffect(() => {
     readKept(key, shiftId).then(
-      (stored) => stored && setKept((now) => (isUntouched(now) ? stored : now)),
+      (kept) => setEntered((now) => (hasAnything(now) || !hasAnything(kept) ? now : kept)),
       ignoreFailure,
     );
   }, [key, shiftId]);
 
-  function keep(next: Kept): void {
-    setKept(next);
-    writePreference(key, isUntouched(next) ? null : JSON.stringify(next)).catch(ignoreFailure);
+  function keep(next: Entered): void {
+    setEntered(next);
+    writeKept(key, shiftId, next);
   }
 
   return {
-    loadId: kept.loadId,
-    entered: kept.entered,
-    enter: (changes) => keep({ ...kept, shiftId, entered: { ...kept.entered, ...changes } }),
-    clear: () => keep(blank()),
+    entered,
+    isStarted: hasAnything(entered),
+    enter: (changes) => keep({ ...entered, ...changes }),
+    clear: () => keep({}),
   };
 }

@@ -4,7 +4,8 @@ import Head from 'expo-router/head';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useColorScheme, useWindowDimensions, View } from 'react-native';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/ui';
 import { queryClient } from '@/features/common/query-client';
 import { palettes, SchemeContext } from '@/theme';
@@ -15,11 +16,12 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { height } = useWindowDimensions();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { background } = palettes[scheme];
   const isWeb = Platform.OS === 'web';
 
   return (
     <SchemeContext value={scheme}>
-      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palettes[scheme].background } }}>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background } }}>
         <QueryClientProvider client={queryClient}>
           {isWeb && (
             <Head>
@@ -28,7 +30,12 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
           )}
           <StatusBar style="auto" />
           {/* Safari lays its keyboard over the page, and only the window's height tells of it. */}
-          <View style={{ flex: 1, maxHeight: isWeb ? height : undefined }}>{children}</View>
+          <SafeAreaView
+            edges={['left', 'right']}
+            style={{ flex: 1, maxHeight: isWeb ? height : undefined, backgroundColor: background }}
+          >
+            {children}
+          </SafeAreaView>
           <DialogHost />
         </QueryClientProvider>
       </ThemeProvider>

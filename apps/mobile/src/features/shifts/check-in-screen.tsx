@@ -47,6 +47,7 @@ export function CheckInScreen(): ReactElement {
     ...changes,
   };
   const { siteId } = choices;
+  const overlaps = choices.startAt && lastShift?.endAt && choices.startAt < lastShift.endAt;
   const change = (next: typeof changes): void => setChanges({ ...changes, ...next });
 
   async function confirm(): Promise<void> {
@@ -75,6 +76,9 @@ export function CheckInScreen(): ReactElement {
     >
       <SiteList value={siteId} onChange={(id) => change({ siteId: id })} footer={<MaterialsAtHand />}>
         <VehicleAndTime choices={choices} onChange={change} timeLabel={t('shift.start')} />
+        {overlaps && (
+          <Banner tone="warning" text={t('shift.overlapsLast', { span: wording.span(lastShift) })} />
+        )}
         {trackingPolicy === 'optional' && (
           <Toggle
             label={t('tracking.toggle')}

@@ -1,10 +1,10 @@
-import { floorToMinute, type Shift } from '@earthworks/shared';
+import { floorToMinute } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, goBack, Screen, signal } from '@/components/ui';
 import { useClock } from '@/features/common/clock';
 import { firstActiveId, isActive } from '@/features/common/register-options';
-import { useAction } from '@/features/common/use-action';
+
 import { useEditRights } from '@/features/common/use-edit-rights';
 import { useWording } from '@/features/common/use-wording';
 import { useFormat } from '@/i18n/format';
@@ -13,18 +13,18 @@ import { useMember } from '@/store/session';
 import { deleteShift, handOver, saveShift } from './shift-actions';
 import { checkTimes, endOffered, endSuggested, timesDraftOf, type TimesDraft } from './shift-times';
 import { ShiftTimesFields } from './shift-times-fields';
+import type { OpenShiftProps } from './with-open-shift';
 
-interface Props {
-  shift: Shift;
+interface Props extends OpenShiftProps {
   /** The shift was left open overnight. The screen then has no way back, and goes away when it is closed. */
   isForgotten?: boolean;
 }
 
-export function CheckOutScreen({ shift, isForgotten }: Props): ReactElement {
+export function CheckOutScreen({ shift, action, isForgotten }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
-  const action = useAction();
+
   const { timeZone } = useMember().company;
   const { isLocked } = useEditRights(shift);
   const now = useClock((clock) => clock.now);

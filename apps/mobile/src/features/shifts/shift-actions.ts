@@ -2,8 +2,9 @@ import { floorToMinute, type Shift } from '@earthworks/shared';
 import { t } from 'i18next';
 import { confirm } from '@/components/ui';
 import { useClock } from '@/features/common/clock';
+import { changeEntry, saveEdit } from '@/features/common/entries';
 import { requestLocationPermission } from '@/features/tracking/tracking-service';
-import { findRecord, newId, saveRecord } from '@/store/records';
+import { newId, saveRecord } from '@/store/records';
 import { acceptTrackingConsent, currentMember } from '@/store/session';
 import { useLastCheckIn } from './open-shift';
 import type { Times } from './shift-times';
@@ -54,12 +55,11 @@ export async function checkIn({ wantsTracking, ...opening }: Opening): Promise<v
   });
 }
 
-export async function saveShift(
+export function saveShift(
   shift: Shift,
   changes: Partial<Times & Pick<Shift, 'siteId' | 'vehicleId'>>,
 ): Promise<void> {
-  const next = { ...(findRecord('shift', shift.id) ?? shift), ...changes };
-  await saveRecord('shift', { ...next, state: next.endAt === null ? 'open' : 'closed' }, shift);
+  return saveEdit('shift', shift, { ...changes, ...(changes.endAt && { state: 'closed' }) });
 }
 
 /** Closes a shift at the minute that the next one starts. */
@@ -81,6 +81,6 @@ export async function deleteShift(shift: Shift): Promise<boolean> {
     confirmLabel: t(`shift.${wording}`),
     destructive: true,
   });
-  if (agreed) await saveRecord('shift', { ...shift, deleted: true }, shift);
+  if (agreed) await changeEntry('shift', shift, { deleted: true });
   return agreed;
 }

@@ -1,5 +1,5 @@
 import { endAtClockTime, wallClock, workedOn } from '@earthworks/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateTimeField, Fill, Inline, Stat, Text } from '@/components/ui';
@@ -25,6 +25,7 @@ export function ShiftTimesFields({ draft, onChange, missingEndError, disabled }:
   const { timeZone } = useMember().company;
   const now = useClock((clock) => clock.now);
   const today = useToday();
+  const [enteredEnd, setEnteredEnd] = useState<string | null>(null);
   const { times, problem } = checkTimes(draft, now);
   const errors = timesErrors(t, problem);
   const worked = times && workedOn(times);
@@ -34,6 +35,17 @@ export function ShiftTimesFields({ draft, onChange, missingEndError, disabled }:
     end !== null && end.day > start.day && t('shift.nextDay', { day: format.day(end.day) }),
     draft.endAt !== null && Date.parse(draft.endAt) > now && t('shift.laterThanNow'),
   );
+
+  function changeEnd(time: string): void {
+    setEnteredEnd(time);
+    onChange({ endAt: endAtClockTime(draft.startAt, time, timeZone) });
+  }
+
+  // An end entered as a clock time means the same whether it was entered before the start or after.
+  function changeStart(time: string): void {
+    const startAt = startAtClockTime(draft, time, timeZone);
+    onChange({ startAt, ...(enteredEnd && { endAt: endAtClockTime(startAt, enteredEnd, timeZone) }) });
+  }
 
   return (
     <>
@@ -58,7 +70,7 @@ export function ShiftTimesFields({ draft, onChange, missingEndError, disabled }:
             value={start.time}
             hint={start.day === today ? null : format.day(start.day)}
             disabled={disabled}
-            onChange={(time) => onChange({ startAt: startAtClockTime(draft, time, timeZone) })}
+            onChange={changeStart}
           />
         </Fill>
         <Fill min={130}>
@@ -69,7 +81,7 @@ export function ShiftTimesFields({ draft, onChange, missingEndError, disabled }:
             hint={endHint}
             error={errors.end ?? (end ? null : missingEndError)}
             disabled={disabled}
-            onChange={(time) => onChange({ endAt: endAtClockTime(draft.startAt, time, timeZone) })}
+            onChange={changeEnd}
           />
         </Fill>
       </Inline>

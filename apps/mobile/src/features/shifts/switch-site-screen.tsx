@@ -1,10 +1,10 @@
-import { floorToMinute, type Shift } from '@earthworks/shared';
+import { floorToMinute } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, goBack, Screen, signal } from '@/components/ui';
 import { useClock } from '@/features/common/clock';
 import { firstActiveId } from '@/features/common/register-options';
-import { useAction } from '@/features/common/use-action';
+
 import { useWording } from '@/features/common/use-wording';
 import { useRecords } from '@/store/records';
 import { BreakField } from './break-field';
@@ -14,11 +14,12 @@ import { checkTimes } from './shift-times';
 import { SiteList } from './site-list';
 import { timesErrors } from './times-problem-text';
 import { VehicleAndTime, type OpeningChoices } from './vehicle-and-time';
+import type { OpenShiftProps } from './with-open-shift';
 
-export function SwitchSiteScreen({ shift }: { shift: Shift }): ReactElement {
+export function SwitchSiteScreen({ shift, action }: OpenShiftProps): ReactElement {
   const { t } = useTranslation();
   const wording = useWording();
-  const action = useAction();
+
   const now = useClock((clock) => clock.now);
   const sameVehicleId = useRecords(({ vehicles }) => firstActiveId(vehicles, [shift.vehicleId]));
   const [choices, setChoices] = useState<OpeningChoices>({

@@ -1,25 +1,34 @@
 import type { Shift } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, goBack, Screen } from '@/components/ui';
+import { Button, EmptyState, ErrorBanner, goBack, Screen } from '@/components/ui';
+import { useAction, type Action } from '@/features/common/use-action';
 import { useOpenShift } from './open-shift';
+
+export interface OpenShiftProps {
+  shift: Shift;
+  /** The page's saves run through this. */
+  action: Action;
+}
 
 interface Props {
   title: string;
-  /** For a page that itself ends the shift: it stays on that shift while it finishes and leaves. */
-  endsShift?: boolean;
-  children: (shift: Shift) => ReactElement;
+  page: (props: OpenShiftProps) => ReactElement;
 }
 
-/** For the pages that need an open shift. */
-export function WithOpenShift({ title, endsShift, children }: Props): ReactElement {
+/** Shows a page only while a shift is open, so that it cannot overwrite one that was closed elsewhere. */
+export function WithOpenShift({ title, page: Page }: Props): ReactElement {
   const { t } = useTranslation();
+  const action = useAction();
   const open = useOpenShift();
-  const [first] = useState(open);
-  const shift = endsShift && open?.id !== first?.id ? first : open;
-  if (shift) return children(shift);
+  // A page that is itself ending the shift keeps it until that is done.
+  const [shift, setShift] = useState(open);
+  if (shift !== open && !action.isRunning) setShift(open);
+
+  if (shift) return <Page key={shift.id} shift={shift} action={action} />;
   return (
     <Screen title={title}>
+      <ErrorBanner error={action.error} />
       <EmptyState
         icon="time-outline"
         title={t('today.notCheckedIn')}

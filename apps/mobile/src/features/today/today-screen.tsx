@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, Section } from '@/components/ui';
+import { Button, EmptyState, Screen } from '@/components/ui';
 import { useToday } from '@/features/common/clock';
-import { LoadRow } from '@/features/loads/load-row';
 import { loadsOnDay } from '@/features/loads/recent-loads';
 import { useOpenShift } from '@/features/shifts/open-shift';
 import { SyncBanner } from '@/features/sync/sync-banner';
 import { useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
+import { DayLoads } from './day-loads';
 import { LoadControls } from './load-controls';
 import { MaterialTotals } from './material-totals';
 import { OffShiftPanel } from './off-shift-panel';
@@ -56,12 +56,7 @@ export function TodayScreen(): ReactElement {
       ) : (
         <>
           <MaterialTotals loads={loads} />
-          {/* One day is short enough to draw whole, and a save then adds one row and redraws none. */}
-          <Section>
-            {loads.map((load) => (
-              <LoadRow key={load.id} load={load} />
-            ))}
-          </Section>
+          <DayLoads loads={loads} />
         </>
       )}
     </Screen>

@@ -45,6 +45,8 @@ export const cab = {
     end: 'End',
     endMissing: 'Enter the time you finished.',
     nextDay: 'Next day, {{day}}',
+    useNow: 'Use the time now',
+    overlapsLast: 'This starts before your last shift, {{span}}, ended. That time would count twice.',
     laterThanNow: 'Later than now',
     breakMinutes: 'Break, minutes',
     usualBreaks: 'Usual breaks',

@@ -26,7 +26,7 @@ export const account = {
     timeZoneHint: 'Päivät ja viikot lasketaan tämän vyöhykkeen mukaan.',
     timeZoneUnknown: 'Laite ei tunne tätä vyöhykettä. Valitse jokin läheinen.',
     defaultUnit: 'Oletusyksikkö',
-    joinTitle: 'Liitytkö olemassa olevaan?',
+    joinTitle: 'Liitytkö olemassa olevaan yritykseen?',
     joinMessage:
       'Osoitetta {{email}} ei ole vielä kutsuttu. Pyydä kutsu yrityksesi pääkäyttäjältä äläkä luo uutta yritystä.',
     checkInvitation: 'Tarkista kutsu',
@@ -37,7 +37,7 @@ export const account = {
     nameTitle: 'Nimesi raporteissa',
     language: 'Kieli',
     languageName: 'Suomi',
-    deviceLanguage: 'Laitteen',
+    deviceLanguage: 'Laitteen kieli',
     signOut: 'Kirjaudu ulos',
     signOutTitle: 'Kirjaudutaanko ulos?',
     signOutMessage: 'Uuteen kirjautumiseen tarvitaan verkkoyhteys.',

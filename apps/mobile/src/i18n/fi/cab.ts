@@ -45,6 +45,8 @@ export const cab = {
     end: 'Loppu',
     endMissing: 'Anna aika, jolloin lopetit.',
     nextDay: 'Seuraavana päivänä, {{day}}',
+    useNow: 'Käytä nykyhetkeä',
+    overlapsLast: 'Alku on ennen edellisen vuorosi ({{span}}) loppua. Sama aika laskettaisiin kahdesti.',
     laterThanNow: 'Myöhemmin kuin nyt',
     breakMinutes: 'Tauko, minuuttia',
     usualBreaks: 'Tavalliset tauot',
@@ -68,8 +70,8 @@ export const cab = {
     forgotTitle: 'Unohtuiko lopetus?',
     forgot: 'Vuorosi, joka alkoi {{when}}, on yhä käynnissä. Milloin se päättyi?',
     forgotWithLoad:
-      'Vuorosi, joka alkoi {{when}}, on yhä käynnissä. Lopuksi ehdotetaan viimeisen kuorman aikaa.',
-    carryOn: 'Päätä nyt ja jatka töitä',
+      'Vuorosi, joka alkoi {{when}}, on yhä käynnissä. Päättymisajaksi ehdotetaan viimeisen kuorman aikaa.',
+    carryOn: 'Lopeta nyt ja aloita uusi vuoro',
     route: 'Reitti',
   },
   load: {
@@ -89,7 +91,7 @@ export const cab = {
     },
     otherSite: {
       in: 'Mistä (valinnainen)',
-      out: 'Minne tai läjityspaikka (valinnainen)',
+      out: 'Kohde tai läjityspaikka (valinnainen)',
     },
     time: 'Aika',
     note: 'Huomautus',

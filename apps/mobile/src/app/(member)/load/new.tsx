@@ -5,5 +5,5 @@ import { WithOpenShift } from '@/features/shifts/with-open-shift';
 
 export default function NewLoadRoute(): ReactElement {
   const { t } = useTranslation();
-  return <WithOpenShift title={t('load.new')}>{(shift) => <NewLoadScreen shift={shift} />}</WithOpenShift>;
+  return <WithOpenShift title={t('load.new')} page={NewLoadScreen} />;
 }
