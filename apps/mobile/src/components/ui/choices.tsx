@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radii, space, themedStyles, touchSize } from '@/theme';
-import { Icon } from './icon';
+
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -46,12 +46,8 @@ function Choices<T>({
             onPress={() => onChange(option.value)}
             style={[styles.choice, styles[look], selected && styles.selected]}
           >
-            {selected && look === 'chip' && <Icon name="checkmark" size={18} tone="accent" />}
-            <Text
-              variant={selected ? 'strong' : 'body'}
-              tone={selected ? 'accent' : 'text'}
-              style={styles.label}
-            >
+            {/* One weight for both states, so that choosing moves nothing. */}
+            <Text variant="strong" tone={selected ? 'accent' : 'text'} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -77,11 +73,10 @@ const useStyles = themedStyles((palette) => ({
   },
   cloud: { gap: space.sm },
   choice: {
-    flexDirection: 'row',
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
+
     minHeight: touchSize.glove,
     maxWidth: '100%',
     paddingVertical: space.xs,

@@ -44,13 +44,13 @@ export function ShiftPanel({ shift, loadCount }: { shift: Shift; loadCount: numb
         />
       </Inline>
       <Inline wrap top>
-        <Fill min={84}>
+        <Fill min="auto">
           <Stat label={t('today.started')} value={format.time(shift.startAt, timeZone)} />
         </Fill>
-        <Fill min={84}>
+        <Fill min="auto">
           <RunningTime since={shift.startAt} />
         </Fill>
-        <Fill min={84}>
+        <Fill min="auto">
           <Stat testID="load-count" label={t('today.loads')} value={String(loadCount)} />
         </Fill>
       </Inline>
