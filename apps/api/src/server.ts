@@ -10,7 +10,7 @@ import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Lets the requests under way finish first. */
   close(): Promise<void>;

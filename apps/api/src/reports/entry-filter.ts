@@ -19,7 +19,7 @@ const ID_COLUMNS = {
   shiftId: 'shift_id',
 } as const;
 
-export type EntryFilters = Partial<Record<'from' | 'to' | keyof typeof ID_COLUMNS, string>>;
+type EntryFilters = Partial<Record<'from' | 'to' | keyof typeof ID_COLUMNS, string>>;
 
 const seesEveryone = ({ user }: Member): boolean => hasRole(user.role, 'foreman');
 

@@ -1,27 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@earthworks/shared';
-import { PGlite } from '@electric-sql/pglite';
-import { eq, sql } from 'drizzle-orm';
-import pg from 'pg';
-import { describe, expect, it, vi } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
 import { writeLog } from '../../src/db/schema';
+import { atWork, outcomes } from '../support/at-work';
 import { ago, createCompany, edited, newRecord, times, write } from '../support/client';
 import { serveHere } from '../support/harness';
 
 // The rules are tested in packages/shared. These show that the server feeds them the right records and keeps what they decide.
 
 const server = await serveHere();
-
-async function atWork() {
-  const company = await createCompany(server);
-  const worker = await company.hire('worker', 'Driver 1');
-  const open = company.shift(worker);
-  const first = company.load(open);
-  await worker.save([write('shift', open), write('load', first)]);
-  return { ...company, worker, open, first };
-}
-
-const outcomes = (results: { outcome: string; error?: { code: string } }[]) =>
-  results.map(({ outcome, error }) => error?.code ?? outcome);
 
 it('returns each record just as it answered the write', async () => {
   const { admin, shift, load } = await createCompany(server);
@@ -52,7 +39,7 @@ it('returns each record just as it answered the write', async () => {
 });
 
 it('refuses a bad write alone, and takes it once its cause is gone', async () => {
-  const { worker, open, load, shift } = await atWork();
+  const { worker, open, load, shift } = await atWork(server);
   const earlier = shift(worker, { startAt: ago(5 * HOUR_MS), endAt: ago(4 * HOUR_MS) });
   const waiting = write('load', load(earlier));
   const results = await worker.sync([
@@ -77,14 +64,14 @@ it('refuses a bad write alone, and takes it once its cause is gone', async () =>
 
 describe('a resend', () => {
   it('is stored once, even when it races the original', async () => {
-    const { worker, open, load } = await atWork();
+    const { worker, open, load } = await atWork(server);
     const writes = times(20, () => write('load', load(open)));
     await Promise.all(times(6, () => worker.save(writes)));
     expect((await worker.get('/loads')).totals[0].count).toBe(21);
   });
 
   it('from a fast clock does not undo the office’s later correction', async () => {
-    const { admin, worker, open, load } = await atWork();
+    const { admin, worker, open, load } = await atWork(server);
     const fromTheFuture = write('load', load(open, { updatedAt: ago(-3 * DAY_MS) }));
     await worker.save([fromTheFuture]);
     const stored = (await admin.get(`/loads/${fromTheFuture.payload.id}`)).load;
@@ -95,7 +82,7 @@ describe('a resend', () => {
   });
 
   it('that arrives after the write that replaced it changes nothing', async () => {
-    const { worker, first } = await atWork();
+    const { worker, first } = await atWork(server);
     const delayed = write('load', { ...first, quantity: 185, updatedAt: ago(-DAY_MS) });
     await worker.save([{ ...write('load', edited(first, { quantity: 19 })), replaces: [delayed.id] }]);
     expect(await worker.sync([delayed])).toMatchObject([{ outcome: 'superseded', record: { quantity: 19 } }]);
@@ -103,7 +90,7 @@ describe('a resend', () => {
 });
 
 it('logs who sent what, applied or superseded, and shows the last editor', async () => {
-  const { hire, worker, first } = await atWork();
+  const { hire, worker, first } = await atWork(server);
   const foreman = await hire('foreman', 'Foreman 1');
   await foreman.save([write('load', edited(first, { quantity: 20 }))]);
   const [lost] = await worker.sync([write('load', { ...first, quantity: 17, updatedAt: ago(HOUR_MS) })]);
@@ -125,7 +112,7 @@ it('logs who sent what, applied or superseded, and shows the last editor', async
 });
 
 it('lets a delete win whatever its stamp, and keeps a deleted shift’s loads', async () => {
-  const { worker, open, first, load } = await atWork();
+  const { worker, open, first, load } = await atWork(server);
   const gone = load(open);
   const results = await worker.sync([
     write('load', gone),
@@ -139,7 +126,7 @@ it('lets a delete win whatever its stamp, and keeps a deleted shift’s loads', 
 });
 
 it('stores a discarded shift whose times and site make no sense', async () => {
-  const { worker, shift, load } = await atWork();
+  const { worker, shift, load } = await atWork(server);
   const discarded = shift(worker, {
     startAt: '2199-01-01T00:00:00Z',
     endAt: '1970-01-01T00:00:00Z',
@@ -161,7 +148,7 @@ it('keeps one open shift when several devices check in at once', async () => {
 });
 
 it('never loses a check-out to a newer edit, or reopens the shift', async () => {
-  const { admin, worker, open, vehicle } = await atWork();
+  const { admin, worker, open, vehicle } = await atWork(server);
   await admin.save([write('shift', edited(open, { vehicleId: vehicle.id }))]);
   await worker.save([write('shift', { ...open, state: 'closed', endAt: ago(0), updatedAt: ago(DAY_MS) })]);
   await admin.sync([write('shift', { ...open, updatedAt: ago(-HOUR_MS) })]);
@@ -171,7 +158,7 @@ it('never loses a check-out to a newer edit, or reopens the shift', async () => 
 });
 
 it('holds a worker to the company’s edit window', async () => {
-  const { admin, worker, open, load } = await atWork();
+  const { admin, worker, open, load } = await atWork(server);
   const old = load(open, { at: ago(8 * DAY_MS) });
   await worker.save([write('load', old)]);
   const correction = write('load', edited(old, { quantity: 1 }));
@@ -183,7 +170,7 @@ it('holds a worker to the company’s edit window', async () => {
 });
 
 it('keeps a colleague out of a worker’s records, and shows them none', async () => {
-  const { hire, open, first } = await atWork();
+  const { hire, open, first } = await atWork(server);
   const colleague = await hire('worker');
   const results = await colleague.sync([
     write('load', edited(first, { userId: colleague.id })),
@@ -197,7 +184,7 @@ it('keeps a colleague out of a worker’s records, and shows them none', async (
 });
 
 it('treats another company’s ids as unknown', async () => {
-  const [ours, theirs] = [await atWork(), await atWork()];
+  const [ours, theirs] = [await atWork(server), await atWork(server)];
   const results = await theirs.admin.sync([
     write('load', theirs.load(theirs.open, { siteId: ours.site.id })),
     write('load', theirs.load(theirs.open, { shiftId: ours.open.id })),
@@ -208,61 +195,5 @@ it('treats another company’s ids as unknown', async () => {
   expect((await ours.worker.get(`/loads/${ours.first.id}`)).load).toMatchObject({
     ...ours.first,
     deleted: false,
-  });
-});
-
-it('takes as many statements for 500 writes as for one', async () => {
-  const { worker, open, load, shift } = await atWork();
-  const spies = [vi.spyOn(pg.Client.prototype, 'query'), vi.spyOn(PGlite.prototype, 'execProtocolRawSync')];
-  async function callsFor(writes: unknown[]) {
-    vi.clearAllMocks();
-    await worker.save(writes);
-    return spies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
-  }
-  const shifts = times(100, () => shift(worker, { endAt: ago(0) }));
-  const mixed = shifts.flatMap((each) => [
-    write('shift', each),
-    ...times(4, () => write('load', load(each))),
-  ]);
-
-  const forOne = await callsFor([write('load', load(open))]);
-  expect(forOne).toBeGreaterThan(0);
-  expect(await callsFor(mixed)).toBe(forOne);
-  vi.restoreAllMocks();
-});
-
-describe('calls that share a commit', () => {
-  it('are each judged as their own writer’s, and the newest edit of a record stays', async () => {
-    const { admin, hire, worker, open, first, load } = await atWork();
-    const colleague = await hire('worker');
-    const writers = [worker, colleague, admin];
-    const own = write('load', load(open));
-    const edits = times(9, (index) =>
-      write('load', {
-        ...first,
-        quantity: index + 1,
-        updatedAt: new Date(Date.parse(first.updatedAt) + (index + 1) * 50).toISOString(),
-      }),
-    );
-
-    const replies = await Promise.all(edits.map((edit, index) => writers[index % 3]!.sync([own, edit])));
-    const byColleague = replies.filter((_, index) => index % 3 === 1).flat();
-    expect(outcomes(byColleague)).toEqual(times(6, () => 'forbidden'));
-    expect(replies.map(([, result]) => result!.id)).toEqual(edits.map(({ id }) => id));
-    expect((await admin.get('/loads')).totals).toEqual([{ unit: 't', quantity: 18.5 + 9, count: 2 }]);
-  });
-
-  it('all fail when it does, and hold up no later call', async () => {
-    const { worker, open, load } = await atWork();
-    const writes = times(4, () => write('load', load(open)));
-    await server.db.execute(sql`alter table write_log add constraint broken check (false) not valid`);
-    const failures = await Promise.all(
-      writes.map((each) => worker.refusal('POST', '/sync', { writes: [each] })),
-    );
-    await server.db.execute(sql`alter table write_log drop constraint broken`);
-
-    expect(failures).toEqual(times(4, () => '500 internal'));
-    expect((await worker.get('/loads')).totals[0].count).toBe(1);
-    await worker.save(writes);
   });
 });

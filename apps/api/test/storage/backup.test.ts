@@ -80,43 +80,45 @@ it('lets phones and integrations with a newer cursor miss nothing', async () => 
   expect((await clientOf(server, key).readAll('/integration/loads', reader.cursor)).restarted).toBe(false);
 });
 
-it.runIf(isEmbedded)('asks for the server to be stopped first', async () => {
-  const storage = await newStorage();
-  await spawnServer(storage);
-  const file = newFile();
-  expect(await runCommand(['backup', file], storage)).toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining('Stop that server first'),
+if (isEmbedded) {
+  it('asks for the server to be stopped first', async () => {
+    const storage = await newStorage();
+    await spawnServer(storage);
+    const file = newFile();
+    expect(await runCommand(['backup', file], storage)).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Stop that server first'),
+    });
+    expect(existsSync(file)).toBe(false);
   });
-  expect(existsSync(file)).toBe(false);
-});
+} else {
+  it('is one consistent snapshot while the server takes writes', async () => {
+    const storage = await newStorage();
+    const { admin, shift, load } = await createCompany(await spawnServer(storage));
+    const file = newFile();
+    let isDone = false;
+    const backup = runCommand(['backup', file], storage).finally(() => (isDone = true));
+    while (!isDone) {
+      const day = shift(admin, { endAt: ago(0) });
+      await admin.save([write('shift', day), ...times(9, () => write('load', load(day)))]);
+    }
+    expect((await backup).code).toBe(0);
 
-it.runIf(!isEmbedded)('is one consistent snapshot while the server takes writes', async () => {
-  const storage = await newStorage();
-  const { admin, shift, load } = await createCompany(await spawnServer(storage));
-  const file = newFile();
-  let isDone = false;
-  const backup = runCommand(['backup', file], storage).finally(() => (isDone = true));
-  while (!isDone) {
-    const day = shift(admin, { endAt: ago(0) });
-    await admin.save([write('shift', day), ...times(9, () => write('load', load(day)))]);
-  }
-  expect((await backup).code).toBe(0);
-
-  const pages = gunzipSync(readFileSync(file))
-    .toString()
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line));
-  const rowsOf = (name: string) => pages.filter(({ table }) => table === name).flatMap(({ rows }) => rows);
-  const shifts = rowsOf('shifts').length;
-  expect(shifts).toBeGreaterThan(0);
-  expect([rowsOf('loads').length, rowsOf('write_log').length, rowsOf('companies')[0].lastChange]).toEqual([
-    9 * shifts,
-    10 * shifts + 3,
-    10 * shifts + 3,
-  ]);
-});
+    const pages = gunzipSync(readFileSync(file))
+      .toString()
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+    const rowsOf = (name: string) => pages.filter(({ table }) => table === name).flatMap(({ rows }) => rows);
+    const shifts = rowsOf('shifts').length;
+    expect(shifts).toBeGreaterThan(0);
+    expect([rowsOf('loads').length, rowsOf('write_log').length, rowsOf('companies')[0].lastChange]).toEqual([
+      9 * shifts,
+      10 * shifts + 3,
+      10 * shifts + 3,
+    ]);
+  });
+}
 
 it('refuses to restore over data, and undoes a restore that fails part-way', async () => {
   const storage = await newStorage();
@@ -151,24 +153,26 @@ it('replaces no file, and backs up no database that it would have to create', as
 const changeText = (change: (text: string) => string) => (bytes: Buffer) =>
   gzipSync(change(gunzipSync(bytes).toString()));
 
-it.runIf(isEmbedded).each([
-  ['cut short', (bytes: Buffer) => bytes.subarray(0, -5), 'is damaged'],
-  [
-    'flipped in one bit',
-    (bytes: Buffer) => bytes.map((byte, index) => (index === 900 ? byte ^ 1 : byte)),
-    'is damaged',
-  ],
-  ['empty', () => '', 'is damaged'],
-  ['something else', () => 'Date,Site\n', 'is damaged'],
-  ['short of a page', changeText((text) => text.replace(/^.*"table":"loads".*\n/m, '')), 'is damaged'],
-  ['short of its end', changeText((text) => text.replace(/.*\n$/, '')), 'is damaged'],
-  ['from a later release', changeText((text) => text.replace('"version":1', '"version":99')), 'newer'],
-])('refuses a file that is %s, and changes nothing', async (_, damage, message) => {
-  const [file, DATA_DIR] = [newFile(), scratchFolder()];
-  writeFileSync(file, damage(readFileSync(FIXTURE)));
-  expect(await runCommand(['restore', file], { DATA_DIR })).toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining(message),
+if (isEmbedded) {
+  it.each([
+    ['cut short', (bytes: Buffer) => bytes.subarray(0, -5), 'is damaged'],
+    [
+      'flipped in one bit',
+      (bytes: Buffer) => bytes.map((byte, index) => (index === 900 ? byte ^ 1 : byte)),
+      'is damaged',
+    ],
+    ['empty', () => '', 'is damaged'],
+    ['something else', () => 'Date,Site\n', 'is damaged'],
+    ['short of a page', changeText((text) => text.replace(/^.*"table":"loads".*\n/m, '')), 'is damaged'],
+    ['short of its end', changeText((text) => text.replace(/.*\n$/, '')), 'is damaged'],
+    ['from a later release', changeText((text) => text.replace('"version":1', '"version":99')), 'newer'],
+  ])('refuses a file that is %s, and changes nothing', async (_, damage, message) => {
+    const [file, DATA_DIR] = [newFile(), scratchFolder()];
+    writeFileSync(file, damage(readFileSync(FIXTURE)));
+    expect(await runCommand(['restore', file], { DATA_DIR })).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(message),
+    });
+    expect(readdirSync(DATA_DIR)).toEqual([]);
   });
-  expect(readdirSync(DATA_DIR)).toEqual([]);
-});
+}
