@@ -59,8 +59,14 @@ CREATE TABLE "companies" (
 	"tracking_policy" text DEFAULT 'off' NOT NULL,
 	"edit_window_days" integer DEFAULT 7 NOT NULL,
 	"created_at" timestamptz DEFAULT now() NOT NULL,
-	"last_change" bigint DEFAULT 0 NOT NULL,
-	"feed_epoch" uuid DEFAULT gen_random_uuid() NOT NULL
+	"last_change" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feed_marks" (
+	"company_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"last_change" bigint NOT NULL,
+	CONSTRAINT "feed_marks_company_id_run_id_pk" PRIMARY KEY("company_id","run_id")
 );
 --> statement-breakpoint
 CREATE TABLE "integration_keys" (
@@ -74,15 +80,14 @@ CREATE TABLE "integration_keys" (
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid,
 	"auth_id" text,
 	"email" text NOT NULL,
 	"display_name" text NOT NULL,
 	"role" text,
 	"active" boolean DEFAULT true NOT NULL,
-	"tracking_consent" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "users_email_unique" UNIQUE("email")
+	"tracking_consent" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "loads" (
@@ -192,6 +197,7 @@ CREATE TABLE "write_log" (
 --> statement-breakpoint
 ALTER TABLE "auth_accounts" ADD CONSTRAINT "auth_accounts_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_marks" ADD CONSTRAINT "feed_marks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integration_keys" ADD CONSTRAINT "integration_keys_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_verifications_by_identifier" ON "auth_verifications" USING btree ("identifier");--> statement-breakpoint

@@ -6,7 +6,7 @@ import type { Database } from './db/database';
 import { openDatabase } from './db/open-database';
 import { VERSION } from './installation';
 import { messageOf } from './log';
-import { readSettings, type Settings } from './settings';
+import { databaseName, readSettings, type Settings } from './settings';
 import { USAGE } from './usage';
 
 const OPTIONS = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } } as const;
@@ -39,11 +39,20 @@ async function run(args: string[]): Promise<void> {
   if (!file) throw new Error(`Name the file: earthworks-log ${command} FILE`);
 
   if (command === 'backup') {
-    const rows = await withDatabase((db) => writeBackup(db, file), { mustExist: true });
-    return console.info(`Backed up ${rows} rows to ${file}.`);
+    return withDatabase(
+      async (db, settings) =>
+        console.info(
+          `Backed up ${await writeBackup(db, file)} rows from ${databaseName(settings)} to ${file}.`,
+        ),
+      { mustExist: true },
+    );
   }
   await checkBackup(file);
-  console.info(`Restored ${await withDatabase((db) => restoreBackup(db, file))} rows from ${file}.`);
+  await withDatabase(async (db, settings) =>
+    console.info(
+      `Restored ${await restoreBackup(db, file)} rows from ${file} into ${databaseName(settings)}.`,
+    ),
+  );
 }
 
 try {

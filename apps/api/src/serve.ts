@@ -3,7 +3,7 @@ import type { Database } from './db/database';
 import { hasWebApp } from './http/web-app';
 import type { Log } from './log';
 import { startHttpServer } from './server';
-import type { Settings } from './settings';
+import { databaseName, type Settings } from './settings';
 
 /** Serves until the process is told to stop. */
 export async function serve(settings: Settings, db: Database, log: Log): Promise<void> {
@@ -14,6 +14,7 @@ export async function serve(settings: Settings, db: Database, log: Log): Promise
   const server = await startHttpServer(settings, db, log);
 
   log.info(`Earthworks Log is running at ${server.url}`);
+  log.info(`Records are kept in ${databaseName(settings)}.`);
   log.info(
     settings.SMTP_URL
       ? 'Sign in with your e-mail address. The code is sent to it.'

@@ -16,12 +16,12 @@ const folder = (fallback: string): z.ZodType<string, string | undefined> =>
     .transform((path) => resolve(path));
 
 const PORT_ERROR = { error: 'must be a number from 0 to 65535' };
-const proxySchema = z.union(
-  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])],
-  {
-    error: 'must list the addresses or ranges of your proxies, such as 127.0.0.1 or 10.0.0.0/8',
-  },
-);
+const PROXY_ERROR = {
+  error: 'must list the addresses or ranges of your proxies, such as 127.0.0.1 or 10.0.0.0/8',
+};
+const proxySchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])], PROXY_ERROR)
+  .refine((proxy) => !proxy.endsWith('/0'), PROXY_ERROR);
 const originSchema = z
   .url({ protocol: /^https?$/, error: 'must list origins, such as http://localhost:8081' })
   .transform((url) => new URL(url).origin);
@@ -62,4 +62,10 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
   throw new Error(`${String(issue?.path[0])} ${issue?.message}.`);
+}
+
+/** Which database the settings point at, without its password. */
+export function databaseName({ DATABASE_URL, DATA_DIR }: Settings): string {
+  if (!DATABASE_URL) return `the embedded database in ${DATA_DIR}`;
+  return `PostgreSQL at ${DATABASE_URL.replace(/^[^/]*\/\/(.*@)?|\?.*$/g, '')}`;
 }

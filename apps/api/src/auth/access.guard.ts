@@ -5,7 +5,7 @@ import { requestOf, routeSpecOf } from '../http/route';
 import { KeysService } from '../integration/keys.service';
 import { AccountsService } from './accounts.service';
 import { bearerOf, callers, type KeyHolder } from './caller';
-import { SESSIONS, type Sessions } from './sessions';
+import { SESSIONS, type Identity, type Sessions } from './sessions';
 
 const unauthorized = (message: string): ApiError => new ApiError(401, { code: 'unauthorized', message });
 
@@ -24,6 +24,7 @@ export class AccessGuard implements CanActivate {
     if (access === 'anyone') return true;
     const request = requestOf(context);
     const token = bearerOf(request);
+    if (access === 'token') return Boolean(await this.identify(token));
     callers.set(request, await (access === 'key' ? this.admitKey(token) : this.admitUser(token, access)));
     return true;
   }
@@ -34,10 +35,14 @@ export class AccessGuard implements CanActivate {
     return holder;
   }
 
-  private async admitUser(token: string, access: Role | 'user'): Promise<Account> {
+  private async identify(token: string): Promise<Identity> {
     const identity = await this.sessions.find(token);
     if (!identity) throw unauthorized('The token is missing, unknown or expired. Sign in again.');
-    const account = await this.accounts.admit(identity);
+    return identity;
+  }
+
+  private async admitUser(token: string, access: Role | 'user'): Promise<Account> {
+    const account = await this.accounts.admit(await this.identify(token));
     if (access === 'user' || hasRole(account.user.role, access)) return account;
     if (account.company) throw forbidden(`This needs the ${access} role.`);
     throw new ApiError(403, { code: 'no_company', message: 'Create a company, or ask for an invitation.' });

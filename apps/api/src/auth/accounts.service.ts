@@ -5,6 +5,7 @@ import { DATABASE, onlyRow, type Database } from '../db/database';
 import { companies, users } from '../db/schema';
 import { ApiError } from '../http/api-error';
 import type { Identity } from './sessions';
+import { userIdOf } from './user-id';
 
 const { id, name, timeZone, defaultUnit, trackingPolicy, editWindowDays, createdAt } = companies;
 export const COMPANY_FIELDS = { id, name, timeZone, defaultUnit, trackingPolicy, editWindowDays, createdAt };
@@ -14,20 +15,21 @@ export const nameFromEmail = (email: string): string =>
 
 @Injectable()
 export class AccountsService {
-  private readonly byEmail: { execute(values: { email: string }): Promise<Account[]> };
+  private readonly byId: { execute(values: { id: string }): Promise<Account[]> };
 
   constructor(@Inject(DATABASE) private readonly db: Database) {
-    this.byEmail = db
+    this.byId = db
       .select({ user: users, company: COMPANY_FIELDS })
       .from(users)
       .leftJoin(companies, eq(companies.id, users.companyId))
-      .where(eq(users.email, sql.placeholder('email')))
-      .prepare('account_by_email');
+      .where(eq(users.id, sql.placeholder('id')))
+      .prepare('account_by_id');
   }
 
   /** The account behind a sign-in. The first request after an invitation takes it up. */
   async admit({ id: authId, email }: Identity): Promise<Account> {
-    const [account] = await this.byEmail.execute({ email });
+    const id = userIdOf(email);
+    const [account] = await this.byId.execute({ id });
     if (account && !account.user.active) {
       throw new ApiError(403, { code: 'user_deactivated', message: 'This account has been deactivated.' });
     }
@@ -35,8 +37,8 @@ export class AccountsService {
 
     await this.db
       .insert(users)
-      .values({ email, authId, displayName: nameFromEmail(email) })
-      .onConflictDoUpdate({ target: users.email, set: { authId } });
-    return onlyRow(await this.byEmail.execute({ email }));
+      .values({ id, email, authId, displayName: nameFromEmail(email) })
+      .onConflictDoUpdate({ target: users.id, set: { authId } });
+    return onlyRow(await this.byId.execute({ id }));
   }
 }

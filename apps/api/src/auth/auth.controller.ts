@@ -48,7 +48,7 @@ export class AuthController {
     return { token: session.token, ...(await this.accounts.admit(session.identity)) };
   }
 
-  @Route('POST /auth/sign-out', { summary: 'End the token', access: 'user' })
+  @Route('POST /auth/sign-out', { summary: 'End the token', access: 'token' })
   signOut(@Req() request: FastifyRequest): Promise<void> {
     return this.sessions.close(bearerOf(request));
   }

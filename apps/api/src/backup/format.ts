@@ -11,7 +11,7 @@ export const headerSchema = z.object({ format: z.literal(HEADER.format), version
 const pageSchema = z.object({ table: z.string(), rows: z.array(z.custom<Record<string, unknown>>()) });
 export const lineSchema = z.union([pageSchema, z.object({ totalRows: z.int() })]);
 
-/** In an order that satisfies their foreign keys. Sign-in codes and rate limits last only minutes, and are left out. */
+/** In an order that satisfies their foreign keys. Sign-in codes, rate limits and feed marks are left out. */
 export const TABLES = new Map<string, PgTable>(
   [
     schema.authUsers,

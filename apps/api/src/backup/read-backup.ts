@@ -1,5 +1,4 @@
-import { createReadStream } from 'node:fs';
-import { access } from 'node:fs/promises';
+import { createReadStream, statSync } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type { PgTable } from 'drizzle-orm/pg-core';
@@ -44,7 +43,7 @@ async function* checkedPages(file: string): AsyncGenerator<BackupPage> {
 
 /** The file's rows. It fails at the end, if not before, unless the file is whole. */
 export async function* readBackup(file: string): AsyncGenerator<BackupPage> {
-  await access(file).catch(() => Promise.reject(new Error(`There is no file ${file}.`)));
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file ${file}.`);
   try {
     yield* checkedPages(file);
   } catch (cause) {

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { queryRow, type Database } from '../db/database';
 import { insertRows } from '../db/json-rows';
-import { companies } from '../db/schema';
+import { companies, feedMarks } from '../db/schema';
 import { TABLES } from './format';
 import { readBackup } from './read-backup';
 
@@ -27,8 +27,10 @@ export async function restoreBackup(db: Database, file: string): Promise<number>
       await tx.execute(insertRows(table, rows));
       count += rows.length;
     }
-    // Cursors from before may point past the backup, at numbers that will be handed out again.
-    await tx.update(companies).set({ feedEpoch: sql`gen_random_uuid()` });
+    // A backup holds no marks, so every cursor from before starts its feed again.
+    await tx.execute(
+      sql`insert into ${feedMarks} (company_id, run_id, last_change) select id, gen_random_uuid(), last_change from ${companies}`,
+    );
     return count;
   });
   for (const table of TABLES.values()) await db.execute(sql`vacuum analyze ${table}`);

@@ -1,5 +1,6 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { access, constants, rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
@@ -33,6 +34,9 @@ async function writeSnapshot(tx: Database, file: string): Promise<number> {
 /** Writes one consistent snapshot, and gives its number of rows. `file` appears only once it is whole. */
 export async function writeBackup(db: Database, file: string): Promise<number> {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  await access(dirname(file), constants.W_OK).catch(() =>
+    Promise.reject(new Error(`Cannot write ${file}: its folder is missing or read-only.`)),
+  );
   const draft = `${file}.${process.pid}.partial`;
   try {
     const rows = await db.transaction((tx) => writeSnapshot(tx, draft), {

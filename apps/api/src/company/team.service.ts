@@ -2,6 +2,7 @@ import type { Invitation, MemberPatch, User } from '@earthworks/shared';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { nameFromEmail } from '../auth/accounts.service';
+import { userIdOf } from '../auth/user-id';
 import { withCompanyLock } from '../db/company-lock';
 import { DATABASE, onlyRow, type Database } from '../db/database';
 import { shifts, users } from '../db/schema';
@@ -35,8 +36,8 @@ export class TeamService {
     const invitation = { companyId, role, authId: null, ...(displayName && { displayName }) };
     const [user] = await this.db
       .insert(users)
-      .values({ email, displayName: nameFromEmail(email), ...invitation })
-      .onConflictDoUpdate({ target: users.email, set: invitation, setWhere: isNull(users.companyId) })
+      .values({ id: userIdOf(email), email, displayName: nameFromEmail(email), ...invitation })
+      .onConflictDoUpdate({ target: users.id, set: invitation, setWhere: isNull(users.companyId) })
       .returning();
     if (!user) throw conflict('email_taken', 'This address already belongs to a company.', 'email');
     return user;

@@ -1,11 +1,14 @@
-import { eq, sql } from 'drizzle-orm';
-import { onlyRow, type Database } from './database';
-import { companies } from './schema';
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { queryRow, type Database } from './database';
+import { companies, feedMarks } from './schema';
 
 type LockedCompany = Pick<
   typeof companies.$inferSelect,
   'id' | 'editWindowDays' | 'trackingPolicy' | 'lastChange'
 >;
+
+const RUN_ID = randomUUID();
 
 /**
  * Runs `work` in a transaction that has the company to itself, in this process and any other.
@@ -16,13 +19,13 @@ export function withCompanyLock<T>(
   { companyId, changes = 0 }: { companyId: string; changes?: number },
   work: (tx: Database, company: LockedCompany) => Promise<T>,
 ): Promise<T> {
-  const { id, editWindowDays, trackingPolicy, lastChange } = companies;
-  return db.transaction(async (tx) => {
-    const locked = await tx
-      .update(companies)
-      .set({ lastChange: sql`${lastChange} + ${changes}` })
-      .where(eq(id, companyId))
-      .returning({ id, editWindowDays, trackingPolicy, lastChange });
-    return work(tx, onlyRow(locked));
-  });
+  const lock = sql`with locked as (
+      update ${companies} set last_change = last_change + ${changes} where id = ${companyId} returning *
+    ), marked as (
+      insert into ${feedMarks} (company_id, run_id, last_change) select id, ${RUN_ID}::uuid, last_change from locked
+      on conflict (company_id, run_id) do update set last_change = excluded.last_change
+    )
+    select id, edit_window_days as "editWindowDays", tracking_policy as "trackingPolicy",
+      last_change::float8 as "lastChange" from locked`;
+  return db.transaction(async (tx) => work(tx, await queryRow<LockedCompany>(tx, lock)));
 }

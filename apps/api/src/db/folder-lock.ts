@@ -36,7 +36,13 @@ async function lockWithSocket(folder: string): Promise<Unlock> {
   const name = `lock-${randomBytes(6).toString('hex')}`;
   // A socket's path holds only about 100 bytes.
   const shortcut = join(tmpdir(), name);
-  await symlink(folder, shortcut);
+  await symlink(folder, shortcut).catch(() =>
+    Promise.reject(
+      new Error(
+        `Locking the data folder needs a writable temporary folder, and ${tmpdir()} is not one. Set TMPDIR.`,
+      ),
+    ),
+  );
   try {
     const server = await listen(join(shortcut, name));
     const unlock: Unlock = async () => {

@@ -1,4 +1,4 @@
-import { describeInvalid, idSchema, type Role } from '@earthworks/shared';
+import { describeInvalid, idSchema, without, type Role } from '@earthworks/shared';
 import {
   applyDecorators,
   createParamDecorator,
@@ -12,8 +12,8 @@ import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { ApiError, notFound } from './api-error';
 
-/** A role is the least that a member of a company needs. `user` is anyone who has signed in. */
-export type Access = 'anyone' | 'user' | Role | 'key';
+/** A role is the least that a member of a company needs. `user` is anyone who has signed in, and `token` a deactivated one too. */
+export type Access = 'anyone' | 'token' | 'user' | Role | 'key';
 
 export interface RouteSpec {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
@@ -48,15 +48,13 @@ export const routeSpecOf = (handler: object): RouteSpec | undefined =>
 
 export const requestOf = (context: ExecutionContext): FastifyRequest => context.switchToHttp().getRequest();
 
-const withoutBlanks = (query: unknown): object =>
-  Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
-
 /** The route's input, parsed by its schema. */
 export const Input = createParamDecorator((_: unknown, context: ExecutionContext): unknown => {
   const spec = routeSpecOf(context.getHandler());
   if (!spec?.input) throw new Error('The route declares no input.');
   const { query, body } = requestOf(context);
-  const parsed = spec.input.safeParse(spec.method === 'GET' ? withoutBlanks(query) : (body ?? {}));
+  const parsed = spec.input.safeParse(spec.method === 'GET' ? without('', query) : without(null, body ?? {}));
+
   if (!parsed.success) throw new ApiError(422, describeInvalid(parsed.error));
   return parsed.data;
 });

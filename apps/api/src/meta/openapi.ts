@@ -16,6 +16,7 @@ import { VERSION } from '../installation';
 
 const WHO: Record<Access, string> = {
   anyone: 'Needs no token.',
+  token: 'For anyone with a token, even when deactivated.',
   user: 'For anyone who has signed in.',
   worker: 'For any member of a company.',
   foreman: 'For foremen and admins.',

@@ -1,15 +1,16 @@
 import {
+  idSchema,
   instantSchema,
   type Change,
   type ChangesPage,
   type Entity,
   type pageQuerySchema,
 } from '@earthworks/shared';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { onlyRow, queryRows, type Database } from '../db/database';
+import { queryRow, queryRows, type Database } from '../db/database';
 import { RECORD_JSON, RECORD_TABLES } from '../db/record-tables';
-import { companies } from '../db/schema';
+import { companies, feedMarks } from '../db/schema';
 import { decodeCursor, encodeCursor } from '../http/cursor';
 
 export type FeedQuery = z.output<typeof pageQuerySchema>;
@@ -32,11 +33,12 @@ export interface Feed {
 
 const changeNumber = z.int().nonnegative();
 const positionSchema = z.object({
-  epoch: z.string(),
   after: changeNumber,
   beganAt: changeNumber,
   floor: instantSchema.optional(),
 });
+/** The head of the feed when a cursor was given, and the run of the server that had made it. */
+const markSchema = z.tuple([changeNumber, idSchema.nullable()]);
 /** Up to `count` changes after a position, and none past `head`. */
 type Stretch = z.output<typeof positionSchema> & { head: number; count: number };
 
@@ -73,21 +75,34 @@ async function readChanges(
   return rows.map((row) => ({ ...row, change: Number(row.change) }));
 }
 
+/** The feed's head, and whether this database has been through the history that `mark` stands for. */
+function readHead(
+  db: Database,
+  companyId: string,
+  [markedHead, markedRun]: z.output<typeof markSchema> = [0, null],
+): Promise<{ head: number; runId: string | null; isKnown: boolean }> {
+  const marks = sql`from ${feedMarks} mark where company_id = ${companyId}`;
+  return queryRow(
+    db,
+    sql`select last_change::float8 as head,
+      (select run_id ${marks} order by mark.last_change desc, run_id limit 1) as "runId",
+      ${markedRun}::uuid is null or exists (select ${marks} and run_id = ${markedRun} and mark.last_change >= ${markedHead}) as "isKnown"
+    from ${companies} where id = ${companyId}`,
+  );
+}
+
 /**
  * The next changes in the order of their commits. Every number up to the company's `lastChange`
  * is committed, and a record that changes again gets a higher one, so no reader misses anything.
  */
 export async function readFeed(db: Database, feed: Feed, { cursor, limit }: FeedQuery): Promise<ChangesPage> {
   const { companyId, name } = feed;
-  const given = cursor ? decodeCursor(cursor, positionSchema.extend({ name: z.literal(name) })) : null;
-  const { epoch, head } = onlyRow(
-    await db
-      .select({ epoch: companies.feedEpoch, head: companies.lastChange })
-      .from(companies)
-      .where(eq(companies.id, companyId)),
-  );
-  const restarted = given !== null && (given.epoch !== epoch || given.after > head);
-  const position = given && !restarted ? given : { epoch, after: 0, beganAt: head, floor: feed.floor };
+  const given = cursor
+    ? decodeCursor(cursor, positionSchema.extend({ name: z.literal(name), mark: markSchema }))
+    : null;
+  const { head, runId, isKnown } = await readHead(db, companyId, given?.mark);
+  const restarted = given !== null && (!isKnown || given.after > head);
+  const position = given && !restarted ? given : { after: 0, beganAt: head, floor: feed.floor };
 
   const found = await readChanges(db, feed, { ...position, head, count: limit + 1 });
   const page = found.slice(0, limit);
@@ -95,7 +110,7 @@ export async function readFeed(db: Database, feed: Feed, { cursor, limit }: Feed
   const after = (hasMore ? page.at(-1)?.change : undefined) ?? head;
   return {
     changes: page.map(({ entity, record }) => ({ entity, record }) as Change),
-    cursor: encodeCursor({ ...position, name, after }),
+    cursor: encodeCursor({ ...position, name, after, mark: [head, runId] }),
     hasMore,
     restarted,
   };

@@ -39,7 +39,7 @@ export async function readLedgers(
     ${jsonValues(sql`select ${RECORD_JSON.shift} from ${shifts}
       where user_id = any(${userIds}) and ${IS_OPEN_SHIFT} and company_id = ${companyId}`)} as "openShifts",
     ${jsonValues(sql`select id from ${users} where id = any(${userIds}) and company_id = ${companyId}`)} as "memberIds",
-    ${jsonRows(sql`select write_id as "writeId", user_id as "userId", record_id as "recordId", entity, outcome
+    ${jsonRows(sql`select write_id as "writeId", user_id as "userId", record_id as "recordId", entity, outcome, payload
       from unnest(${uuidArray(lookups.writeIds)}) as wanted(id),
         lateral (select * from ${writeLog} where write_id = wanted.id offset 0) as logged
       where company_id = ${companyId}`)} as log`;

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, statSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import manifest from '../../../../package.json';
-import { readSettings } from '../../src/settings';
+import { databaseName, readSettings } from '../../src/settings';
 import { clientOf, createCompany, write } from '../support/client';
 import { newStorage, runCommand, scratchFolder, spawnServer } from '../support/harness';
 
@@ -44,10 +44,18 @@ it.each([
   ['SMTP_URL', 'mail.example.com:hunter2'],
   ['MAIL_FROM', 'nobody'],
   ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
   ['CORS_ORIGINS', '*'],
   ['SIGNING_SECRET', 'hunter2'],
 ])('refuses %s=%s by name, without repeating it', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*hunter2)`));
+});
+
+it('names its database without the password', () => {
+  const settings = readSettings({
+    DATABASE_URL: 'postgres://user:hun@ter2@db.example.com:5432/log?password=hunter2',
+  });
+  expect(databaseName(settings)).toBe('PostgreSQL at db.example.com:5432/log');
 });
 
 describe('stops with one clear line', () => {
@@ -56,6 +64,8 @@ describe('stops with one clear line', () => {
     [['start'], {}, 'is not understood'],
     [['backup'], {}, 'Name the file'],
     [['restore', 'missing.gz'], {}, 'There is no file'],
+    [['restore', '.'], {}, 'There is no file'],
+    [[], { TMPDIR: '/no/such/folder' }, 'Set TMPDIR'],
     [[], { PORT: 'eighty' }, 'PORT must be a number'],
     [[], { SMTP_URL: 'smtp://127.0.0.1' }, 'MAIL_FROM must be set'],
   ])('on %j with %j', async (args, env, words) => {
@@ -79,6 +89,20 @@ describe('stops with one clear line', () => {
     const storage = await newStorage();
     writeFileSync(join(storage.DATA_DIR, 'database/global/pg_control'), 'nonsense');
     expect(await runCommand([], storage)).toEqual(oneLine('cannot be opened: .*pg_control'));
+  });
+
+  it('on a database that has lost its version file, and leaves it as it is', async () => {
+    const storage = await newStorage();
+    const versionFile = join(storage.DATA_DIR, 'database/PG_VERSION');
+    rmSync(versionFile);
+    expect(await runCommand([], storage)).toEqual(oneLine('is damaged'));
+    expect(existsSync(versionFile)).toBe(false);
+  });
+
+  it('on a backup into a folder that is not there', async () => {
+    expect(await runCommand(['backup', 'missing/log.gz'], await newStorage())).toEqual(
+      oneLine('Cannot write missing/log.gz'),
+    );
   });
 
   it('on a database server that does not answer', async () => {

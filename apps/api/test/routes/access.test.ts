@@ -56,7 +56,7 @@ const TABLE: Record<string, [number[], (() => Request | Promise<Request>)?]> = {
       return { body: { email, code: await server.codeFor(email) } };
     },
   ],
-  'POST /auth/sign-out': [empty(USERS)],
+  'POST /auth/sign-out': [empty(USERS.with(5, 200))],
   'GET /me': [USERS],
   'PATCH /me': [USERS, () => ({ body: { trackingConsent: true } })],
   'PATCH /company': [ADMINS, () => ({ body: { editWindowDays: 10 } })],

@@ -48,9 +48,12 @@ const cursorOf = (value: unknown) => Buffer.from(JSON.stringify(value)).toString
 
 it.each([
   ['/changes?cursor=nonsense', 'cursor'],
-  [`/changes?cursor=${cursorOf({ name: admin.id, epoch: '', after: 1e30, beganAt: 0 })}`, 'cursor'],
+  [`/changes?cursor=${cursorOf({ name: admin.id, mark: [0, null], after: 1e30, beganAt: 0 })}`, 'cursor'],
   [`/loads?cursor=${cursorOf(['load', '0000-00-00', admin.id])}`, 'cursor'],
   ['/shifts?cursor=%00', 'cursor'],
+  [`/summary?from=2026-03-01&to=2026-03-02&siteId=${admin.id}`, 'siteId'],
+  ['/shifts?format=csv', 'format'],
+  ['/loads?site_id=1', 'site_id'],
   ['/changes?limit=0', 'limit'],
   ['/loads?limit=1001', 'limit'],
   ['/loads?limit=ten', 'limit'],

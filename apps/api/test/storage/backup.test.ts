@@ -14,11 +14,11 @@ const isEmbedded = inject('database') === 'embedded';
 const newFile = () => join(scratchFolder(), 'backup.jsonl.gz');
 const FIXTURE = join(import.meta.dirname, '../fixtures/0.1.0/backup.jsonl.gz');
 
-it('covers every table but the short-lived ones', () => {
+it('covers every table but those that a restore starts afresh', () => {
   const left = Object.values(schema)
     .map(getTableName)
     .filter((name) => !TABLES.has(name));
-  expect(left.sort()).toEqual(['auth_verifications', 'rate_limits']);
+  expect(left.sort()).toEqual(['auth_verifications', 'feed_marks', 'rate_limits']);
 });
 
 it.for(['embedded', 'postgres'] as const)(

@@ -64,10 +64,7 @@ export const loadSchema = z.object({
   unit: unitSchema,
   direction: directionSchema,
   otherSiteId: optional(idSchema),
-  note: textSchema(0, TEXT_LIMITS.note)
-    .nullish()
-    .transform((note) => note ?? '')
-    .pipe(z.string()),
+  note: textSchema(0, TEXT_LIMITS.note).default(''),
   at: instantSchema,
 });
 

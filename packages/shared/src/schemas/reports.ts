@@ -37,7 +37,8 @@ const entryFilters = {
   userId: idSchema.optional(),
 };
 
-export const shiftsQuerySchema = pageQuerySchema.extend(entryFilters).superRefine(checkRange);
+// Strict, because a filter that was silently ignored would give a wrong total.
+export const shiftsQuerySchema = pageQuerySchema.extend(entryFilters).strict().superRefine(checkRange);
 
 export const loadsQuerySchema = pageQuerySchema
   .extend({
@@ -48,10 +49,11 @@ export const loadsQuerySchema = pageQuerySchema
     groupBy: z.enum(GROUPINGS).optional(),
     ...output,
   })
+  .strict()
   .superRefine(checkRange);
 
 export const summaryQuerySchema = z
-  .object({
+  .strictObject({
     from: daySchema,
     to: daySchema,
     period: z.enum(PERIODS).default('day'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_QUANTITY } from '../limits';
 import { hasAtMostThreeDecimals } from '../quantity';
-import { isTimeZone } from '../time/zone';
+import { isTimeZone, properlyCased } from '../time/zone';
 
 export const UNITS = ['t', 'm3', 'pcs'] as const;
 export const DIRECTIONS = ['in', 'out'] as const;
@@ -33,6 +33,12 @@ export function textSchema(min: number, max: number): z.ZodString {
     .refine(isStorable, { error: 'holds a character that cannot be stored' });
 }
 
+/** Drops the fields that stand for "not given": null in a body, or blank in a query. */
+export function without(absent: null | '', fields: unknown): unknown {
+  if (typeof fields !== 'object' || fields === null || Array.isArray(fields)) return fields;
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== absent));
+}
+
 /** Absent and null mean the same; both parse to null. */
 export function optional<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
   return schema.nullable().default(null);
@@ -48,9 +54,22 @@ const inSupportedYears = (value: string): boolean => value >= '1970' && value < 
 const YEARS_ERROR = { error: 'must lie between the years 1970 and 2199' };
 const isCanonicalInstant = (value: string): boolean => value.length === 24 && value.endsWith('Z');
 
+/** ISO 8601 also allows a time without seconds, and an offset such as +02 or +0200. */
+const spelledOut = (value: string): string =>
+  isCanonicalInstant(value)
+    ? value
+    : value
+        .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+        .replace(/(T.*[+-]\d\d)(\d\d)?$/, (_, start: string, minutes = '00') => `${start}:${minutes}`);
+
+const INSTANT_ERROR = 'must be an ISO 8601 instant, such as 2026-03-16T08:38:00Z';
+
 /** Parses to UTC with milliseconds, so that instants compare correctly as strings. */
-export const instantSchema = z.iso
-  .datetime({ offset: true, abort: true, error: 'must be an ISO 8601 instant, such as 2026-03-16T08:38:00Z' })
+export const instantSchema = z
+  .string({ error: INSTANT_ERROR })
+  .max(40, { abort: true, error: INSTANT_ERROR })
+  .overwrite(spelledOut)
+  .check(z.iso.datetime({ offset: true, abort: true, error: INSTANT_ERROR }))
   .overwrite((value) => (isCanonicalInstant(value) ? value : new Date(value).toISOString()))
   .refine(inSupportedYears, YEARS_ERROR);
 
@@ -78,7 +97,8 @@ export const timeZoneSchema = z
   .string()
   .trim()
   .max(64, { abort: true })
-  .refine(isTimeZone, { error: 'must be an IANA time zone, such as Europe/Helsinki' });
+  .refine(isTimeZone, { abort: true, error: 'must be an IANA time zone, such as Europe/Helsinki' })
+  .overwrite(properlyCased);
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

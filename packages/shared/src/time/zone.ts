@@ -5,13 +5,20 @@ import { DAY_MS, MINUTE_MS, toInstant } from './instants';
 // conversions pass through the device's own zone and go wrong near a clock change.
 
 export function isTimeZone(name: string): boolean {
-  if (!/^[A-Za-z]/.test(name)) return false;
+  // Intl also takes abbreviations, and reads BST as Bangladesh.
+  if (!/^(UTC$|GMT$|[a-z]+\/)/i.test(name)) return false;
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
     return true;
   } catch {
     return false;
   }
+}
+
+export function properlyCased(zone: string): string {
+  const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions();
+  // Where Intl prefers an older name, such as Europe/Kiev, the given one stays.
+  return timeZone.toLowerCase() === zone.toLowerCase() ? timeZone : zone;
 }
 
 function lookUpOffset(ms: number, zone: string): number {

@@ -1,26 +1,26 @@
 import { describeInvalid } from '../schemas/errors';
-import { payloadSchemas, type Entity, type Payloads, type Records } from '../schemas/records';
+import { payloadSchemas, type Entity, type Records } from '../schemas/records';
 import { writeEnvelopeSchema, type UncheckedWrite, type Write, type WriteResult } from '../schemas/sync';
+import { without } from '../schemas/values';
 import { decideWrite, type Decision } from './decide-write';
 import { emptyRecordMaps, type Ledger, type LoggedWrite, type RecordMaps, type WriteContext } from './ledger';
 import { unprocessable, type Refusal } from './refusals';
+import { sameContent } from './versions';
 
 /** `id` is the write's id just as it was sent. */
 export type CheckedWrite = { id: string; write: Write } | { id: string; refusal: Refusal };
 
 export function checkWrite(unchecked: UncheckedWrite): CheckedWrite {
   const { id } = unchecked;
-  const envelope = writeEnvelopeSchema.safeParse(unchecked);
+  const envelope = writeEnvelopeSchema.safeParse(without(null, unchecked));
   if (!envelope.success) return { id, refusal: { status: 422, error: describeInvalid(envelope.error) } };
-  const payload = payloadSchemas[envelope.data.entity].safeParse(envelope.data.payload);
+  const payload = payloadSchemas[envelope.data.entity].safeParse(without(null, envelope.data.payload));
   if (!payload.success) return { id, refusal: { status: 422, error: describeInvalid(payload.error) } };
   return { id, write: { ...envelope.data, payload: payload.data } as Write };
 }
 
 export interface LogEntry extends LoggedWrite {
   writeId: string;
-  /** Null for a write that was replaced before it arrived. */
-  payload: Payloads[Entity] | null;
 }
 
 export interface AppliedWrites {
@@ -32,9 +32,11 @@ export interface AppliedWrites {
 
 function repeatDecision(write: Write, logged: LoggedWrite, ledger: Ledger): Decision {
   const isSameRecord = logged.entity === write.entity && logged.recordId === write.payload.id;
-  const record = isSameRecord ? ledger.records[write.entity].get(logged.recordId) : undefined;
+  const isSameWrite =
+    isSameRecord && (!logged.payload || sameContent(write.entity, logged.payload, write.payload));
+  const record = isSameWrite ? ledger.records[write.entity].get(logged.recordId) : undefined;
   if (record) return { outcome: logged.outcome, record, changed: false };
-  return { outcome: 'refused', ...unprocessable('invalid', 'id', 'was already used for another record') };
+  return { outcome: 'refused', ...unprocessable('invalid', 'id', 'was already used for another write') };
 }
 
 /** Decides writes in order, updating `ledger` as it goes, and returns what the caller must store. */

@@ -64,18 +64,19 @@ function refuseValues(write: Write, { records }: Ledger, now: number): Refusal |
   return unprocessable(code, missing.field, `no such ${missing.entity} is on the server`);
 }
 
+/** A check-out or a discard is taken however late. It may correct the start, but not move the shift to other days. */
+function endsOpenShift(stored: Shift | Load, next: Shift | Load): boolean {
+  if (!('state' in stored && 'state' in next) || !isOpenShift(stored) || isOpenShift(next)) return false;
+  return Math.abs(minutesBetween(stored.startAt, next.startAt)) <= MAX_SHIFT_HOURS * 60;
+}
+
 function refuseLateEdit(stored: Shift | Load, next: Shift | Load, context: WriteContext): Refusal | null {
   const { editWindowDays } = context.company;
   const rights = { role: context.writer.role, editWindowDays, now: context.now };
-  if (mayEditAt(entryTime(stored), rights) && mayEditAt(entryTime(next), rights)) return null;
-
-  // A check-out is taken however late, and may correct the start, but not move the shift to other days.
-  const isCheckOut =
-    'state' in stored &&
-    'state' in next &&
-    stored.state !== next.state &&
-    Math.abs(minutesBetween(stored.startAt, next.startAt)) <= MAX_SHIFT_HOURS * 60;
-  return isCheckOut ? null : editWindowClosed(editWindowDays);
+  const isAllowed = mayEditAt(entryTime(stored), rights)
+    ? mayEditAt(entryTime(next), rights)
+    : endsOpenShift(stored, next);
+  return isAllowed ? null : editWindowClosed(editWindowDays);
 }
 
 function refuseSecondOpenShift(shift: Shift, { records }: Ledger): Refusal | null {

@@ -1,5 +1,5 @@
 import type { Company } from '../schemas/accounts';
-import type { Entity, Records } from '../schemas/records';
+import type { Entity, Payloads, Records } from '../schemas/records';
 import type { Role } from '../schemas/values';
 
 export type RecordMaps = { [E in Entity]: Map<string, Records[E]> };
@@ -8,6 +8,8 @@ export interface LoggedWrite {
   entity: Entity;
   recordId: string;
   outcome: 'applied' | 'superseded';
+  /** Null for a write that was replaced before it arrived. */
+  payload: Payloads[Entity] | null;
 }
 
 /** As much of one company as a batch of writes needs; `lookupsFor` says how much that is. */

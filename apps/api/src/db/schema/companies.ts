@@ -1,6 +1,6 @@
 import type { Role, TrackingPolicy, Unit } from '@earthworks/shared';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const companies = pgTable('companies', {
@@ -15,18 +15,33 @@ export const companies = pgTable('companies', {
     .default(sql`now()`),
   /** The highest change number handed out. The row stays locked until commit, so numbers commit in order. */
   lastChange: bigint('last_change', { mode: 'number' }).notNull().default(0),
-  /** Replaced by a restore, after which change numbers are used a second time. */
-  feedEpoch: uuid('feed_epoch').notNull().defaultRandom(),
 });
+
+/**
+ * The last change number that each run of the server handed out. A cursor names one of these, so a
+ * database that has gone back in time, by a restore or a copied folder, can tell that it has.
+ */
+export const feedMarks = pgTable(
+  'feed_marks',
+  {
+    companyId: uuid('company_id')
+      .notNull()
+      .references(() => companies.id),
+    runId: uuid('run_id').notNull(),
+    lastChange: bigint('last_change', { mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.companyId, table.runId] })],
+);
 
 export const users = pgTable(
   'users',
   {
-    id: uuid('id').primaryKey().defaultRandom(),
+    /** Derived from the address, which this also keeps unique. */
+    id: uuid('id').primaryKey(),
     companyId: uuid('company_id').references(() => companies.id),
     /** Null while an invitation has not been taken up. */
     authId: text('auth_id'),
-    email: text('email').notNull().unique(),
+    email: text('email').notNull(),
     displayName: text('display_name').notNull(),
     role: text('role').$type<Role>(),
     active: boolean('active').notNull().default(true),

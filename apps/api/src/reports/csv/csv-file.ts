@@ -24,10 +24,28 @@ const DIALECTS: Record<Language, Options> = {
   fi: { ...COMMON, delimiter: ';', cast: { number: (value) => String(value).replace('.', ',') } },
 };
 
+const TYPED_BY_USERS: (keyof Words)[] = [
+  'site',
+  'customer',
+  'person',
+  'vehicle',
+  'material',
+  'otherSite',
+  'note',
+];
+
+// A spreadsheet reads the gravel 8-16 as a date, 0042 as 42 and the plate 12E-3 as 0.012. A short whole number survives.
+const LOOKS_LIKE_A_VALUE = /^(?![1-9]\d{0,10}$)\d[\d\s.,:/%-]*(e[+-]?\d+)?$/i;
+
 async function* csvChunks({ headings, pages }: CsvTable, language: Language): AsyncGenerator<string> {
   const dialect = DIALECTS[language];
   yield stringify([headings.map((heading) => WORDS[language][heading])], { ...dialect, bom: true });
-  for await (const lines of pages) yield stringify(lines, dialect);
+  const isTyped = headings.map((heading) => TYPED_BY_USERS.includes(heading));
+  const asText = (line: CsvLine): CsvLine =>
+    line.map((cell, column) =>
+      isTyped[column] && typeof cell === 'string' && LOOKS_LIKE_A_VALUE.test(cell) ? `'${cell}` : cell,
+    );
+  for await (const lines of pages) yield stringify(lines.map(asText), dialect);
 }
 
 /** A failure part-way breaks the connection, so a short file is never taken for a whole one. */

@@ -26,7 +26,7 @@ export function CheckOutScreen({ shift, action, isForgotten }: Props): ReactElem
   const wording = useWording();
 
   const { timeZone } = useMember().company;
-  const { isLocked } = useEditRights(shift);
+  const { isLocked, mayMoveTo } = useEditRights(shift);
   const now = useClock((clock) => clock.now);
   const suggestion = useRecords(({ loads }) => (isForgotten ? endSuggested(shift, loads) : null));
   const isSiteActive = useRecords(({ sites }) => isActive(sites.get(shift.siteId)));
@@ -41,12 +41,13 @@ export function CheckOutScreen({ shift, action, isForgotten }: Props): ReactElem
   };
   const untilNow =
     isForgotten && isSiteActive ? checkTimes({ ...draft, endAt: floorToMinute(now) }, now).times : null;
+  const tooOld = isLocked || mayMoveTo(draft.startAt) ? null : t('entry.movedTooFar');
   const finish = isForgotten ? undefined : goBack;
 
   async function checkOut(): Promise<void> {
     const { times } = checkTimes(draft, now);
     setTried(true);
-    if (!times?.endAt) return signal('failed');
+    if (!times?.endAt || tooOld) return signal('failed');
     await saveShift(shift, times);
     signal('saved', t('shift.checkedOut'));
     finish?.();
@@ -69,7 +70,7 @@ export function CheckOutScreen({ shift, action, isForgotten }: Props): ReactElem
       subtitle={wording.name('site', shift.siteId)}
       footer={
         <>
-          <ErrorBanner error={action.error} />
+          <ErrorBanner error={action.error ?? tooOld} />
           {untilNow && (
             <Button
               kind="secondary"
@@ -95,15 +96,13 @@ export function CheckOutScreen({ shift, action, isForgotten }: Props): ReactElem
         missingEndError={wasTried ? t('shift.endMissing') : null}
         onChange={(next) => setChanges({ ...changes, ...next })}
       />
-      {!isLocked && (
-        <Button
-          kind="danger"
-          size="small"
-          icon="trash-outline"
-          label={t('shift.discardMistake')}
-          onPress={() => action.run(discard)}
-        />
-      )}
+      <Button
+        kind="danger"
+        size="small"
+        icon="trash-outline"
+        label={t('shift.discardMistake')}
+        onPress={() => action.run(discard)}
+      />
     </Screen>
   );
 }
