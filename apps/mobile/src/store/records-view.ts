@@ -55,35 +55,52 @@ export const NO_RECORDS: RecordsState = {
   notices: [],
 };
 
-/** One collection by id, which keeps its identity until something in it really changes. */
-function collection<T>(
-  select: (entry: Entry, id: string) => T | undefined,
-  isSame: (a: T, b: T) => boolean,
-): (changed: ChangedEntries) => ReadonlyMap<string, T> {
-  let items = new Map<string, T>();
+interface Selection<T> {
+  select: (entry: Entry, id: string) => T | undefined;
+  isSame: (a: T, b: T) => boolean;
+}
+
+/** Brings `items` up to date, and returns what left and what came. A changed item does both. */
+function update<T>(
+  items: Map<string, T>,
+  changed: ChangedEntries,
+  { select, isSame }: Selection<T>,
+): { gone: Set<T>; come: T[] } {
+  const [gone, come] = [new Set<T>(), new Array<T>()];
+  for (const [id, entry] of changed) {
+    const [old, next] = [items.get(id), entry && select(entry, id)];
+    if (old && next ? isSame(old, next) : old === next) continue;
+    if (old) gone.add(old);
+    if (next) come.push(next);
+    if (next) items.set(id, next);
+    else items.delete(id);
+  }
+  return { gone, come };
+}
+
+// Both kinds of collection keep their identity until something in them really changes.
+
+function mapped<T>(selection: Selection<T>): (changed: ChangedEntries) => ReadonlyMap<string, T> {
+  const items = new Map<string, T>();
+  let shown = new Map(items);
   return (changed) => {
-    const before = items;
-    for (const [id, entry] of changed) {
-      const [old, next] = [before.get(id), entry && select(entry, id)];
-      if (old && next ? isSame(old, next) : old === next) continue;
-      if (items === before) items = new Map(before);
-      if (next) items.set(id, next);
-      else items.delete(id);
-    }
-    return items;
+    const { gone, come } = update(items, changed, selection);
+    if (gone.size + come.length > 0) shown = new Map(items);
+    return shown;
   };
 }
 
-function listed<T>(order: (a: T, b: T) => number): (items: ReadonlyMap<string, T>) => readonly T[] {
-  let source: ReadonlyMap<string, T> | undefined;
-  let list: T[] = [];
-  return (items) => {
-    if (items === source) return list;
+function listed<T>(
+  selection: Selection<T>,
+  order: (a: T, b: T) => number,
+): (changed: ChangedEntries) => readonly T[] {
+  const items = new Map<string, T>();
+  let shown: T[] = [];
+  return (changed) => {
+    const { gone, come } = update(items, changed, selection);
     // Starting from the last order leaves the sort almost nothing to do.
-    const fresh = new Set(items.values());
-    list = [...list.filter((item) => fresh.delete(item)), ...fresh].sort(order);
-    source = items;
-    return list;
+    if (gone.size + come.length > 0) shown = come.concat(shown.filter((item) => !gone.has(item))).sort(order);
+    return shown;
   };
 }
 
@@ -98,44 +115,44 @@ export const isOthers = (record: LocalRecord, userId: string): boolean =>
 
 /** Turns changed entries into the next state, for screens that compare by identity. */
 export function createRecordsView(userId: string): (changed: ChangedEntries) => RecordsState {
-  function recordsOf<E extends Entity>(
-    entity: E,
-  ): (changed: ChangedEntries) => ReadonlyMap<string, Local<Payloads[E]>> {
-    return collection<Local<Payloads[E]>>(
-      (entry) => {
-        const record = entry.entity === entity ? currentVersion(entry) : undefined;
-        if (!record || isDeleted(record) || isOthers(record, userId)) return undefined;
-        return record as Local<Payloads[E]>;
-      },
-      (a, b) =>
-        a.updatedAt === b.updatedAt && a.editedBy?.userId === b.editedBy?.userId && sameContent(entity, a, b),
-    );
-  }
+  const recordsOf = <E extends Entity>(entity: E): Selection<Local<Payloads[E]>> => ({
+    select(entry) {
+      const record = entry.entity === entity ? currentVersion(entry) : undefined;
+      if (!record || isDeleted(record) || isOthers(record, userId)) return undefined;
+      return record as Local<Payloads[E]>;
+    },
+    isSame: (a, b) =>
+      a.updatedAt === b.updatedAt && a.editedBy?.userId === b.editedBy?.userId && sameContent(entity, a, b),
+  });
 
-  const [sites, vehicles, materials] = [recordsOf('site'), recordsOf('vehicle'), recordsOf('material')];
-  const [shifts, shiftList] = [recordsOf('shift'), listed<Local<Shift>>(newestFirst)];
-  const [loads, loadList] = [recordsOf('load'), listed<Local<Load>>(newestFirst)];
-  const pending = collection(
-    ({ entity, write, confirmed }) => {
+  const sites = mapped(recordsOf('site'));
+  const vehicles = mapped(recordsOf('vehicle'));
+  const materials = mapped(recordsOf('material'));
+  const shifts = listed(recordsOf('shift'), newestFirst);
+  const loads = listed(recordsOf('load'), newestFirst);
+  const pending = mapped<PendingWrite>({
+    select({ entity, write, confirmed }) {
       if (!write) return undefined;
       const { id, payload, attempts, refusal } = write;
       return { id, entity, payload, attempts, refusal, isNew: !confirmed } as PendingWrite;
     },
-    (a, b) => a.id === b.id && a.attempts === b.attempts && a.isNew === b.isNew,
+    isSame: (a, b) => a.id === b.id && a.attempts === b.attempts && a.isNew === b.isNew,
+  });
+  const notices = listed<Notice>(
+    {
+      select: ({ entity, notice }, id) => notice && ({ id, entity, ...notice } as Notice),
+      isSame: (a, b) => a.mine.updatedAt === b.mine.updatedAt && a.theirs.updatedAt === b.theirs.updatedAt,
+    },
+    noticeOrder,
   );
-  const notices = collection(
-    ({ entity, notice }, id) => notice && ({ id, entity, ...notice } as Notice),
-    (a, b) => a.mine.updatedAt === b.mine.updatedAt && a.theirs.updatedAt === b.theirs.updatedAt,
-  );
-  const noticeList = listed(noticeOrder);
 
   return (changed) => ({
     sites: sites(changed),
     vehicles: vehicles(changed),
     materials: materials(changed),
-    shifts: shiftList(shifts(changed)),
-    loads: loadList(loads(changed)),
+    shifts: shifts(changed),
+    loads: loads(changed),
     pending: pending(changed),
-    notices: noticeList(notices(changed)),
+    notices: notices(changed),
   });
 }

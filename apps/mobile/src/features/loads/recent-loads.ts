@@ -20,7 +20,7 @@ export interface Registers {
 export const combinationKey = (load: Combination): string =>
   [load.materialId, load.direction, load.unit, load.quantity, load.otherSiteId, load.vehicleId].join(' ');
 
-export function combinationOf({
+function combinationOf({
   vehicleId,
   materialId,
   quantity,

@@ -1,5 +1,5 @@
 import type { Shift } from '@earthworks/shared';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Icon, Inline, signal, Text, Touchable } from '@/components/ui';
@@ -9,7 +9,7 @@ import { dotted, useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { radii, space, themedStyles } from '@/theme';
 import { logLoad } from './log-load';
-import { combinationKey, combinationOf, recentCombinations, type Combination } from './recent-loads';
+import { combinationKey, recentCombinations, type Combination } from './recent-loads';
 import { useDoubleTapGuard } from './use-double-tap-guard';
 
 // With long names or large text the tiles scroll, and leave room for the day above them.
@@ -21,8 +21,7 @@ interface Props {
   onOutcome: (error: string | null) => void;
 }
 
-// Takes the combination as plain props, so that a save redraws no tile.
-const Tile = memo(function Tile({ shift, onOutcome, ...load }: Props & Combination): ReactElement {
+function Tile({ shift, onOutcome, load }: Props & { load: Combination }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -32,7 +31,7 @@ const Tile = memo(function Tile({ shift, onOutcome, ...load }: Props & Combinati
 
   function save(): void {
     if (!isFirstTap()) return;
-    logLoad(shift, { ...combinationOf(load), note: '', at: null }).then(
+    logLoad(shift, { ...load, note: '', at: null }).then(
       () => {
         onOutcome(null);
         signal('saved', t('load.saved', { load: wording.load(load) }));
@@ -63,18 +62,18 @@ const Tile = memo(function Tile({ shift, onOutcome, ...load }: Props & Combinati
       </Text>
     </Touchable>
   );
-});
+}
+
+/** Keeps its identity while the combinations stay the same, so that tapping a tile redraws none. */
+function useCombinations(siteId: string): Combination[] {
+  const json = useRecords((state) => JSON.stringify(recentCombinations(state.loads, siteId, state)));
+  return JSON.parse(json) as Combination[];
+}
 
 export function RecentTiles(props: Props): ReactElement | null {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const loads = useRecords((state) => state.loads);
-  const registers = {
-    sites: useRecords((state) => state.sites),
-    vehicles: useRecords((state) => state.vehicles),
-    materials: useRecords((state) => state.materials),
-  };
-  const combinations = recentCombinations(loads, props.shift.siteId, registers);
+  const combinations = useCombinations(props.shift.siteId);
   if (combinations.length === 0) return null;
   return (
     <ScrollView
@@ -82,7 +81,7 @@ export function RecentTiles(props: Props): ReactElement | null {
       contentContainerStyle={styles.grid}
     >
       {combinations.map((combination) => (
-        <Tile key={combinationKey(combination)} {...props} {...combination} />
+        <Tile key={combinationKey(combination)} {...props} load={combination} />
       ))}
     </ScrollView>
   );

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Banner, Button, ErrorBanner } from '@/components/ui';
 import { useAction } from '@/features/common/use-action';
 import { useWording } from '@/features/common/use-wording';
-import { useFormat } from '@/i18n/format';
+import { dotted, useFormat } from '@/i18n/format';
 import { findRecord, useRecords } from '@/store/records';
+import { useMember } from '@/store/session';
 import { undoLoad, useLastLogged } from './log-load';
 
 /** Confirms the latest save in this shift, and offers to take it back. */
@@ -13,6 +14,7 @@ export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
+  const { timeZone } = useMember().company;
   const action = useAction();
   const logged = useLastLogged((state) => (state.load?.shiftId === shiftId ? state.load : null));
   // It may have been corrected or deleted since.
@@ -29,13 +31,15 @@ export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
     <View aria-live="polite">
       {load && (
         <Banner
-          // A new element, so that a screen reader also hears a second load just like the first.
-          key={load.id}
           testID="saved-line"
           tone={load.deleted ? 'secondary' : 'accent'}
           icon={load.deleted ? 'arrow-undo' : undefined}
           text={t(load.deleted ? 'load.undone' : 'load.saved', {
-            load: `${format.quantity(load.quantity, load.unit)} ${wording.name('material', load.materialId)}`,
+            // The time tells one save from the next just like it, for the eye and for a screen reader.
+            load: dotted(
+              `${format.quantity(load.quantity, load.unit)} ${wording.name('material', load.materialId)}`,
+              format.time(load.at, timeZone),
+            ),
           })}
           action={undo}
         />
