@@ -221,6 +221,21 @@ test('site search ignores case and accents, and matches customer and address', a
   }
 });
 
+test('Today totals every load, and lists the earlier ones on request', async ({ page, server, company }) => {
+  const worker = await company.addMember('worker');
+  const shift = await company.addShift(worker);
+  await company.addLoads(
+    worker,
+    shift,
+    Array.from({ length: 20 }, () => ({ at: shift.startAt, quantity: 0.1 })),
+  );
+  await signIn(page, server, worker.email);
+  await expect(part(page, 'material-total')).toContainText(/20\s×2\st/);
+  await expect(part(page, 'load-row')).toHaveCount(8);
+  await button(page, 'Show all of today’s loads').click();
+  await expect(part(page, 'load-row')).toHaveCount(20);
+});
+
 test('a worker with no sites is told to ask the foreman', async ({ page, server, company }) => {
   await company.admin.api.write('site', [
     { ...company.site, status: 'archived', updatedAt: new Date().toISOString() },

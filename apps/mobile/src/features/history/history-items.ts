@@ -40,7 +40,7 @@ function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string
 export function historyItems({ shifts, loads }: Entries, firstDay: string, zone: string): HistoryItem[] {
   const byDay = <T extends Shift | Load>(entries: readonly T[]): Map<string, T[]> =>
     groupBy(
-      [...entries].sort((a, b) => Date.parse(entryTime(b)) - Date.parse(entryTime(a))),
+      [...entries].sort((a, b) => (entryTime(a) < entryTime(b) ? 1 : entryTime(a) > entryTime(b) ? -1 : 0)),
       (entry) => dayOf(entryTime(entry), zone),
     );
   const shiftsByDay = byDay(shifts);

@@ -17,13 +17,15 @@ export function useStartUp(): boolean {
   const isReady = hasFonts && isRestored;
 
   useEffect(() => {
-    const stops = [startClock(), keepQueriesCurrent(), startSync(), startTracking()];
     void Promise.allSettled([restoreLanguage(), restoreSession()]).then(() => setRestored(true));
-    return () => stops.forEach((stop) => stop());
+    return startClock();
   }, []);
 
   useEffect(() => {
-    if (isReady) void SplashScreen.hideAsync();
+    if (!isReady) return;
+    void SplashScreen.hideAsync();
+    const stops = [keepQueriesCurrent(), startSync(), startTracking()];
+    return () => stops.forEach((stop) => stop());
   }, [isReady]);
 
   return isReady;

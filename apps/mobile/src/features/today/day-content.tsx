@@ -34,7 +34,7 @@ export function DayContent({ day, shift }: { day: string; shift: Shift | undefin
       ) : (
         <>
           <MaterialTotals loads={summed} />
-          <DayLoads loads={loads} />
+          <DayLoads key={day} loads={loads} />
         </>
       )}
     </>

@@ -7,6 +7,7 @@ export const cab = {
     loads: 'Loads',
     shifts: 'Shifts',
 
+    showAll: 'Show all of today’s loads',
     noLoads: 'No loads yet',
     noLoadsOnShift: 'Log the first one below. After that, one tap saves another like it.',
     noLoadsOffShift: 'Check in at a site to start logging.',

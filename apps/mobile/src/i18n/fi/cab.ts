@@ -7,6 +7,7 @@ export const cab = {
     loads: 'Kuormat',
     shifts: 'Vuorot',
 
+    showAll: 'Näytä kaikki päivän kuormat',
     noLoads: 'Ei vielä kuormia',
     noLoadsOnShift: 'Kirjaa ensimmäinen alta. Sen jälkeen samanlainen tallentuu yhdellä napautuksella.',
     noLoadsOffShift: 'Aloita vuoro työmaalla, niin voit kirjata kuormia.',
