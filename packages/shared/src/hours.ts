@@ -25,6 +25,10 @@ export function workedOn(shift: Omit<ShiftTimes, 'endAt'> & { endAt: string | nu
   return shift.endAt === null ? null : workedTime({ ...shift, endAt: shift.endAt });
 }
 
+/** Adds the rounded shifts. An open one adds nothing. */
+export const totalHours = (shifts: readonly Parameters<typeof workedOn>[0][]): number =>
+  shifts.reduce((sum, shift) => sum + (workedOn(shift)?.hours ?? 0), 0);
+
 export type ShiftTimesProblem = 'end_before_start' | 'shift_too_long' | 'break_too_long';
 
 export function shiftTimesProblem({ startAt, endAt, breakMinutes }: ShiftTimes): ShiftTimesProblem | null {

@@ -64,3 +64,7 @@ export const useFormat = (): Format => formatFor(useTranslation().i18n.language)
 /** Joins the parts of a line that are there, such as "Clay · out". */
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** Such as "3:42", in either language. */
+export const duration = (minutes: number): string =>
+  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;

@@ -105,7 +105,7 @@ function listed<T>(
 }
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-const newestFirst = (a: Shift | Load, b: Shift | Load): number =>
+export const newestFirst = (a: Shift | Load, b: Shift | Load): number =>
   compare(entryTime(b), entryTime(a)) || compare(b.id, a.id);
 const noticeOrder = (a: Notice, b: Notice): number =>
   ENTITIES.indexOf(a.entity) - ENTITIES.indexOf(b.entity) || compare(b.theirs.updatedAt, a.theirs.updatedAt);

@@ -2,13 +2,14 @@ import {
   dayOf,
   entryTime,
   isoWeekOf,
+  totalHours,
   totalsByUnit,
   weekRangeOf,
-  workedOn,
   type Load,
   type Shift,
   type Total,
 } from '@earthworks/shared';
+import { newestFirst } from '@/store/records-view';
 
 export type HistoryItem = { key: string } & (
   | { kind: 'week'; day: string; hours: number | null }
@@ -21,9 +22,6 @@ export interface Entries {
   shifts: readonly Shift[];
   loads: readonly Load[];
 }
-
-const hoursOf = (shifts: readonly Shift[]): number =>
-  shifts.reduce((sum, shift) => sum + (workedOn(shift)?.hours ?? 0), 0);
 
 function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
   const groups = new Map<string, T[]>();
@@ -39,10 +37,7 @@ function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string
 /** Weeks, their days, and each day's shifts and loads, newest first. `entries` is complete from `firstDay` on. */
 export function historyItems({ shifts, loads }: Entries, firstDay: string, zone: string): HistoryItem[] {
   const byDay = <T extends Shift | Load>(entries: readonly T[]): Map<string, T[]> =>
-    groupBy(
-      [...entries].sort((a, b) => (entryTime(a) < entryTime(b) ? 1 : entryTime(a) > entryTime(b) ? -1 : 0)),
-      (entry) => dayOf(entryTime(entry), zone),
-    );
+    groupBy([...entries].sort(newestFirst), (entry) => dayOf(entryTime(entry), zone));
   const shiftsByDay = byDay(shifts);
   const loadsByDay = byDay(loads);
   const days = [...new Set([...shiftsByDay.keys(), ...loadsByDay.keys()])]
@@ -58,7 +53,7 @@ export function historyItems({ shifts, loads }: Entries, firstDay: string, zone:
         kind: 'day',
         key: day,
         day,
-        hours: hoursOf(dayShifts),
+        hours: totalHours(dayShifts),
         loadCount: dayLoads.length,
         totals: totalsByUnit(dayLoads),
       },
@@ -69,7 +64,8 @@ export function historyItems({ shifts, loads }: Entries, firstDay: string, zone:
 
   return [...groupBy(days, (day) => weekRangeOf(day).from)].flatMap(([monday, weekDays]): HistoryItem[] => {
     // Part of a week's hours would pass for all of them.
-    const hours = monday < firstDay ? null : hoursOf(weekDays.flatMap((day) => shiftsByDay.get(day) ?? []));
+    const hours =
+      monday < firstDay ? null : totalHours(weekDays.flatMap((day) => shiftsByDay.get(day) ?? []));
     return [{ kind: 'week', key: isoWeekOf(monday), day: monday, hours }, ...weekDays.flatMap(dayItems)];
   });
 }

@@ -6,7 +6,7 @@ import { Column, EmptyState, Screen, Stat, Text } from '@/components/ui';
 import { QueryStatus } from '@/features/common/query-status';
 import { useWording } from '@/features/common/use-wording';
 import { useTeam } from '@/features/team/use-team';
-import { dotted, useFormat } from '@/i18n/format';
+import { dotted, duration, useFormat } from '@/i18n/format';
 import { backend, useMember } from '@/store/session';
 import { Figures } from './figures';
 import { RouteDrawing } from './route-drawing';
@@ -44,12 +44,12 @@ function RouteDetails({ route: { points, distanceM, minutesOnSite } }: { route: 
     distanceM < 1000
       ? { value: format.number(distanceM), unit: 'm' }
       : { value: format.number(Math.round(distanceM / 100) / 10), unit: 'km' };
-  const duration = `${Math.floor(minutesOnSite / 60)}:${String(minutesOnSite % 60).padStart(2, '0')}`;
+
   return (
     <>
       <Figures>
         <Stat testID="route-distance" label={t('shiftRoute.distance')} {...distance} />
-        <Stat testID="route-time" label={t('shiftRoute.timeOnSite')} value={duration} />
+        <Stat testID="route-time" label={t('shiftRoute.timeOnSite')} value={duration(minutesOnSite)} />
         <Stat testID="route-points" label={t('shiftRoute.points')} value={format.number(points.length)} />
       </Figures>
       <RouteDrawing outline={outline} />

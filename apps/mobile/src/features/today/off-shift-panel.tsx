@@ -1,4 +1,4 @@
-import { dayOf, hasRole, REGISTER_ENTITIES, workedOn } from '@earthworks/shared';
+import { dayOf, hasRole, REGISTER_ENTITIES, totalHours } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Fill, Inline, Section, Stat, Text } from '@/components/ui';
@@ -40,7 +40,7 @@ export function OffShiftPanel({ loadCount }: { loadCount: number }): ReactElemen
   const today = useToday();
   const shifts = useRecords((state) => state.shifts);
   const done = shifts.filter((shift) => dayOf(shift.startAt, company.timeZone) === today);
-  const hours = done.reduce((sum, shift) => sum + (workedOn(shift)?.hours ?? 0), 0);
+  const hours = totalHours(done);
 
   return (
     <>

@@ -7,15 +7,15 @@ import { useClock } from '@/features/common/clock';
 import { useWording } from '@/features/common/use-wording';
 import { useLastCheckIn } from '@/features/shifts/open-shift';
 import { useTracking } from '@/features/tracking/tracking-service';
-import { useFormat } from '@/i18n/format';
+import { duration, useFormat } from '@/i18n/format';
 import { useMember } from '@/store/session';
 
 /** The only part of Today that follows the clock. */
 function RunningTime({ since }: { since: string }): ReactElement {
   const { t } = useTranslation();
   const minutes = useClock(({ now }) => Math.max(0, Math.floor((now - Date.parse(since)) / MINUTE_MS)));
-  const value = `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-  return <Stat testID="running-time" label={t('today.onShift')} value={value} tone="accent" />;
+
+  return <Stat testID="running-time" label={t('today.onShift')} value={duration(minutes)} tone="accent" />;
 }
 
 export function ShiftPanel({ shift, loadCount }: { shift: Shift; loadCount: number }): ReactElement {
