@@ -1,7 +1,5 @@
 import { MAX_SHIFT_HOURS } from './limits';
-import { addDays } from './time/days';
 import { HOUR_MS, minutesBetween } from './time/instants';
-import { dayOf, instantsAt } from './time/zone';
 
 export interface ShiftTimes {
   startAt: string;
@@ -36,11 +34,4 @@ export function shiftTimesProblem({ startAt, endAt, breakMinutes }: ShiftTimes):
   if (elapsedMs <= 0) return 'end_before_start';
   if (elapsedMs > MAX_SHIFT_HOURS * HOUR_MS) return 'shift_too_long';
   return breakMinutes > 0 && breakMinutes >= minutesBetween(startAt, endAt) ? 'break_too_long' : null;
-}
-
-/** The first time after the start that the clock shows `time`, so an earlier clock time means the next day. */
-export function endAtClockTime(startAt: string, time: string, zone: string): string {
-  const day = dayOf(startAt, zone);
-  const sameDay = instantsAt({ day, time }, zone).find((instant) => instant > startAt);
-  return sameDay ?? instantsAt({ day: addDays(day, 1), time }, zone)[0];
 }

@@ -1,4 +1,6 @@
+export * from './day-plan';
 export * from './hours';
+export * from './stretches';
 export * from './limits';
 export * from './quantity';
 export * from './schemas/accounts';
@@ -18,5 +20,6 @@ export * from './writes/decide-write';
 export * from './writes/ledger';
 export * from './writes/references';
 export * from './writes/rights';
+export * from './writes/saves';
 export * from './writes/versions';
 export { isTooFarAhead } from './writes/refusals';

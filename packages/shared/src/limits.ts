@@ -23,5 +23,6 @@ export const TEXT_LIMITS = {
   vehicleLabel: 60,
   materialName: 60,
   note: 200,
+  ticket: 30,
   keyLabel: 60,
 } as const;

@@ -1,16 +1,7 @@
-import { account as accountEn } from './en/account';
-import { cab as cabEn } from './en/cab';
-import { general as generalEn } from './en/general';
-import { office as officeEn } from './en/office';
-import { account as accountFi } from './fi/account';
-import { cab as cabFi } from './fi/cab';
-import { general as generalFi } from './fi/general';
-import { office as officeFi } from './fi/office';
+import { en } from './en';
+import { fi } from './fi';
 
-const en = { ...generalEn, ...accountEn, ...cabEn, ...officeEn };
-const fi: typeof en = { ...generalFi, ...accountFi, ...cabFi, ...officeFi };
-
-export const texts = { en, fi };
+export const texts: Record<'en' | 'fi', typeof en> = { en, fi };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

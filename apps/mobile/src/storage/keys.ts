@@ -6,10 +6,10 @@ export interface Owner {
 
 export interface OwnerKeys {
   /** Followed by a record's id. */
-  entries: string;
+  slots: string;
   /** Followed by a point's time, so that keys sort oldest first. */
   points: string;
-  /** Unreadable entries that had to make way. */
+  /** Unreadable slots that had to make way. */
   setAside: string;
   progress: string;
 }
@@ -21,7 +21,7 @@ export const OWNED_PREFIX = 'ew|u|';
 export const preferenceKey = (name: string): string => `ew|preference|${name}`;
 
 const keysUnder = (prefix: string): OwnerKeys => ({
-  entries: `${prefix}|r|`,
+  slots: `${prefix}|r|`,
   points: `${prefix}|p|`,
   setAside: `${prefix}|x|`,
   progress: `${prefix}|sync`,

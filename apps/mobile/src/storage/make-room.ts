@@ -1,4 +1,4 @@
-import { decodeEntry } from './entry';
+import { decodeSlot } from './slot';
 import { StorageError } from './errors';
 import type { KeyValueStore } from './key-value';
 import { keysBeside, OWNED_PREFIX, type OwnerKeys } from './keys';
@@ -6,12 +6,12 @@ import { keysBeside, OWNED_PREFIX, type OwnerKeys } from './keys';
 /** Drops what other users of the device can fetch again. Returns whether there was any. */
 async function dropOthersCopies(storage: KeyValueStore, own: OwnerKeys): Promise<boolean> {
   const candidates = (await storage.keys(OWNED_PREFIX)).filter(
-    (key) => !key.startsWith(own.entries) && key.startsWith(keysBeside(key).entries),
+    (key) => !key.startsWith(own.slots) && key.startsWith(keysBeside(key).slots),
   );
   const texts = await storage.read(candidates);
   const copies = candidates.filter((_, index) => {
-    const entry = decodeEntry(texts[index]);
-    return entry && !entry.write && !entry.notice;
+    const slot = decodeSlot(texts[index]);
+    return slot && !slot.write && !slot.notice;
   });
   // Cursors go first, or the feed would never bring the copies back.
   await storage.remove([...new Set(copies.map((key) => keysBeside(key).progress))]);

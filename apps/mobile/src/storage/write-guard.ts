@@ -1,16 +1,16 @@
-import type { Entry } from './entry';
+import type { Slot } from './slot';
 
 interface WriteGuard {
   guards: (recordId: string) => boolean;
-  /** Notes an entry as storage now has it. `isOwn` says that this tab has just queued its write. */
-  note: (recordId: string, entry: Entry | undefined, isOwn: boolean) => void;
-  /** The stored entry, with this tab's write put back if it has been overwritten. */
-  repaired: (recordId: string, stored: Entry | undefined) => Entry | undefined;
+  /** Notes a slot as storage now has it. `isOwn` says that this tab has just queued its write. */
+  note: (recordId: string, slot: Slot | undefined, isOwn: boolean) => void;
+  /** The stored slot, with this tab's write put back if it has been overwritten. */
+  repaired: (recordId: string, stored: Slot | undefined) => Slot | undefined;
 }
 
-function isBehind(stored: Entry | undefined, own: Entry): boolean {
-  const stampOf = (entry: Entry | undefined): string => entry?.write?.payload.updatedAt ?? '';
-  // The count starts again when an entry is removed, so a later write is known by its stamp.
+function isBehind(stored: Slot | undefined, own: Slot): boolean {
+  const stampOf = (slot: Slot | undefined): string => slot?.write?.payload.updatedAt ?? '';
+  // The count starts again when a slot is removed, so a later write is known by its stamp.
   return (stored?.writeCount ?? 0) < (own.writeCount ?? 0) && stampOf(stored) < stampOf(own);
 }
 
@@ -19,18 +19,18 @@ function isBehind(stored: Entry | undefined, own: Entry): boolean {
  * it can store an answer over a newer write that it has not seen. The tab that made the write undoes that.
  */
 export function createWriteGuard(): WriteGuard {
-  const unanswered = new Map<string, Entry>();
+  const unanswered = new Map<string, Slot>();
   return {
     guards: (recordId) => unanswered.has(recordId),
-    note(recordId, entry, isOwn) {
-      const isWaiting = entry?.write?.id === unanswered.get(recordId)?.write?.id && !entry?.write?.refusal;
-      if (entry && isOwn) unanswered.set(recordId, entry);
+    note(recordId, slot, isOwn) {
+      const isWaiting = slot?.write?.id === unanswered.get(recordId)?.write?.id && !slot?.write?.refusal;
+      if (slot && isOwn) unanswered.set(recordId, slot);
       else if (!isWaiting) unanswered.delete(recordId);
     },
     repaired(recordId, stored) {
       const own = unanswered.get(recordId);
       if (!own || !isBehind(stored, own)) return stored;
-      // Another person's entry is removed once answered, which looks the same. One harmless resend covers both.
+      // Another person's slot is removed once answered, which looks the same. One harmless resend covers both.
       if (!stored) unanswered.delete(recordId);
       return { ...own, ...stored, write: own.write, writeCount: own.writeCount };
     },

@@ -12,8 +12,8 @@ import {
   type Site,
   type Vehicle,
 } from '@earthworks/shared';
-import { currentVersion, type Entry, type Local, type LocalRecord } from '@/storage/entry';
-import type { ChangedEntries } from '@/storage/entry-table';
+import { currentVersion, type Slot, type Local, type LocalRecord } from '@/storage/slot';
+import type { ChangedSlots } from '@/storage/slot-table';
 
 export type PendingWrite = {
   [E in Entity]: {
@@ -56,19 +56,19 @@ export const NO_RECORDS: RecordsState = {
 };
 
 interface Selection<T> {
-  select: (entry: Entry, id: string) => T | undefined;
+  select: (slot: Slot, id: string) => T | undefined;
   isSame: (a: T, b: T) => boolean;
 }
 
 /** Brings `items` up to date, and returns what left and what came. A changed item does both. */
 function update<T>(
   items: Map<string, T>,
-  changed: ChangedEntries,
+  changed: ChangedSlots,
   { select, isSame }: Selection<T>,
 ): { gone: Set<T>; come: T[] } {
   const [gone, come] = [new Set<T>(), new Array<T>()];
-  for (const [id, entry] of changed) {
-    const [old, next] = [items.get(id), entry && select(entry, id)];
+  for (const [id, slot] of changed) {
+    const [old, next] = [items.get(id), slot && select(slot, id)];
     if (old && next ? isSame(old, next) : old === next) continue;
     if (old) gone.add(old);
     if (next) come.push(next);
@@ -80,7 +80,7 @@ function update<T>(
 
 // Both kinds of collection keep their identity until something in them really changes.
 
-function mapped<T>(selection: Selection<T>): (changed: ChangedEntries) => ReadonlyMap<string, T> {
+function mapped<T>(selection: Selection<T>): (changed: ChangedSlots) => ReadonlyMap<string, T> {
   const items = new Map<string, T>();
   let shown = new Map(items);
   return (changed) => {
@@ -93,7 +93,7 @@ function mapped<T>(selection: Selection<T>): (changed: ChangedEntries) => Readon
 function listed<T>(
   selection: Selection<T>,
   order: (a: T, b: T) => number,
-): (changed: ChangedEntries) => readonly T[] {
+): (changed: ChangedSlots) => readonly T[] {
   const items = new Map<string, T>();
   let shown: T[] = [];
   return (changed) => {
@@ -113,11 +113,11 @@ const noticeOrder = (a: Notice, b: Notice): number =>
 export const isOthers = (record: LocalRecord, userId: string): boolean =>
   'userId' in record && record.userId !== userId;
 
-/** Turns changed entries into the next state, for screens that compare by identity. */
-export function createRecordsView(userId: string): (changed: ChangedEntries) => RecordsState {
+/** Turns changed slots into the next state, for screens that compare by identity. */
+export function createRecordsView(userId: string): (changed: ChangedSlots) => RecordsState {
   const recordsOf = <E extends Entity>(entity: E): Selection<Local<Payloads[E]>> => ({
-    select(entry) {
-      const record = entry.entity === entity ? currentVersion(entry) : undefined;
+    select(slot) {
+      const record = slot.entity === entity ? currentVersion(slot) : undefined;
       if (!record || isDeleted(record) || isOthers(record, userId)) return undefined;
       return record as Local<Payloads[E]>;
     },

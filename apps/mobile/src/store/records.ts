@@ -1,14 +1,13 @@
-import type { Entity, Payloads } from '@earthworks/shared';
+import type { Draft, Entity, Payloads, Save } from '@earthworks/shared';
 import { create } from 'zustand';
-import type { Local } from '@/storage/entry';
+import type { Local } from '@/storage/slot';
 import { StorageError } from '@/storage/errors';
-import type { Draft } from './entry-changes';
 import { NO_RECORDS, type RecordsState } from './records-view';
 import { NO_STATUS, type Replica } from './replica';
+import { storeSaves } from './saves';
 import { useSyncStatus } from './sync-status';
 
-export type { Local } from '@/storage/entry';
-export type { Draft } from './entry-changes';
+export type { Local } from '@/storage/slot';
 export { newId } from './new-id';
 export type { Notice, PendingWrite, RecordsState } from './records-view';
 
@@ -30,16 +29,23 @@ function signedInReplica(): Replica {
   return shown;
 }
 
-/**
- * Stores the record and queues it, and resolves once both are safe on the device.
- * `base` is the server's version of a record that the device does not hold.
- */
-export async function saveRecord<E extends Entity>(
+/** Stores and queues every save or none, and resolves once they are on disk. */
+export async function saveAll(saves: readonly Save[]): Promise<void> {
+  await storeSaves(signedInReplica(), saves);
+}
+
+export async function addRecord<E extends Entity>(entity: E, draft: Draft<E>): Promise<Payloads[E]> {
+  const [record] = await storeSaves(signedInReplica(), [{ entity, draft } as Save]);
+  return record as Payloads[E];
+}
+
+/** Saves the `changes` that differ from `shown`, the version that the user was looking at. */
+export function editRecord<E extends Entity>(
   entity: E,
-  draft: Draft<E>,
-  base?: Local<Payloads[E]>,
-): Promise<Payloads[E]> {
-  return signedInReplica().save(entity, draft, base);
+  shown: Payloads[E],
+  changes: Partial<Draft<E>>,
+): Promise<void> {
+  return saveAll([{ entity, shown, changes } as Save]);
 }
 
 /** The device's current version, which may be a deleted one. */

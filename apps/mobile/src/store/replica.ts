@@ -1,13 +1,13 @@
 import type { Entity, Payloads } from '@earthworks/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { currentVersion, type Entry, type Local } from '@/storage/entry';
-import { openEntryTable, type EntryTable, type EntryUpdate } from '@/storage/entry-table';
+import { currentVersion, type Slot, type Local } from '@/storage/slot';
+import { openSlotTable, type SlotTable, type SlotUpdate } from '@/storage/slot-table';
 import type { KeyValueStore } from '@/storage/key-value';
 import { keysOf, type Owner } from '@/storage/keys';
 import { makingRoom } from '@/storage/make-room';
 import { openPointBuffer, type PointBuffer } from '@/storage/point-buffer';
 import { readProgress, updateProgress, type Progress } from '@/storage/progress';
-import { discarded, saved, type Draft, type Edit } from './entry-changes';
+import { discarded, saved, type Draft, type Edit } from './slot-changes';
 import { createRecordsView, isOthers, NO_RECORDS, type RecordsState } from './records-view';
 
 export interface Device {
@@ -33,7 +33,7 @@ export const NO_STATUS: ReplicaStatus = {
 };
 
 /** One user's records, queue and points on one device. */
-export interface Replica extends EntryTable, Omit<Device, 'storage'> {
+export interface Replica extends SlotTable, Omit<Device, 'storage'> {
   userId: string;
   records: StoreApi<RecordsState>;
   status: StoreApi<ReplicaStatus>;
@@ -77,19 +77,19 @@ export async function openReplica(device: Device, owner: Owner): Promise<Replica
     status.setState({ lastSyncedAt, hasSyncedOnce: hasRegisters });
 
   const [table, points] = await Promise.all([
-    openEntryTable(storage, keys, newId, (changed) => records.setState(view(changed))),
+    openSlotTable(storage, keys, newId, (changed) => records.setState(view(changed))),
     openPointBuffer(storage, keys, (waitingPoints) => status.setState({ waitingPoints })),
     readProgress(storage, keys).then(showProgress),
   ]);
 
   /** Another person's record stays only while there is something to send or to tell. */
-  function ifWanted(entry: Entry | undefined): Entry | undefined {
-    const isDone = entry?.confirmed && !entry.write && !entry.notice && isOthers(entry.confirmed, userId);
-    return isDone ? undefined : entry;
+  function ifWanted(slot: Slot | undefined): Slot | undefined {
+    const isDone = slot?.confirmed && !slot.write && !slot.notice && isOthers(slot.confirmed, userId);
+    return isDone ? undefined : slot;
   }
 
-  const update = (updates: readonly EntryUpdate[]): Promise<void> =>
-    table.update(updates.map(([id, change]) => [id, (entry) => ifWanted(change(entry))]));
+  const update = (updates: readonly SlotUpdate[]): Promise<void> =>
+    table.update(updates.map(([id, change]) => [id, (slot) => ifWanted(change(slot))]));
 
   return {
     userId,
@@ -98,7 +98,7 @@ export async function openReplica(device: Device, owner: Owner): Promise<Replica
     records,
     status,
     points,
-    entries: table.entries,
+    slots: table.slots,
     update,
     isOpen: () => isOpen,
     close() {
@@ -106,19 +106,19 @@ export async function openReplica(device: Device, owner: Owner): Promise<Replica
       table.close();
     },
     find<E extends Entity>(entity: E, id: string) {
-      const entry = table.entries.get(id);
-      return entry?.entity === entity ? (currentVersion(entry) as Local<Payloads[E]>) : undefined;
+      const slot = table.slots.get(id);
+      return slot?.entity === entity ? (currentVersion(slot) as Local<Payloads[E]>) : undefined;
     },
     async save<E extends Entity>(entity: E, draft: Draft<E>, base?: Local<Payloads[E]>) {
       const edit = { entity, draft, base } as Edit;
-      let entry: Entry | undefined;
+      let slot: Slot | undefined;
       await update([
-        [edit.draft.id, (stored) => (entry = saved(stored, edit, { writeId: newId(), now: now() }))],
+        [edit.draft.id, (stored) => (slot = saved(stored, edit, { writeId: newId(), now: now() }))],
       ]);
-      return currentVersion(entry) as Payloads[E];
+      return currentVersion(slot) as Payloads[E];
     },
-    discard: (id) => update([[id, (entry) => entry && discarded(entry, { writeId: newId(), now: now() })]]),
-    dismissNotice: (id) => update([[id, (entry) => entry && { ...entry, notice: undefined }]]),
+    discard: (id) => update([[id, (slot) => slot && discarded(slot, { writeId: newId(), now: now() })]]),
+    dismissNotice: (id) => update([[id, (slot) => slot && { ...slot, notice: undefined }]]),
     readProgress: () => readProgress(storage, keys),
     updateProgress: async (patch) => showProgress(await updateProgress(storage, keys, patch)),
   };

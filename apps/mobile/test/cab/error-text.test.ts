@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { expect, test } from 'vitest';
 import { ApiError, NetworkError, ServerFault } from '@/backend/errors';
-import { errorText } from '@/features/common/error-text';
+import { errorText } from '@/features/actions/error-text';
 import { texts } from '@/i18n/texts';
 
 const t = await i18next

@@ -1,6 +1,6 @@
 import { endAtClockTime, instantsAt, workedOn } from '@earthworks/shared';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { recentInstantAt } from '@/features/common/entered-time';
+import { recentInstantAt } from '@/features/time/entered-time';
 import {
   checkTimes,
   endOffered,

@@ -94,8 +94,8 @@ export async function launchApp(platform: ReturnType<typeof createPlatform>, sta
     },
     async logLoad(registers, shiftFields = {}) {
       const draft = { ...shiftDraft(registers, app.currentMember().user.id, Date.now()), ...shiftFields };
-      const shift = await app.saveRecord('shift', draft);
-      return { shift, load: await app.saveRecord('load', loadDraft(registers, shift, Date.now())) };
+      const shift = await app.addRecord('shift', draft);
+      return { shift, load: await app.addRecord('load', loadDraft(registers, shift, Date.now())) };
     },
   };
 }

@@ -43,7 +43,7 @@ it.each([
 });
 
 it.each([
-  ['check-out', ({ app, shift }) => app.saveRecord('shift', checkedOut(shift, 1))],
+  ['check-out', ({ app, shift }) => app.editRecord('shift', shift, checkedOut(shift, 1))],
   ['sign-out', ({ app }) => app.signOut()],
   [
     'deactivation',

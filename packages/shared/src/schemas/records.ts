@@ -65,6 +65,8 @@ export const loadSchema = z.object({
   direction: directionSchema,
   otherSiteId: optional(idSchema),
   note: textSchema(0, TEXT_LIMITS.note).default(''),
+  /** The number on a weighbridge or tip slip. */
+  ticket: optionalTextSchema(TEXT_LIMITS.ticket),
   at: instantSchema,
 });
 

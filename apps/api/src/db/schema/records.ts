@@ -111,6 +111,7 @@ export const loads = pgTable(
     unit: text('unit').$type<Unit>().notNull(),
     direction: text('direction').$type<Direction>().notNull(),
     note: text('note').notNull(),
+    ticket: text('ticket'),
   },
   (table) => [
     primaryKey({ columns: [table.id, table.companyId] }),

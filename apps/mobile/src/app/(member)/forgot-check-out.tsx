@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { CheckOutScreen } from '@/features/shifts/check-out-screen';
 import { useForgottenShift } from '@/features/shifts/open-shift';
 

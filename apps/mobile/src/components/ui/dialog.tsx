@@ -38,7 +38,7 @@ export async function confirm({ confirmLabel, destructive, ...question }: Confir
 }
 
 /** Mounted once at the root. iOS shows one sheet at a time, so ask nothing from inside another. */
-export function DialogHost(): ReactElement | null {
+export function CurrentDialog(): ReactElement | null {
   const { t } = useTranslation();
   const question = useOpenQuestion((state) => state.question);
   if (!question) return null;

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, FormTextField, Screen, Text } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { requestCode, signIn } from '@/store/session';
 
 interface Props {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, SelectField } from '@/components/ui';
-import { UnitField } from '@/features/common/unit-field';
+import { UnitField } from '@/features/pickers/unit-field';
 
 /** Name, time zone and default unit, inside a `FormProvider` whose form has those fields. */
 export function CompanyFields(): ReactElement {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, Screen, Section, Text } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { createCompany, refreshAccount, signOut, useSession } from '@/store/session';
 import { CompanyFields } from './company-fields';
 

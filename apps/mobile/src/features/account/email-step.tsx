@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import { parseServerUrl } from '@/backend/server-url';
 import { Banner, Button, ErrorBanner, FormTextField, Screen } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { requestCode, setServerUrl, useSession } from '@/store/session';
 import { Welcome } from './welcome';
 

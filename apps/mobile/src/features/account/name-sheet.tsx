@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, FormTextField, Sheet } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { updateProfile, useMember } from '@/store/session';
 
 export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {

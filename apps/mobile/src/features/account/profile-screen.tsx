@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, ErrorBanner, Field, Row, Screen, Section, Segmented } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
-import { SyncCard } from '@/features/sync/sync-card';
+import { useAction } from '@/features/actions/use-action';
+import { QueueStatus } from '@/features/sync/queue-status';
 import { chooseLanguage, useChosenLanguage } from '@/i18n';
 import { texts } from '@/i18n/texts';
 import { useRecords } from '@/store/records';
@@ -48,7 +48,7 @@ export function ProfileScreen(): ReactElement {
         />
         <Row icon="business-outline" title={company.name} detail={user.role && t(`roles.${user.role}`)} />
       </Section>
-      <SyncCard onShowQueue={() => router.push('/queue')} />
+      <QueueStatus onShowQueue={() => router.push('/queue')} />
       <Field label={t('profile.language')}>
         <Segmented
           label={t('profile.language')}

@@ -2,7 +2,7 @@ import { isoWeekOf } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Inline, Text } from '@/components/ui';
-import { useWording } from '@/features/common/use-wording';
+import { useWording } from '@/features/wording/use-wording';
 import { LoadRow } from '@/features/loads/load-row';
 import { ShiftRow } from '@/features/shifts/shift-row';
 import { dotted, useFormat } from '@/i18n/format';

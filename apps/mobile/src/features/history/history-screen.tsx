@@ -2,7 +2,7 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ErrorBanner, List, Screen, Text } from '@/components/ui';
-import { errorText } from '@/features/common/error-text';
+import { errorText } from '@/features/actions/error-text';
 import { useFormat } from '@/i18n/format';
 import { HistoryRow } from './history-row';
 import { useHistory } from './use-history';

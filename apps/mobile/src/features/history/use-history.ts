@@ -7,8 +7,8 @@ import {
   type Shift,
 } from '@earthworks/shared';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { allPages } from '@/features/common/all-pages';
-import { useToday } from '@/features/common/clock';
+import { allPages } from '@/features/queries/all-pages';
+import { useToday } from '@/features/time/clock';
 import { useRecords, type PendingWrite } from '@/store/records';
 import { backend, useMember } from '@/store/session';
 import { historyItems, type Entries, type HistoryItem } from './history-items';

@@ -2,16 +2,15 @@ import { wallClock, withWallClock, type Load } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, DateTimeField, Screen, signal, useLeaveGuard } from '@/components/ui';
-import { changeEntry, saveEdit } from '@/features/common/entries';
-import { EntryActions } from '@/features/common/entry-actions';
-import { EntryStatus } from '@/features/common/entry-status';
-import { RegisterField } from '@/features/common/register-field';
-import { useAction } from '@/features/common/use-action';
-import { useEditRights } from '@/features/common/use-edit-rights';
-import { useWording } from '@/features/common/use-wording';
+import { EntryActions } from '@/features/entries/entry-actions';
+import { EntryStatus } from '@/features/entries/entry-status';
+import { RegisterField } from '@/features/pickers/register-field';
+import { useAction } from '@/features/actions/use-action';
+import { useEditRights } from '@/features/entries/use-edit-rights';
+import { useWording } from '@/features/wording/use-wording';
 import { isOutsideShift } from '@/features/shifts/shift-times';
 import { useFormat } from '@/i18n/format';
-import { findRecord, useRecords, type Local } from '@/store/records';
+import { editRecord, findRecord, useRecords, type Local } from '@/store/records';
 import { useMember } from '@/store/session';
 import { draftOf, type LoadDraft } from './load-draft';
 import { LoadFields } from './load-fields';
@@ -42,7 +41,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
     if (!hasChanges && !isRefused) return leave();
     const values = await check.accept();
     if (!values || tooOld) return;
-    await saveEdit('load', load, { ...values, siteId: draft.siteId, at });
+    await editRecord('load', load, { ...values, siteId: draft.siteId, at });
     signal('saved', t('load.saved', { load: wording.load(values) }));
     leave();
   }
@@ -54,7 +53,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
       confirmLabel: t('load.deleteConfirm'),
     };
     if (!(await confirm({ ...question, destructive: true }))) return;
-    await changeEntry('load', load, { deleted: true });
+    await editRecord('load', load, { deleted: true });
     leave();
   }
 

@@ -2,9 +2,9 @@ import { DIRECTIONS, MAX_QUANTITY, TEXT_LIMITS, UNITS, type Load } from '@earthw
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Field, Fill, Inline, Input, Segmented, TextField } from '@/components/ui';
-import { EmptyRegister } from '@/features/common/empty-register';
-import { RegisterField } from '@/features/common/register-field';
-import { isActive } from '@/features/common/register-options';
+import { EmptyRegister } from '@/features/pickers/empty-register';
+import { RegisterField } from '@/features/pickers/register-field';
+import { isActive } from '@/features/pickers/register-options';
 import { useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import type { DraftProblems, LoadDraft } from './load-draft';

@@ -2,7 +2,7 @@ import type { Load } from '@earthworks/shared';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Row } from '@/components/ui';
-import { useWording } from '@/features/common/use-wording';
+import { useWording } from '@/features/wording/use-wording';
 import { PendingBadge } from '@/features/sync/pending-badge';
 import { dotted, useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';

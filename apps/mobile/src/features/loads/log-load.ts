@@ -1,7 +1,6 @@
 import { toInstant, type Load, type Shift } from '@earthworks/shared';
 import { create } from 'zustand';
-import { changeEntry } from '@/features/common/entries';
-import { newId, saveRecord } from '@/store/records';
+import { addRecord, editRecord, newId } from '@/store/records';
 import type { LoadValues } from './load-draft';
 
 const UNDO_OFFERED_MS = 60_000;
@@ -20,10 +19,21 @@ function show(load: Load): void {
 export async function logLoad(shift: Shift, values: LoadValues & { at: string | null }): Promise<void> {
   const { id: shiftId, userId, siteId } = shift;
   const at = values.at ?? toInstant(Date.now());
-  show(await saveRecord('load', { ...values, id: newId(), shiftId, userId, siteId, at, deleted: false }));
+  show(
+    await addRecord('load', {
+      ticket: null,
+      ...values,
+      id: newId(),
+      shiftId,
+      userId,
+      siteId,
+      at,
+      deleted: false,
+    }),
+  );
 }
 
 export async function undoLoad(load: Load): Promise<void> {
-  await changeEntry('load', load, { deleted: true });
+  await editRecord('load', load, { deleted: true });
   show(load);
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button, ErrorBanner, Fill, goBack, Inline, Screen, signal } from '@/components/ui';
-import { RecentTimeField } from '@/features/common/recent-time-field';
-import { firstActiveId, onlyActiveId } from '@/features/common/register-options';
+import { RecentTimeField } from '@/features/time/recent-time-field';
+import { firstActiveId, onlyActiveId } from '@/features/pickers/register-options';
 
-import { useWording } from '@/features/common/use-wording';
+import { useWording } from '@/features/wording/use-wording';
 import { isOutsideShift } from '@/features/shifts/shift-times';
 import type { OpenShiftProps } from '@/features/shifts/with-open-shift';
 import { dotted, useFormat } from '@/i18n/format';

@@ -2,7 +2,7 @@ import { isQuantityJump } from '@earthworks/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, signal } from '@/components/ui';
-import { useClock } from '@/features/common/clock';
+import { useClock } from '@/features/time/clock';
 import { useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { checkDraft, type DraftProblems, type LoadDraft, type LoadValues } from './load-draft';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui';
-import { UnitField } from '@/features/common/unit-field';
+import { UnitField } from '@/features/pickers/unit-field';
 import { useMember } from '@/store/session';
 import { RegisterForm } from './register-form';
 
@@ -21,7 +21,7 @@ export function MaterialForm({ material }: { material?: Material }): ReactElemen
   const { control } = form;
   const { field: unit } = useController({ control, name: 'defaultUnit' });
   return (
-    <RegisterForm entity="material" entry={material} form={form}>
+    <RegisterForm entity="material" item={material} form={form}>
       <FormTextField
         control={control}
         name="name"

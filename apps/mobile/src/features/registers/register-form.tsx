@@ -1,10 +1,10 @@
-import type { Payloads, RegisterEntity } from '@earthworks/shared';
+import type { Draft, Payloads, RegisterEntity } from '@earthworks/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, ErrorBanner, Screen, signal, Text, useLeaveGuard } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
-import { newId, saveRecord, type Draft } from '@/store/records';
+import { useAction } from '@/features/actions/use-action';
+import { addRecord, newId } from '@/store/records';
 
 type Status = Payloads[RegisterEntity]['status'];
 type Details<E extends RegisterEntity> = Omit<Draft<E>, 'id' | 'status'>;
@@ -12,7 +12,7 @@ type Details<E extends RegisterEntity> = Omit<Draft<E>, 'id' | 'status'>;
 interface Props<E extends RegisterEntity, Values extends FieldValues> {
   entity: E;
   /** Absent while adding. */
-  entry: Payloads[E] | undefined;
+  item: Payloads[E] | undefined;
   form: UseFormReturn<Values, unknown, Details<E>>;
   children: ReactNode;
 }
@@ -20,7 +20,7 @@ interface Props<E extends RegisterEntity, Values extends FieldValues> {
 /** What the site, vehicle and material forms share: saving to the queue, archiving and restoring. */
 export function RegisterForm<E extends RegisterEntity, Values extends FieldValues>({
   entity,
-  entry,
+  item,
   form,
   children,
 }: Props<E, Values>): ReactElement {
@@ -29,14 +29,14 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
   const { isDirty } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
   const { run, isRunning, error } = useAction();
-  // Chosen once, so that a second press while the page closes cannot add a second entry.
-  const [id] = useState(() => entry?.id ?? newId());
-  const status = entry?.status ?? 'active';
+  // Chosen once, so that a second press while the page closes cannot add a second item.
+  const [id] = useState(() => item?.id ?? newId());
+  const status = item?.status ?? 'active';
 
   const saveAs = (next: Status): void =>
     run(
       form.handleSubmit(async (details) => {
-        await saveRecord(entity, { ...details, id, status: next } as Draft<E>);
+        await addRecord(entity, { ...details, id, status: next } as Draft<E>);
         signal('saved');
         leave();
       }),
@@ -44,7 +44,7 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
 
   return (
     <Screen
-      title={t(entry ? `registers.${kind}.edit` : `registers.${kind}.add`)}
+      title={t(item ? `registers.${kind}.edit` : `registers.${kind}.add`)}
       footer={
         <>
           <ErrorBanner error={error} />
@@ -54,7 +54,7 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
     >
       {status === 'archived' && <Banner icon="archive" text={t('common.archived')} />}
       {children}
-      {entry && (
+      {item && (
         <Column gap="sm">
           <Button
             kind="secondary"

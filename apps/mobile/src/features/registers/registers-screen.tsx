@@ -27,7 +27,7 @@ import {
   REGISTER_KEYS,
   registerDetail,
   registerName,
-} from '@/features/common/register-options';
+} from '@/features/pickers/register-options';
 import { PendingBadge } from '@/features/sync/pending-badge';
 import { dotted } from '@/i18n/format';
 import { useRecords } from '@/store/records';
@@ -42,34 +42,34 @@ const ICONS: Record<RegisterEntity, IconName> = {
 const openForm = (entity: RegisterEntity, id?: string): void =>
   router.push({ pathname: '/office/register/[entity]', params: { entity, id } });
 
-function EntryRow({
+function ItemRow({
   entity,
-  entry,
+  item,
 }: {
   entity: RegisterEntity;
-  entry: Site | Vehicle | Material;
+  item: Site | Vehicle | Material;
 }): ReactElement {
   const { t } = useTranslation();
-  const isPending = useRecords((state) => state.pending.has(entry.id));
-  const isArchived = !isActive(entry);
+  const isPending = useRecords((state) => state.pending.has(item.id));
+  const isArchived = !isActive(item);
   return (
     <Row
       testID="register-row"
-      title={registerName(entry)}
+      title={registerName(item)}
       detail={dotted(
-        'type' in entry && t(`registers.types.${entry.type}`),
-        'defaultUnit' in entry && t(`units.${entry.defaultUnit}`),
-        registerDetail(entry),
+        'type' in item && t(`registers.types.${item.type}`),
+        'defaultUnit' in item && t(`units.${item.defaultUnit}`),
+        registerDetail(item),
       )}
       marks={
         (isArchived || isPending) && (
           <>
             {isArchived && <Badge icon="archive" text={t('common.archived')} />}
-            <PendingBadge recordId={entry.id} />
+            <PendingBadge recordId={item.id} />
           </>
         )
       }
-      onPress={() => openForm(entity, entry.id)}
+      onPress={() => openForm(entity, item.id)}
     />
   );
 }
@@ -81,7 +81,7 @@ export function RegistersScreen(): ReactElement {
   const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
   const hasSyncedOnce = useSyncStatus((status) => status.hasSyncedOnce);
   const found = [...register.values()]
-    .filter((entry) => matchesSearch(query, registerName(entry), registerDetail(entry)))
+    .filter((item) => matchesSearch(query, registerName(item), registerDetail(item)))
     .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || byName(a, b));
 
   function show(next: RegisterEntity): void {
@@ -99,7 +99,7 @@ export function RegistersScreen(): ReactElement {
       <List
         data={found}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <EntryRow entity={entity} entry={item} />}
+        renderItem={({ item }) => <ItemRow entity={entity} item={item} />}
         header={
           <>
             <Segmented

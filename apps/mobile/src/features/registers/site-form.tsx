@@ -25,7 +25,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
   });
   const { control } = form;
   return (
-    <RegisterForm entity="site" entry={site} form={form}>
+    <RegisterForm entity="site" item={site} form={form}>
       <FormTextField
         control={control}
         name="name"

@@ -22,7 +22,7 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });
   return (
-    <RegisterForm entity="vehicle" entry={vehicle} form={form}>
+    <RegisterForm entity="vehicle" item={vehicle} form={form}>
       <FormTextField
         control={control}
         name="registration"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Fill, Inline, Row, Text } from '@/components/ui';
-import { useWording } from '@/features/common/use-wording';
+import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
 import { space } from '@/theme';
 import type { SummaryRow } from './billing-sums';

@@ -12,7 +12,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, FilterPill, Screen, Segmented, Stat } from '@/components/ui';
-import { QueryStatus } from '@/features/common/query-status';
+import { QueryStatus } from '@/features/queries/query-status';
 import { useFormat } from '@/i18n/format';
 import { backend } from '@/store/session';
 import { BillingRow } from './billing-row';

@@ -2,7 +2,7 @@ import type { DayRange, Language } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { useFormat } from '@/i18n/format';
 import { saveCsv } from './save-csv';
 

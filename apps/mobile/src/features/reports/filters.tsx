@@ -2,7 +2,7 @@ import type { RegisterEntity, User } from '@earthworks/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, DateTimeField, Fill, FilterPill, Inline, type Option } from '@/components/ui';
-import { byName, isActive, REGISTER_KEYS, toOption } from '@/features/common/register-options';
+import { byName, isActive, REGISTER_KEYS, toOption } from '@/features/pickers/register-options';
 import { dotted } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { QUICK_RANGES, type QuickRange } from './day-ranges';
@@ -81,9 +81,9 @@ function IdPill({
 export function RegisterPill({ entity, ...choice }: IdChoice & { entity: RegisterEntity }): ReactElement {
   const { t } = useTranslation();
   const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
-  const options = [...register.values()].sort(byName).map((entry) => {
-    const option = toOption(entry);
-    return { ...option, detail: dotted(!isActive(entry) && t('common.archived'), option.detail) };
+  const options = [...register.values()].sort(byName).map((item) => {
+    const option = toOption(item);
+    return { ...option, detail: dotted(!isActive(item) && t('common.archived'), option.detail) };
   });
   return <IdPill {...choice} label={t(`entities.${entity}`)} options={options} />;
 }

@@ -9,7 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FilterPill, Row, Screen } from '@/components/ui';
-import { useWording } from '@/features/common/use-wording';
+import { useWording } from '@/features/wording/use-wording';
 import { LoadRow } from '@/features/loads/load-row';
 import { dotted, useFormat } from '@/i18n/format';
 import { backend, useMember } from '@/store/session';

@@ -1,7 +1,7 @@
 import { MAX_RANGE_YEARS, rangeProblem, type DayRange } from '@earthworks/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '@/features/common/clock';
+import { useToday } from '@/features/time/clock';
 import { useFormat } from '@/i18n/format';
 import { rangeOf, type RangeChoice } from './day-ranges';
 

@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loading } from '@/components/ui';
-import { QueryStatus } from '@/features/common/query-status';
+import { QueryStatus } from '@/features/queries/query-status';
 import { useTeam } from '@/features/team/use-team';
 
 interface Page {

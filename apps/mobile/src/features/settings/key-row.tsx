@@ -2,7 +2,7 @@ import type { IntegrationKey } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Column, confirm, ErrorBanner, Fill, Inline, Text } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { useFormat } from '@/i18n/format';
 import { backend, useMember } from '@/store/session';
 

@@ -15,8 +15,8 @@ import {
   SectionLabel,
   Text,
 } from '@/components/ui';
-import { QueryStatus } from '@/features/common/query-status';
-import { useAction } from '@/features/common/use-action';
+import { QueryStatus } from '@/features/queries/query-status';
+import { useAction } from '@/features/actions/use-action';
 import { backend } from '@/store/session';
 import { IssuedKeyCard } from './issued-key';
 import { KeyRow } from './key-row';

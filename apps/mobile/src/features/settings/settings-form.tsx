@@ -16,7 +16,7 @@ import {
   useLeaveGuard,
 } from '@/components/ui';
 import { CompanyFields } from '@/features/account/company-fields';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { ChoiceRows } from '@/features/office/choice-rows';
 import { backend, setCompany, useMember } from '@/store/session';
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui';
-import { QueryStatus } from '@/features/common/query-status';
+import { QueryStatus } from '@/features/queries/query-status';
 import { refreshAccount } from '@/store/session';
 import { SettingsForm } from './settings-form';
 

@@ -6,8 +6,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { DialogHost } from '@/components/ui';
-import { queryClient } from '@/features/common/query-client';
+import { CurrentDialog } from '@/components/ui';
+import { queryClient } from '@/features/queries/query-client';
 import { palettes, SchemeContext } from '@/theme';
 
 /** What every screen sits in: the theme, the server-data cache and the dialog. */
@@ -36,7 +36,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
           >
             {children}
           </SafeAreaView>
-          <DialogHost />
+          <CurrentDialog />
         </QueryClientProvider>
       </ThemeProvider>
     </SchemeContext>

@@ -1,7 +1,7 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { startClock } from '@/features/common/clock';
-import { keepQueriesCurrent } from '@/features/common/query-client';
+import { startClock } from '@/features/time/clock';
+import { keepQueriesCurrent } from '@/features/queries/query-client';
 import { startSync } from '@/features/sync/sync-service';
 import { startTracking } from '@/features/tracking/tracking-service';
 import { restoreLanguage } from '@/i18n';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, goBack, Screen, signal, Text, Toggle } from '@/components/ui';
-import { firstActiveId, onlyActiveId, pickableOptions } from '@/features/common/register-options';
-import { useAction } from '@/features/common/use-action';
-import { useWording } from '@/features/common/use-wording';
+import { firstActiveId, onlyActiveId, pickableOptions } from '@/features/pickers/register-options';
+import { useAction } from '@/features/actions/use-action';
+import { useWording } from '@/features/wording/use-wording';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
 import { useOpenShift } from './open-shift';

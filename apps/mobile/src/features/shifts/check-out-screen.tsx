@@ -2,11 +2,11 @@ import { floorToMinute } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, goBack, Screen, signal } from '@/components/ui';
-import { useClock } from '@/features/common/clock';
-import { firstActiveId, isActive } from '@/features/common/register-options';
+import { useClock } from '@/features/time/clock';
+import { firstActiveId, isActive } from '@/features/pickers/register-options';
 
-import { useEditRights } from '@/features/common/use-edit-rights';
-import { useWording } from '@/features/common/use-wording';
+import { useEditRights } from '@/features/entries/use-edit-rights';
+import { useWording } from '@/features/wording/use-wording';
 import { useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';

@@ -1,9 +1,8 @@
 import { DAY_MS, DEVICE_HISTORY_DAYS, type Load, type Shift } from '@earthworks/shared';
 import { t } from 'i18next';
 import { ask } from '@/components/ui';
-import { allPages } from '@/features/common/all-pages';
-import { changeEntry } from '@/features/common/entries';
-import { findRecord, useRecords } from '@/store/records';
+import { allPages } from '@/features/queries/all-pages';
+import { editRecord, findRecord, useRecords } from '@/store/records';
 import { backend, currentMember } from '@/store/session';
 import { saveShift } from './shift-actions';
 
@@ -36,7 +35,7 @@ export async function correctShift(shift: Shift, changes: Parameters<typeof save
   if (shouldMove === null) return false;
 
   // The shift goes last: if this is cut short, saving again offers the loads that are left.
-  for (const load of shouldMove ? loads : []) await changeEntry('load', load, { siteId });
+  for (const load of shouldMove ? loads : []) await editRecord('load', load, { siteId });
   await saveShift(shift, changes);
   return true;
 }

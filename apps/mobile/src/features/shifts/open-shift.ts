@@ -1,6 +1,6 @@
 import { dayOf, isOpenShift, type Shift } from '@earthworks/shared';
 import { create } from 'zustand';
-import { useClock } from '@/features/common/clock';
+import { useClock } from '@/features/time/clock';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
 

@@ -1,10 +1,9 @@
 import { floorToMinute, type Shift } from '@earthworks/shared';
 import { t } from 'i18next';
 import { confirm } from '@/components/ui';
-import { useClock } from '@/features/common/clock';
-import { changeEntry, saveEdit } from '@/features/common/entries';
+import { useClock } from '@/features/time/clock';
 import { requestLocationPermission } from '@/features/tracking/tracking-service';
-import { newId, saveRecord } from '@/store/records';
+import { addRecord, editRecord, newId } from '@/store/records';
 import { acceptTrackingConsent, currentMember } from '@/store/session';
 import { useLastCheckIn } from './open-shift';
 import type { Times } from './shift-times';
@@ -42,7 +41,7 @@ export async function checkIn({ wantsTracking, ...opening }: Opening): Promise<v
     visit: useClock.getState().openedAt,
     wasTrackingDenied: isAsked && !tracking,
   });
-  await saveRecord('shift', {
+  await addRecord('shift', {
     ...opening,
     id,
     startAt,
@@ -59,7 +58,7 @@ export function saveShift(
   shift: Shift,
   changes: Partial<Times & Pick<Shift, 'siteId' | 'vehicleId'>>,
 ): Promise<void> {
-  return saveEdit('shift', shift, { ...changes, ...(changes.endAt && { state: 'closed' }) });
+  return editRecord('shift', shift, { ...changes, ...(changes.endAt && { state: 'closed' }) });
 }
 
 /** Closes a shift at the minute that the next one starts. */
@@ -81,6 +80,6 @@ export async function deleteShift(shift: Shift): Promise<boolean> {
     confirmLabel: t(`shift.${wording}`),
     destructive: true,
   });
-  if (agreed) await changeEntry('shift', shift, { deleted: true });
+  if (agreed) await editRecord('shift', shift, { deleted: true });
   return agreed;
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '@/components/ui';
-import { useWording } from '@/features/common/use-wording';
+import { useWording } from '@/features/wording/use-wording';
 import { PendingBadge } from '@/features/sync/pending-badge';
 import { dotted } from '@/i18n/format';
 import { useRecords } from '@/store/records';

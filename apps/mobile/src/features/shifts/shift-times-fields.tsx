@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateTimeField, Fill, Inline, Stat, Text } from '@/components/ui';
-import { useClock, useToday } from '@/features/common/clock';
+import { useClock, useToday } from '@/features/time/clock';
 import { dotted, useFormat } from '@/i18n/format';
 import { useMember } from '@/store/session';
 import { BreakField } from './break-field';

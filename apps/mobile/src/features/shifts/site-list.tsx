@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List, matchesSearch, Row, SearchField, SectionLabel } from '@/components/ui';
-import { EmptyRegister } from '@/features/common/empty-register';
-import { pickableOptions } from '@/features/common/register-options';
+import { EmptyRegister } from '@/features/pickers/empty-register';
+import { pickableOptions } from '@/features/pickers/register-options';
 import { useRecords } from '@/store/records';
 
 interface Props {

@@ -2,10 +2,10 @@ import { floorToMinute } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, goBack, Screen, signal } from '@/components/ui';
-import { useClock } from '@/features/common/clock';
-import { firstActiveId } from '@/features/common/register-options';
+import { useClock } from '@/features/time/clock';
+import { firstActiveId } from '@/features/pickers/register-options';
 
-import { useWording } from '@/features/common/use-wording';
+import { useWording } from '@/features/wording/use-wording';
 import { useRecords } from '@/store/records';
 import { BreakField } from './break-field';
 import { correctShift } from './correct-shift';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Fill, Inline } from '@/components/ui';
-import { RecentTimeField } from '@/features/common/recent-time-field';
-import { RegisterField } from '@/features/common/register-field';
+import { RecentTimeField } from '@/features/time/recent-time-field';
+import { RegisterField } from '@/features/pickers/register-field';
 
 export interface OpeningChoices {
   siteId: string | null;

@@ -2,7 +2,7 @@ import type { Shift } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ErrorBanner, goBack, Screen } from '@/components/ui';
-import { useAction, type Action } from '@/features/common/use-action';
+import { useAction, type Action } from '@/features/actions/use-action';
 import { useOpenShift } from './open-shift';
 
 export interface OpenShiftProps {

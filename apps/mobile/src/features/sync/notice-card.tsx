@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, ErrorBanner, Section, SectionLabel, Text } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { dismissNotice, type Notice } from '@/store/records';
 import { useRecordText, type RecordText } from './use-record-text';
 

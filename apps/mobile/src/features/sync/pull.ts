@@ -1,7 +1,7 @@
 import type { Change, ChangesPage, Registers } from '@earthworks/shared';
 import type { CoreBackend } from '@/backend/backend';
 import { ApiError } from '@/backend/errors';
-import { received } from '@/store/entry-changes';
+import { received } from '@/store/slot-changes';
 import type { Replica } from '@/store/replica';
 import { requeueLostRecords } from './requeue-lost';
 
@@ -18,7 +18,7 @@ function storeChanges(replica: Replica, changes: readonly Change[]): Promise<voi
   return replica.update(
     changes.map(({ entity, record }) => [
       record.id,
-      (entry) => received(entry ?? { entity }, record, replica.userId),
+      (slot) => received(slot ?? { entity }, record, replica.userId),
     ]),
   );
 }
@@ -60,8 +60,7 @@ export async function pullChanges(
 ): Promise<boolean> {
   const progress = await replica.readProgress();
   // Without a cursor the server cannot say that it was restored, so what is already held is checked anyway.
-  const isUnchecked =
-    progress.cursor === null && [...replica.entries.values()].some((entry) => entry.confirmed);
+  const isUnchecked = progress.cursor === null && [...replica.slots.values()].some((slot) => slot.confirmed);
   if (!progress.hasRegisters) {
     // Ahead of the history, so that a new phone can check in at once.
     await storeChanges(replica, asChanges(await backend.getRegisters()));

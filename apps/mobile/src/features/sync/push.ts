@@ -1,10 +1,10 @@
 import { isOpenShift, type ErrorDetail, type Write, type WriteResult } from '@earthworks/shared';
 import type { CoreBackend } from '@/backend/backend';
 import { ApiError } from '@/backend/errors';
-import type { Entry } from '@/storage/entry';
-import type { EntryUpdate } from '@/storage/entry-table';
+import type { Slot } from '@/storage/slot';
+import type { SlotUpdate } from '@/storage/slot-table';
 import { StorageError } from '@/storage/errors';
-import { answered, refused } from '@/store/entry-changes';
+import { answered, refused } from '@/store/slot-changes';
 import type { Replica } from '@/store/replica';
 
 /** This many of the largest possible writes fit the server's body limit. */
@@ -16,8 +16,8 @@ const UNREADABLE_REQUEST = [400, 413, 422];
 /** Whether the cause can go away with no change to the write. Any other refusal waits for the user. */
 const mayPass = ({ code, reason }: ErrorDetail): boolean => PASSING_CAUSES.includes(reason ?? code);
 
-function shiftOf(replica: Replica, payload: Write['payload']): Entry | undefined {
-  return 'shiftId' in payload ? replica.entries.get(payload.shiftId) : undefined;
+function shiftOf(replica: Replica, payload: Write['payload']): Slot | undefined {
+  return 'shiftId' in payload ? replica.slots.get(payload.shiftId) : undefined;
 }
 
 /** The server must have what a write points at, and the last shift closed before the next opens. */
@@ -29,7 +29,7 @@ function rank({ entity, payload }: Write): number {
 
 function dueWrites(replica: Replica, sent: ReadonlySet<string>): Write[] {
   const due: Write[] = [];
-  for (const { entity, write } of replica.entries.values()) {
+  for (const { entity, write } of replica.slots.values()) {
     if (!write || sent.has(write.id) || (write.refusal && !mayPass(write.refusal))) continue;
     const shift = shiftOf(replica, write.payload);
     if (shift?.write?.refusal && !shift.confirmed) continue;
@@ -53,13 +53,13 @@ async function send(backend: CoreBackend, writes: readonly Write[]): Promise<Wri
   }
 }
 
-function updateFor(replica: Replica, write: Write, result: WriteResult): EntryUpdate {
+function updateFor(replica: Replica, write: Write, result: WriteResult): SlotUpdate {
   const { id, entity, payload } = write;
   if (result.outcome !== 'refused') {
-    return [payload.id, (entry) => answered(entry ?? { entity }, id, result.record)];
+    return [payload.id, (slot) => answered(slot ?? { entity }, id, result.record)];
   }
   const waitsForShift = result.error.code === 'unknown_shift' && shiftOf(replica, payload)?.write;
-  return [payload.id, (entry) => entry && refused(entry, id, waitsForShift ? null : result.error)];
+  return [payload.id, (slot) => slot && refused(slot, id, waitsForShift ? null : result.error)];
 }
 
 /** Sends each write that is due once, and stores the answers. */

@@ -4,7 +4,7 @@ import { EmptyState, List, Row, Screen, SectionLabel } from '@/components/ui';
 import { useRecords, type PendingWrite } from '@/store/records';
 import { NoticeCard } from './notice-card';
 import { RefusedCard } from './refused-card';
-import { SyncCard } from './sync-card';
+import { QueueStatus } from './queue-status';
 import { useRecordText } from './use-record-text';
 
 const newestFirst = (a: PendingWrite, b: PendingWrite): number =>
@@ -30,7 +30,7 @@ export function QueueScreen(): ReactElement {
             {notices.map((notice) => (
               <NoticeCard key={notice.id} notice={notice} />
             ))}
-            <SyncCard />
+            <QueueStatus />
             {waiting.length > 0 && <SectionLabel>{t('sync.waitingList')}</SectionLabel>}
           </>
         }

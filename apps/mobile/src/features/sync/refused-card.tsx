@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ask, Button, Column, confirm, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
-import { refusalText } from '@/features/common/error-text';
-import { useAction } from '@/features/common/use-action';
+import { refusalText } from '@/features/actions/error-text';
+import { useAction } from '@/features/actions/use-action';
 import { dotted } from '@/i18n/format';
-import { discardWrite, saveRecord, useRecords, type PendingWrite } from '@/store/records';
+import { discardWrite, addRecord, useRecords, type PendingWrite } from '@/store/records';
 import { PendingBadge } from './pending-badge';
 import { useRecordText } from './use-record-text';
 
@@ -33,7 +33,7 @@ export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
   }
 
   async function fix(): Promise<void> {
-    if (isBeyondUser) await saveRecord(entity, payload);
+    if (isBeyondUser) await addRecord(entity, payload);
     else if (refusal?.code === 'shift_already_open') await chooseShiftToEnd();
     else if (entity === 'load' || entity === 'shift') router.push(`/${entity}/${payload.id}`);
     else router.push(`/office/register/${entity}?id=${payload.id}`);

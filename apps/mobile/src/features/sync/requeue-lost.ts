@@ -1,6 +1,6 @@
 import { sameContent, winningShift, winningVersion, type Change, type Entity } from '@earthworks/shared';
-import type { Entry, LocalRecord } from '@/storage/entry';
-import { queued, toLocal, toPayload } from '@/store/entry-changes';
+import type { Slot, LocalRecord } from '@/storage/slot';
+import { queued, toLocal, toPayload } from '@/store/slot-changes';
 import { isOthers } from '@/store/records-view';
 import type { Replica } from '@/store/replica';
 
@@ -19,21 +19,21 @@ export function requeueLostRecords(
 ): Promise<void> {
   const restored = new Map(everything.map(({ record }) => [record.id, record]));
 
-  function reconciled(entry: Entry): Entry {
-    const { entity, confirmed: held } = entry;
-    if (!held || isOthers(held, replica.userId)) return entry;
+  function reconciled(slot: Slot): Slot {
+    const { entity, confirmed: held } = slot;
+    if (!held || isOthers(held, replica.userId)) return slot;
     const record = restored.get(held.id);
     const onServer = record && toLocal(entity, record);
     if (onServer && !isAhead(entity, held, onServer)) {
-      return onServer.updatedAt < held.updatedAt ? { ...entry, confirmed: onServer } : entry;
+      return onServer.updatedAt < held.updatedAt ? { ...slot, confirmed: onServer } : slot;
     }
     if ('status' in held && !keepsRegisters) {
-      // Only a foreman's device can send it back. Until then it still names old entries.
-      return { ...entry, confirmed: onServer ?? { ...held, status: 'archived' } };
+      // Only a foreman's device can send it back. Until then it still names old slots.
+      return { ...slot, confirmed: onServer ?? { ...held, status: 'archived' } };
     }
-    const rolledBack = { ...entry, confirmed: onServer };
-    return entry.write ? rolledBack : queued(rolledBack, toPayload(entity, held), replica.newId());
+    const rolledBack = { ...slot, confirmed: onServer };
+    return slot.write ? rolledBack : queued(rolledBack, toPayload(entity, held), replica.newId());
   }
 
-  return replica.update([...replica.entries.keys()].map((id) => [id, (entry) => entry && reconciled(entry)]));
+  return replica.update([...replica.slots.keys()].map((id) => [id, (slot) => slot && reconciled(slot)]));
 }

@@ -1,7 +1,7 @@
 import { dayOf, isDeleted, type Entity, type Payloads } from '@earthworks/shared';
 import { useTranslation } from 'react-i18next';
-import { registerDetail, registerName } from '@/features/common/register-options';
-import { useWording } from '@/features/common/use-wording';
+import { registerDetail, registerName } from '@/features/pickers/register-options';
+import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
 import { useMember } from '@/store/session';
 

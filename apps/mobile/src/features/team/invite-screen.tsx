@@ -5,7 +5,7 @@ import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/backend/errors';
 import { Button, ErrorBanner, FormTextField, Screen, signal, useLeaveGuard } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { backend } from '@/store/session';
 import { RoleField } from './role-field';
 import { refreshTeam } from './use-team';

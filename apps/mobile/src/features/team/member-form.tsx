@@ -13,7 +13,7 @@ import {
   signal,
   useLeaveGuard,
 } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { backend, refreshAccount, useMember } from '@/store/session';
 import { RoleField } from './role-field';
 import { refreshTeam } from './use-team';

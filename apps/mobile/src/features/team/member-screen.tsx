@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui';
-import { QueryStatus } from '@/features/common/query-status';
+import { QueryStatus } from '@/features/queries/query-status';
 import { MissingScreen } from '@/features/office/missing-screen';
 import { MemberForm } from './member-form';
 import { useTeam } from './use-team';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Row, Screen, Section } from '@/components/ui';
-import { QueryStatus } from '@/features/common/query-status';
+import { QueryStatus } from '@/features/queries/query-status';
 import { useMember } from '@/store/session';
 import { useTeam } from './use-team';
 

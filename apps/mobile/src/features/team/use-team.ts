@@ -1,6 +1,6 @@
 import type { User } from '@earthworks/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { queryClient } from '@/features/common/query-client';
+import { queryClient } from '@/features/queries/query-client';
 import { backend } from '@/store/session';
 
 const TEAM_KEY = ['team'];

@@ -2,9 +2,9 @@ import { dayOf, hasRole, REGISTER_ENTITIES, totalHours } from '@earthworks/share
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Fill, Inline, Section, Stat, Text } from '@/components/ui';
-import { useToday } from '@/features/common/clock';
-import { EmptyRegister } from '@/features/common/empty-register';
-import { isActive, REGISTER_KEYS } from '@/features/common/register-options';
+import { useToday } from '@/features/time/clock';
+import { EmptyRegister } from '@/features/pickers/empty-register';
+import { isActive, REGISTER_KEYS } from '@/features/pickers/register-options';
 import { ShiftRow } from '@/features/shifts/shift-row';
 import { useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';

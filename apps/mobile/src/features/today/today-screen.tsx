@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '@/components/ui';
-import { useToday } from '@/features/common/clock';
+import { useToday } from '@/features/time/clock';
 import { useOpenShift } from '@/features/shifts/open-shift';
 import { SyncBanner } from '@/features/sync/sync-banner';
 import { useFormat } from '@/i18n/format';

@@ -16,7 +16,7 @@ function shiftToTrack({ stored: { user, company }, replica }: ActiveSession): st
   return replica.records
     .getState()
     .shifts.find(
-      ({ id, state, tracking }) => state === 'open' && tracking && replica.entries.get(id)?.startedHere,
+      ({ id, state, tracking }) => state === 'open' && tracking && replica.slots.get(id)?.startedHere,
     )?.id;
 }
 

@@ -58,7 +58,7 @@ export class Witness {
       'shows another person’s entry',
     );
     const before = this.stamps.get(phone);
-    const stamps = new Map([...phone.replica.entries].map(([id, entry]) => [id, entry.confirmed?.updatedAt]));
+    const stamps = new Map([...phone.replica.slots].map(([id, entry]) => [id, entry.confirmed?.updatedAt]));
     this.stamps.set(phone, stamps);
     if (this.wasRestored) return;
     for (const [id, stamp] of stamps) assert.ok(!(stamp < before?.get(id)), 'a record was rolled back');

@@ -58,6 +58,7 @@ export const loadDraft = (registers: RegisterIds, shift: { id: string; userId: s
   direction: 'in' as const,
   otherSiteId: null,
   note: '',
+  ticket: null,
   at: new Date(now).toISOString(),
   deleted: false,
 });

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntryPage } from '@/features/common/entry-page';
+import { EntryPage } from '@/features/entries/entry-page';
 import { EditLoadScreen } from '@/features/loads/edit-load-screen';
 
 export default function LoadRoute(): ReactElement {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntryPage } from '@/features/common/entry-page';
+import { EntryPage } from '@/features/entries/entry-page';
 import { EditShiftScreen } from '@/features/shifts/edit-shift-screen';
 
 export default function ShiftRoute(): ReactElement {

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RegisterEntryScreen } from '@/features/registers/register-entry-screen';
+import { RegisterItemScreen } from '@/features/registers/register-item-screen';
 
-export default function RegisterEntryRoute(): ReactElement {
+export default function RegisterItemRoute(): ReactElement {
   const { entity, id } = useLocalSearchParams<{ entity: string; id?: string }>();
-  return <RegisterEntryScreen entity={entity} id={id} />;
+  return <RegisterItemScreen entity={entity} id={id} />;
 }

@@ -6,8 +6,8 @@ import { MaterialForm } from './material-form';
 import { SiteForm } from './site-form';
 import { VehicleForm } from './vehicle-form';
 
-/** Edits the entry with `id`, or adds one. Both come from the address, so either may be wrong. */
-export function RegisterEntryScreen({ entity, id = '' }: { entity: string; id?: string }): ReactElement {
+/** Edits the item with `id`, or adds one. Both come from the address, so either may be wrong. */
+export function RegisterItemScreen({ entity, id = '' }: { entity: string; id?: string }): ReactElement {
   const { t } = useTranslation();
   const site = useRecords((state) => state.sites.get(id));
   const vehicle = useRecords((state) => state.vehicles.get(id));

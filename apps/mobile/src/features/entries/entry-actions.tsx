@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, Fill, Inline } from '@/components/ui';
-import type { Action } from './use-action';
+import type { Action } from '@/features/actions/use-action';
 
 interface Props {
   action: Action;

@@ -2,7 +2,7 @@ import type { Material, RegisterEntity, Site, Vehicle } from '@earthworks/shared
 import type { Option } from '@/components/ui';
 import { dotted } from '@/i18n/format';
 
-type RegisterEntry = Site | Vehicle | Material;
+type RegisterItem = Site | Vehicle | Material;
 
 export const REGISTER_KEYS = {
   site: 'sites',
@@ -10,25 +10,25 @@ export const REGISTER_KEYS = {
   material: 'materials',
 } as const satisfies Record<RegisterEntity, string>;
 
-export const registerName = (entry: RegisterEntry): string =>
-  'registration' in entry ? entry.registration : entry.name;
+export const registerName = (item: RegisterItem): string =>
+  'registration' in item ? item.registration : item.name;
 
-export function registerDetail(entry: RegisterEntry): string | null {
-  if ('registration' in entry) return entry.label;
-  return 'customerName' in entry ? dotted(entry.customerName, entry.address) : null;
+export function registerDetail(item: RegisterItem): string | null {
+  if ('registration' in item) return item.label;
+  return 'customerName' in item ? dotted(item.customerName, item.address) : null;
 }
 
-export const isActive = (entry: RegisterEntry | undefined): boolean => entry?.status === 'active';
+export const isActive = (item: RegisterItem | undefined): boolean => item?.status === 'active';
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 
-export const byName = (a: RegisterEntry, b: RegisterEntry): number =>
+export const byName = (a: RegisterItem, b: RegisterItem): number =>
   collator.compare(registerName(a), registerName(b));
 
-export const toOption = (entry: RegisterEntry): Option<string> => ({
-  value: entry.id,
-  label: registerName(entry),
-  detail: registerDetail(entry),
+export const toOption = (item: RegisterItem): Option<string> => ({
+  value: item.id,
+  label: registerName(item),
+  detail: registerDetail(item),
 });
 
 interface Offer {
@@ -38,20 +38,20 @@ interface Offer {
   keepId?: string | null;
 }
 
-/** The entries that can be picked: recent ones first, then the rest by name. */
+/** The items that can be picked: recent ones first, then the rest by name. */
 export function pickableOptions(
-  register: ReadonlyMap<string, RegisterEntry>,
+  register: ReadonlyMap<string, RegisterItem>,
   { recentIds = [], keepId }: Offer = {},
 ): Option<string>[] {
   const recent = [...new Set(recentIds)];
-  const rank = ({ id }: RegisterEntry): number => (recent.includes(id) ? recent.indexOf(id) : recent.length);
+  const rank = ({ id }: RegisterItem): number => (recent.includes(id) ? recent.indexOf(id) : recent.length);
   return [...register.values()]
-    .filter((entry) => isActive(entry) || entry.id === keepId)
+    .filter((item) => isActive(item) || item.id === keepId)
     .sort((a, b) => rank(a) - rank(b) || byName(a, b))
     .map(toOption);
 }
 
-type Register = ReadonlyMap<string, RegisterEntry>;
+type Register = ReadonlyMap<string, RegisterItem>;
 
 export function firstActiveId(
   register: Register,

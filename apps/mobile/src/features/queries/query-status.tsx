@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NetworkError, ServerFault } from '@/backend/errors';
 import { Button, EmptyState, Loading } from '@/components/ui';
-import { errorText } from './error-text';
+import { errorText } from '@/features/actions/error-text';
 
 interface Props {
   query: { error: Error | null; isPending: boolean; isFetching: boolean; refetch: () => Promise<unknown> };

@@ -1,7 +1,7 @@
 import { entryTime, mayEditAt, type Load, type Shift } from '@earthworks/shared';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
-import { useClock } from './clock';
+import { useClock } from '@/features/time/clock';
 
 export interface EditRights {
   isLocked: boolean;

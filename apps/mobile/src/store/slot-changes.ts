@@ -8,9 +8,9 @@ import {
   type ErrorDetail,
   type Payloads,
 } from '@earthworks/shared';
-import { currentVersion, type Entry, type LocalRecord } from '@/storage/entry';
+import { currentVersion, type Slot, type LocalRecord } from '@/storage/slot';
 
-// Every way in which an entry changes. Each is pure, and runs on the entry as storage has it at that moment.
+// Every way in which a slot changes. Each is pure, and runs on the slot as storage has it at that moment.
 
 export type Draft<E extends Entity> = Omit<Payloads[E], 'updatedAt'>;
 
@@ -36,21 +36,21 @@ export function toLocal(entity: Entity, record: LocalRecord): LocalRecord {
 }
 
 /** The server's stamps only rise, so a late reply or page cannot roll a record back. */
-function withServerVersion(entry: Entry, record: LocalRecord): Entry {
-  const isStale = entry.confirmed !== undefined && record.updatedAt < entry.confirmed.updatedAt;
-  return isStale ? entry : { ...entry, confirmed: toLocal(entry.entity, record) };
+function withServerVersion(slot: Slot, record: LocalRecord): Slot {
+  const isStale = slot.confirmed !== undefined && record.updatedAt < slot.confirmed.updatedAt;
+  return isStale ? slot : { ...slot, confirmed: toLocal(slot.entity, record) };
 }
 
-function withNotice(entry: Entry, replaced: LocalRecord): Entry {
-  const theirs = entry.confirmed;
-  if (!theirs || sameContent(entry.entity, replaced, theirs)) return entry;
-  return { ...entry, notice: { mine: replaced, theirs } };
+function withNotice(slot: Slot, replaced: LocalRecord): Slot {
+  const theirs = slot.confirmed;
+  if (!theirs || sameContent(slot.entity, replaced, theirs)) return slot;
+  return { ...slot, notice: { mine: replaced, theirs } };
 }
 
-export function queued(entry: Entry, payload: Payloads[Entity], writeId: string): Entry {
-  const replaces = entry.write ? [...entry.write.replaces, entry.write.id].slice(-MAX_REPLACED_WRITES) : [];
+export function queued(slot: Slot, payload: Payloads[Entity], writeId: string): Slot {
+  const replaces = slot.write ? [...slot.write.replaces, slot.write.id].slice(-MAX_REPLACED_WRITES) : [];
   const write = { id: writeId, payload, replaces, attempts: 0, refusal: null };
-  return { ...entry, write, writeCount: (entry.writeCount ?? 0) + 1 };
+  return { ...slot, write, writeCount: (slot.writeCount ?? 0) + 1 };
 }
 
 /** A form that was opened before the check-out must not undo it. */
@@ -62,47 +62,47 @@ function keepingCheckOut(draft: Draft<Entity>, current: LocalRecord | undefined)
 
 /** Throws when the draft is not a valid record. */
 export function saved(
-  stored: Entry | undefined,
+  stored: Slot | undefined,
   { entity, draft, base }: Edit,
   { writeId, now }: NewWrite,
-): Entry {
+): Slot {
   const isCheckIn = entity === 'shift' && !base;
   const known = stored ?? { entity, ...(isCheckIn && { startedHere: true }) };
   // With a write waiting, what the caller saw was that write and not the server's version.
-  const entry = base && !known.write ? withServerVersion(known, base) : known;
-  const current = currentVersion(entry);
+  const slot = base && !known.write ? withServerVersion(known, base) : known;
+  const current = currentVersion(slot);
   const seenStamp =
     base && current && base.updatedAt > current.updatedAt ? base.updatedAt : current?.updatedAt;
   const payload = { ...keepingCheckOut(draft, current), updatedAt: nextStamp(now, seenStamp) };
-  return queued(entry, payloadSchemas[entity].parse(payload), writeId);
+  return queued(slot, payloadSchemas[entity].parse(payload), writeId);
 }
 
-export function discarded(entry: Entry, { writeId, now }: NewWrite): Entry | undefined {
-  if (!entry.write) return entry;
-  if (entry.confirmed) return { ...entry, write: undefined };
-  const { payload } = entry.write;
+export function discarded(slot: Slot, { writeId, now }: NewWrite): Slot | undefined {
+  if (!slot.write) return slot;
+  if (slot.confirmed) return { ...slot, write: undefined };
+  const { payload } = slot.write;
   if (!('deleted' in payload) || isDeleted(payload)) return undefined;
   // Sent as deleted, so that a shift's loads still arrive and a copy on its way cannot bring the record back.
-  return queued(entry, { ...payload, deleted: true, updatedAt: nextStamp(now, payload.updatedAt) }, writeId);
+  return queued(slot, { ...payload, deleted: true, updatedAt: nextStamp(now, payload.updatedAt) }, writeId);
 }
 
 /** The server has decided on `writeId`, and `record` is its version now. */
-export function answered(stored: Entry, writeId: string, record: LocalRecord): Entry {
-  const entry = withServerVersion(stored, record);
-  if (entry.write?.id !== writeId) return entry;
-  return withNotice({ ...entry, write: undefined }, entry.write.payload);
+export function answered(stored: Slot, writeId: string, record: LocalRecord): Slot {
+  const slot = withServerVersion(stored, record);
+  if (slot.write?.id !== writeId) return slot;
+  return withNotice({ ...slot, write: undefined }, slot.write.payload);
 }
 
-export function refused(entry: Entry, writeId: string, refusal: ErrorDetail | null): Entry {
-  if (entry.write?.id !== writeId) return entry;
-  return { ...entry, write: { ...entry.write, attempts: entry.write.attempts + 1, refusal } };
+export function refused(slot: Slot, writeId: string, refusal: ErrorDetail | null): Slot {
+  if (slot.write?.id !== writeId) return slot;
+  return { ...slot, write: { ...slot.write, attempts: slot.write.attempts + 1, refusal } };
 }
 
 /** A version from the change feed. The user is told when somebody else changed a shift or load of theirs. */
-export function received(stored: Entry, record: LocalRecord, userId: string): Entry {
-  const entry = withServerVersion(stored, record);
+export function received(stored: Slot, record: LocalRecord, userId: string): Slot {
+  const slot = withServerVersion(stored, record);
   const isByOther = 'userId' in record && (record.editedBy?.userId ?? userId) !== userId;
-  if (!isByOther || !stored.confirmed || stored.write || entry === stored) return entry;
-  if (sameContent(entry.entity, stored.confirmed, record)) return entry;
-  return withNotice({ ...entry, notice: undefined }, stored.notice?.mine ?? stored.confirmed);
+  if (!isByOther || !stored.confirmed || stored.write || slot === stored) return slot;
+  if (sameContent(slot.entity, stored.confirmed, record)) return slot;
+  return withNotice({ ...slot, notice: undefined }, stored.notice?.mine ?? stored.confirmed);
 }

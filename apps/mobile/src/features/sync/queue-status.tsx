@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Fill, Icon, Inline, Section, Text } from '@/components/ui';
-import { useAction } from '@/features/common/use-action';
+import { useAction } from '@/features/actions/use-action';
 import { useFormat } from '@/i18n/format';
 import { useMember } from '@/store/session';
 import { useSyncStatus } from '@/store/sync-status';
 import { syncNow } from './sync-service';
 import { useQueueSummary } from './use-queue-summary';
 
-export function SyncCard({ onShowQueue }: { onShowQueue?: () => void }): ReactElement {
+export function QueueStatus({ onShowQueue }: { onShowQueue?: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const action = useAction();

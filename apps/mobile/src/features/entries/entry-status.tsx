@@ -5,7 +5,7 @@ import { Banner, ErrorBanner } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useRecords, type Local } from '@/store/records';
 import { useMember } from '@/store/session';
-import { refusalText } from './error-text';
+import { refusalText } from '@/features/actions/error-text';
 import { useEditRights } from './use-edit-rights';
 
 /** Above an entry's form: why it was refused, why it is locked, and who changed it last. */

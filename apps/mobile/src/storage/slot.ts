@@ -15,7 +15,7 @@ interface QueuedWrite {
 }
 
 /** All that the device knows of one record. It is stored under one key, so it changes as a whole. */
-export interface Entry {
+export interface Slot {
   entity: Entity;
   /** The server's version, as last heard. */
   confirmed?: LocalRecord;
@@ -27,13 +27,13 @@ export interface Entry {
   startedHere?: true;
 }
 
-export const currentVersion = (entry: Entry | undefined): LocalRecord | undefined =>
-  entry?.write?.payload ?? entry?.confirmed;
+export const currentVersion = (slot: Slot | undefined): LocalRecord | undefined =>
+  slot?.write?.payload ?? slot?.confirmed;
 
 /** Only a glance at the shape: a full check of every record would slow each start. */
-export function decodeEntry(text: string | null | undefined): Entry | undefined {
-  const entry = decode<Entry>(text);
-  if (!entry || !ENTITIES.includes(entry.entity)) return undefined;
-  const record = currentVersion(entry);
-  return typeof record?.id === 'string' && typeof record.updatedAt === 'string' ? entry : undefined;
+export function decodeSlot(text: string | null | undefined): Slot | undefined {
+  const slot = decode<Slot>(text);
+  if (!slot || !ENTITIES.includes(slot.entity)) return undefined;
+  const record = currentVersion(slot);
+  return typeof record?.id === 'string' && typeof record.updatedAt === 'string' ? slot : undefined;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Screen } from '@/components/ui';
 import { useRecords } from '@/store/records';
 import { fetchEntry, heldEntry, type Entries, type EntryKind } from './entries';
-import { QueryStatus } from './query-status';
+import { QueryStatus } from '@/features/queries/query-status';
 
 interface Props<E extends EntryKind> {
   entity: E;

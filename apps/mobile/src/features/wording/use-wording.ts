@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { dotted, useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
-import { registerName } from './register-options';
+import { registerName } from '@/features/pickers/register-options';
 
 type Cargo = Pick<Load, 'materialId' | 'direction' | 'otherSiteId'>;
 
@@ -35,8 +35,8 @@ export function useWording(): Wording {
   };
 
   const name: Wording['name'] = (entity, id) => {
-    const entry = registers[entity].get(id);
-    return entry ? registerName(entry) : t('common.unknown');
+    const item = registers[entity].get(id);
+    return item ? registerName(item) : t('common.unknown');
   };
   const otherEnd: Wording['otherEnd'] = ({ direction, otherSiteId }) =>
     otherSiteId ? ` ${direction === 'out' ? '→' : '←'} ${name('site', otherSiteId)}` : '';
