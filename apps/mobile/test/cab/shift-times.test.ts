@@ -1,6 +1,5 @@
-import { endAtClockTime, instantsAt, workedOn } from '@earthworks/shared';
+import { endAtClockTime, instantsAt, typedInstant, workedOn } from '@earthworks/shared';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { recentInstantAt } from '@/features/time/entered-time';
 import {
   checkTimes,
   endOffered,
@@ -12,6 +11,7 @@ import {
 
 const ZONE = 'Europe/Helsinki';
 const at = (reading) => instantsAt({ day: reading.slice(0, 10), time: reading.slice(11) }, ZONE)[0];
+const recentInstantAt = (time, now, zone) => typedInstant(time, { kind: 'start' }, now, zone);
 const LATER = Date.parse('2027-01-01');
 const day = { startAt: at('2026-03-16 07:00'), endAt: at('2026-03-16 15:40'), breakText: '0' };
 

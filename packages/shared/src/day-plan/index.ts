@@ -1,1 +1,2 @@
+export * from './spans';
 export * from './typed-times';

@@ -1,4 +1,4 @@
-import { dayOf, isOpenShift, type Shift } from '@earthworks/shared';
+import { dayOf, isOpenShift, stretchOf, type Shift } from '@earthworks/shared';
 import { create } from 'zustand';
 import { useClock } from '@/features/time/clock';
 import { useRecords } from '@/store/records';
@@ -24,6 +24,13 @@ export function useOpenShift(): Shift | undefined {
     const open = shifts.filter(isOpenShift);
     return open.find(({ id }) => pending.has(id)) ?? open[0];
   });
+}
+
+/** The shifts from the check-in up to the open one, oldest first. Empty while nobody is checked in. */
+export function useOpenStretch(): Shift[] {
+  const open = useOpenShift();
+  const shifts = useRecords((state) => state.shifts);
+  return open ? stretchOf(shifts, open.id) : [];
 }
 
 /** A shift that was open at midnight. It is only noticed on opening the app, never in the middle of a load. */

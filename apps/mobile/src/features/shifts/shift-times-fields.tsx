@@ -1,4 +1,4 @@
-import { endAtClockTime, wallClock, workedOn } from '@earthworks/shared';
+import { typedInstant, wallClock, workedOn } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,13 +38,16 @@ export function ShiftTimesFields({ draft, onChange, missingEndError, disabled }:
 
   function changeEnd(time: string): void {
     setEnteredEnd(time);
-    onChange({ endAt: endAtClockTime(draft.startAt, time, timeZone) });
+    onChange({ endAt: typedInstant(time, { kind: 'end', startAt: draft.startAt }, now, timeZone) });
   }
 
   // An end entered as a clock time means the same whether it was entered before the start or after.
   function changeStart(time: string): void {
     const startAt = startAtClockTime(draft, time, timeZone);
-    onChange({ startAt, ...(enteredEnd && { endAt: endAtClockTime(startAt, enteredEnd, timeZone) }) });
+    onChange({
+      startAt,
+      ...(enteredEnd && { endAt: typedInstant(enteredEnd, { kind: 'end', startAt }, now, timeZone) }),
+    });
   }
 
   return (

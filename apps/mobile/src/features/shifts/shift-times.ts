@@ -6,7 +6,6 @@ import {
   floorToMinute,
   isTooFarAhead,
   MAX_SHIFT_HOURS,
-  MINUTE_MS,
   shiftSchema,
   shiftTimesProblem,
   withWallClock,
@@ -91,7 +90,4 @@ export function movedToDay(
   return { startAt: move(startAt), endAt: endAt && move(endAt) };
 }
 
-/** A shift's end is a whole minute, and a load within that minute still belongs to it. */
-export function isOutsideShift(at: string, { startAt, endAt }: Shift): boolean {
-  return at < startAt || (endAt !== null && Date.parse(at) >= Date.parse(endAt) + MINUTE_MS);
-}
+export { isOutsideShift } from '@earthworks/shared';

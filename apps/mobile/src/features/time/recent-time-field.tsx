@@ -1,38 +1,31 @@
-import { wallClock } from '@earthworks/shared';
+import { toInstant, type TimePurpose } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, DateTimeField } from '@/components/ui';
-import { useFormat } from '@/i18n/format';
-import { useMember } from '@/store/session';
-import { useClock, useToday } from './clock';
-import { recentInstantAt } from './entered-time';
+import { Button, Column } from '@/components/ui';
+import { useClock } from './clock';
+import { TypedTimeField } from './typed-time-field';
 
 interface Props {
   label: string;
   /** Null follows the clock until the user sets a time. */
   value: string | null;
+  purpose?: TimePurpose;
   onChange: (instant: string | null) => void;
   error?: string | null;
   hint?: string | null;
 }
 
-export function RecentTimeField({ value, onChange, hint, ...field }: Props): ReactElement {
+/** The time of something that happens now, unless the user says otherwise. */
+export function RecentTimeField({ value, purpose, onChange, ...field }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { timeZone } = useMember().company;
   const now = useClock((clock) => clock.now);
-  const today = useToday();
-  const { day, time } = wallClock(value ?? now, timeZone);
-  const isAhead = value !== null && Date.parse(value) > now;
-  const ownHint = day !== today ? format.day(day) : isAhead ? t('shift.laterThanNow') : null;
   return (
     <Column gap="xs">
-      <DateTimeField
+      <TypedTimeField
         {...field}
-        mode="time"
-        value={time}
-        hint={hint ?? ownHint}
-        onChange={(entered) => onChange(recentInstantAt(entered, now, timeZone))}
+        value={value ?? toInstant(now)}
+        purpose={purpose ?? { kind: 'start' }}
+        onChange={(instant) => onChange(instant)}
       />
       {value !== null && (
         <Button kind="plain" size="small" label={t('shift.useNow')} onPress={() => onChange(null)} />
