@@ -96,7 +96,7 @@ export default defineConfig(
           patterns: [
             NO_TEST_CODE,
             {
-              regex: '^(?!\\.|(zod|date-fns|date-fns-tz)(/|$))',
+              regex: '^(?!\\.|(zod|date-fns|date-fns-tz|lodash\\.deburr)(/|$))',
               message: 'The shared rules run on the phone and the server alike: no React, database or Node.',
             },
           ],

@@ -15,6 +15,7 @@ export * from './time/instants';
 export * from './time/zone';
 export * from './totals';
 export * from './tracking';
+export * from './typed';
 export * from './writes/apply-writes';
 export * from './writes/decide-write';
 export * from './writes/ledger';

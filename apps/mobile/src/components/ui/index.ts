@@ -17,7 +17,7 @@ export * from './stat';
 export * from './status';
 export * from './text';
 export * from './text-field';
-export * from './text-search';
+export { matchesSearch } from '@earthworks/shared';
 export * from './toggle';
 export * from './touchable';
 export * from './use-leave-guard';

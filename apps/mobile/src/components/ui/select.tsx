@@ -1,3 +1,4 @@
+import { matchesSearch } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { radii, space, themedStyles } from '@/theme';
@@ -11,7 +12,6 @@ import { Row } from './row';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { SearchField } from './text-field';
-import { matchesSearch } from './text-search';
 import { Touchable } from './touchable';
 
 const SEARCH_FROM_OPTIONS = 8;

@@ -16,6 +16,8 @@ export const loads = {
   },
   load: {
     new: 'New load',
+    ofShift: 'Loads',
+    addMissed: 'Add a missed load',
     repeatLast: 'Repeat last',
     saveAnother: 'Save another: {{load}}',
     saved: 'Saved {{load}}',

@@ -16,6 +16,8 @@ export const loads = {
   },
   load: {
     new: 'Uusi kuorma',
+    ofShift: 'Kuormat',
+    addMissed: 'Lisää puuttuva kuorma',
     repeatLast: 'Toista viimeisin',
     saveAnother: 'Tallenna uusi: {{load}}',
     saved: 'Tallennettu {{load}}',

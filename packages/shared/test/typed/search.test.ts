@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { matchesSearch } from '@/components/ui/text-search';
+import { matchesSearch } from '../../src';
 
 test.each([
   ['aanekoski', 'Äänekoski bridge'],
@@ -8,6 +8,11 @@ test.each([
   ['0-32', 'Crushed rock 0–32'],
   ['abc123', 'ABC-123'],
   ['ＡＢＣ\u00A0123', 'ABC-123'],
+  ['lodz', 'Łódź'],
+  ['tromso', 'Tromsø'],
+  ['strasse', 'Hauptstraße'],
+  ['da nang', 'Đà Nẵng'],
+  ['\u200Bclay\u00AD', 'Clay'],
   ['', 'Anything'],
 ])('%j finds %j', (query, name) => expect(matchesSearch(query, name)).toBe(true));
 

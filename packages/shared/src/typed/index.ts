@@ -1,0 +1,4 @@
+export * from './break';
+export * from './clock-time';
+export * from './names';
+export * from './search';
