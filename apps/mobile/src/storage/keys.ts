@@ -1,6 +1,8 @@
-/** Whose records these are: one user on one server. */
+/** Whose records these are: one user in one company on one server. */
 export interface Owner {
   serverUrl: string;
+  /** Null while the user has no company. */
+  companyId: string | null;
   userId: string;
 }
 

@@ -14,7 +14,7 @@ export interface StoredSession extends Account {
 export async function readSession(): Promise<StoredSession | null> {
   const [[text], secret] = await Promise.all([deviceStorage.read([SESSION_KEY]), readSecret()]);
   const account = decode<Omit<StoredSession, 'token'>>(text);
-  const credential = decode<Owner & { token: string }>(secret);
+  const credential = decode<Omit<Owner, 'companyId'> & { token: string }>(secret);
   if (!account?.user || !credential) return null;
   // The two are written apart, and on iOS the token outlives a reinstall.
   const isSameOwner = credential.serverUrl === account.serverUrl && credential.userId === account.user.id;

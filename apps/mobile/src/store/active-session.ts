@@ -58,7 +58,8 @@ export async function openSession(stored: StoredSession): Promise<void> {
   const { serverUrl, token } = stored;
   if (active) close(null);
   const device = { storage: deviceStorage, now: () => Date.now(), newId };
-  const replica = await openReplica(device, { serverUrl, userId: stored.user.id });
+  const owner = { serverUrl, companyId: stored.company?.id ?? null, userId: stored.user.id };
+  const replica = await openReplica(device, owner);
   const backend = createHttpBackend({
     serverUrl,
     getToken: () => token,

@@ -55,7 +55,7 @@ export class TestPhone {
   async restart() {
     this.replica?.close();
     this.storage = this.disk.open();
-    const owner = { serverUrl: this.server.url, userId: this.userId };
+    const owner = { serverUrl: this.server.url, companyId: this.session.company?.id, userId: this.userId };
     this.replica = await openReplica({ storage: this.storage, now: this.now, newId: nextId }, owner);
   }
 
