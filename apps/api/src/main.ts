@@ -47,12 +47,12 @@ async function run(args: string[]): Promise<void> {
       { mustExist: true },
     );
   }
-  await checkBackup(file);
-  await withDatabase(async (db, settings) =>
-    console.info(
-      `Restored ${await restoreBackup(db, file)} rows from ${file} into ${databaseName(settings)}.`,
-    ),
-  );
+  const header = await checkBackup(file);
+  await withDatabase(async (db, settings) => {
+    const { rows, moment } = await restoreBackup(db, file, header);
+    console.info(`Restored ${rows} rows from ${file} into ${databaseName(settings)}.`);
+    console.info(`The records are as they were at ${moment}.`);
+  });
 }
 
 try {

@@ -1,13 +1,8 @@
 import { createReadStream, statSync } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import type { PgTable } from 'drizzle-orm/pg-core';
-import { HEADER, headerSchema, lineSchema, TABLES } from './format';
-
-interface BackupPage {
-  table: PgTable;
-  rows: Record<string, unknown>[];
-}
+import { lastMigration } from '../db/migrations';
+import { FORMAT, formatSchema, headerSchema, lineSchema, type Header, type Page } from './format';
 
 class NewerBackup extends Error {}
 
@@ -22,30 +17,45 @@ async function* jsonLines(file: string): AsyncGenerator<unknown> {
   }
 }
 
-async function* checkedPages(file: string): AsyncGenerator<BackupPage> {
-  const lines = jsonLines(file);
-  if (headerSchema.parse((await lines.next()).value).version > HEADER.version) {
+function checkedHeader(file: string, value: unknown): Header {
+  const header = formatSchema.parse(value).version <= FORMAT.version && headerSchema.parse(value);
+  if (!header || header.migration > lastMigration()) {
     throw new NewerBackup(`${file} was made by a newer Earthworks Log. Update this one first.`);
   }
+  return header;
+}
+
+function keyedByColumn({ table, rows }: Page): Page {
+  const columns = Object.keys(rows[0] ?? {}).map(
+    (field) => [field, field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)] as const,
+  );
+  return {
+    table,
+    rows: rows.map((row) => Object.fromEntries(columns.map(([field, column]) => [column, row[field]]))),
+  };
+}
+
+async function* checkedPages(file: string): AsyncGenerator<Page, Header> {
+  const lines = jsonLines(file);
+  const header = checkedHeader(file, (await lines.next()).value);
   let rowsRead = 0;
   let isWhole = false;
   for await (const value of lines) {
     const line = lineSchema.parse(value);
     isWhole = 'totalRows' in line && line.totalRows === rowsRead;
     if ('totalRows' in line) continue;
-    const table = TABLES.get(line.table);
-    if (!table) throw new Error(`Unknown table ${line.table}.`);
     rowsRead += line.rows.length;
-    yield { table, rows: line.rows };
+    yield header.version === 1 ? keyedByColumn(line) : line;
   }
   if (!isWhole) throw new Error('Rows are missing.');
+  return header;
 }
 
 /** The file's rows. It fails at the end, if not before, unless the file is whole. */
-export async function* readBackup(file: string): AsyncGenerator<BackupPage> {
+export async function* readBackup(file: string): AsyncGenerator<Page, Header> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file ${file}.`);
   try {
-    yield* checkedPages(file);
+    return yield* checkedPages(file);
   } catch (cause) {
     const isFileSystemError = cause instanceof Error && 'syscall' in cause;
     if (cause instanceof NewerBackup || isFileSystemError) throw cause;
@@ -55,7 +65,11 @@ export async function* readBackup(file: string): AsyncGenerator<BackupPage> {
   }
 }
 
-export async function checkBackup(file: string): Promise<void> {
+/** Reads the whole file, and gives its header. */
+export async function checkBackup(file: string): Promise<Header> {
   const pages = readBackup(file);
-  while (!(await pages.next()).done);
+  for (;;) {
+    const step = await pages.next();
+    if (step.done) return step.value;
+  }
 }

@@ -3,25 +3,28 @@ import { access, constants, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { flushToDisk } from '../data-folder';
 import { queryRows, type Database } from '../db/database';
-import { rowJson } from '../db/json-rows';
-import { HEADER, TABLES } from './format';
+import { lastMigration } from '../db/migrations';
+import { BACKED_UP_TABLES, FORMAT, type Header } from './format';
 
 async function writeSnapshot(tx: Database, file: string): Promise<number> {
+  const header: Header = { ...FORMAT, migration: lastMigration(), madeAt: new Date().toISOString() };
   let totalRows = 0;
   async function* lines(): AsyncGenerator<string> {
-    yield `${JSON.stringify(HEADER)}\n`;
-    for (const [name, table] of TABLES) {
+    yield `${JSON.stringify(header)}\n`;
+    for (const table of BACKED_UP_TABLES) {
       await tx.execute(
-        sql`declare backup no scroll cursor for select ${rowJson(table)} as row from ${table}`,
+        sql`declare backup no scroll cursor for select row_to_json(${table}.*)::text as row from ${table}`,
       );
       for (;;) {
-        const page = await queryRows<{ row: object }>(tx, sql`fetch 1000 from backup`);
+        const page = await queryRows<{ row: string }>(tx, sql`fetch 1000 from backup`);
         if (page.length === 0) break;
         totalRows += page.length;
-        yield `${JSON.stringify({ table: name, rows: page.map(({ row }) => row) })}\n`;
+        // A json column is kept as it was written, so it may hold line breaks between its values.
+        const rows = page.map(({ row }) => row.replaceAll('\n', ' '));
+        yield `{"table":"${getTableName(table)}","rows":[${rows.join(',')}]}\n`;
       }
       await tx.execute(sql`close backup`);
     }

@@ -1,12 +1,19 @@
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { expect, inject, it } from 'vitest';
-import { TABLES } from '../../src/backup/format';
-import * as schema from '../../src/db/schema';
+import { BACKED_UP_TABLES } from '../../src/backup/format';
+import { queryRows } from '../../src/db/database';
 import { ago, clientOf, createCompany, idsOf, times, write } from '../support/client';
-import { newStorage, POSTGRES_URL, runCommand, scratchFolder, spawnServer } from '../support/harness';
+import {
+  newStorage,
+  POSTGRES_URL,
+  runCommand,
+  scratchFolder,
+  serveHere,
+  spawnServer,
+} from '../support/harness';
 import { createSampleCompany, readSampleCompany } from '../support/sample-company';
 
 const SIGNING_SECRET = 'the same secret before and after the restore';
@@ -14,11 +21,20 @@ const isEmbedded = inject('database') === 'embedded';
 const newFile = () => join(scratchFolder(), 'backup.jsonl.gz');
 const FIXTURE = join(import.meta.dirname, '../fixtures/0.1.0/backup.jsonl.gz');
 
-it('covers every table but those that a restore starts afresh', () => {
-  const left = Object.values(schema)
-    .map(getTableName)
-    .filter((name) => !TABLES.has(name));
-  expect(left.sort()).toEqual(['auth_verifications', 'feed_marks', 'rate_limits']);
+it('covers every table that the migrations make, but those that a restore starts afresh', async () => {
+  const { db } = await serveHere();
+  const made = await queryRows<{ name: string }>(
+    db,
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
+  );
+  const covered: string[] = BACKED_UP_TABLES.map(getTableName);
+  expect(made.map(({ name }) => name).filter((name) => !covered.includes(name))).toEqual([
+    'auth_verifications',
+    'feed_marks',
+    'rate_limits',
+  ]);
+  // A restore would have to move a sequence past its rows.
+  expect(await queryRows(db, sql`select from pg_sequences where schemaname = 'public'`)).toEqual([]);
 });
 
 it.for(['embedded', 'postgres'] as const)(
@@ -112,7 +128,7 @@ if (isEmbedded) {
     const rowsOf = (name: string) => pages.filter(({ table }) => table === name).flatMap(({ rows }) => rows);
     const shifts = rowsOf('shifts').length;
     expect(shifts).toBeGreaterThan(0);
-    expect([rowsOf('loads').length, rowsOf('write_log').length, rowsOf('companies')[0].lastChange]).toEqual([
+    expect([rowsOf('loads').length, rowsOf('write_log').length, rowsOf('companies')[0].last_change]).toEqual([
       9 * shifts,
       10 * shifts + 3,
       10 * shifts + 3,
@@ -166,6 +182,11 @@ if (isEmbedded) {
     ['short of a page', changeText((text) => text.replace(/^.*"table":"loads".*\n/m, '')), 'is damaged'],
     ['short of its end', changeText((text) => text.replace(/.*\n$/, '')), 'is damaged'],
     ['from a later release', changeText((text) => text.replace('"version":1', '"version":99')), 'newer'],
+    [
+      'from a later schema',
+      changeText((text) => text.replace('"version":1', '"version":2,"migration":999')),
+      'newer',
+    ],
   ])('refuses a file that is %s, and changes nothing', async (_, damage, message) => {
     const [file, DATA_DIR] = [newFile(), scratchFolder()];
     writeFileSync(file, damage(readFileSync(FIXTURE)));
