@@ -7,7 +7,7 @@ export const radii = { sm: 6, md: 10, lg: 14, xl: 20, pill: 999 } as const;
 export const touchSize = { min: 44, glove: 56 } as const;
 
 export const WIDE_FROM = 840;
-export const maxWidths = { form: 560, list: 720 } as const;
+export const maxWidths = { form: 560, list: 720, table: 1040 } as const;
 export type PageWidth = keyof typeof maxWidths;
 
 const fonts = {

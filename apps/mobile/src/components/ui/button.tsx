@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { radii, space, themedStyles, touchSize, usePalette, type Tone } from '@/theme';
+import { useOfferDefaultAction } from './default-action';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -36,6 +37,7 @@ export function Button({
   const styles = useStyles();
   const palette = usePalette();
   const tone = LABEL_TONES[kind];
+  useOfferDefaultAction(kind === 'primary' && size === 'large' && !disabled && !busy ? onPress : null);
   return (
     <Touchable
       onPress={onPress}

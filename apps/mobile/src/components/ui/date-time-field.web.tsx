@@ -2,11 +2,13 @@ import { daySchema } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { radii, space, touchSize, typeScale, usePalette, useScheme } from '@/theme';
 import type { DateTimeFieldProps } from './date-time-props';
+import { useDefaultAction } from './default-action';
 import { Field } from './field';
 
 export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps): ReactElement {
   const palette = usePalette();
   const colorScheme = useScheme();
+  const submit = useDefaultAction();
   // A half-typed reading, such as the year 0002, stays in the input until it is whole or focus leaves.
   const [unfinished, setUnfinished] = useState<string | null>(null);
 
@@ -25,6 +27,7 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
         disabled={field.disabled}
         value={unfinished ?? value ?? ''}
         onChange={(event) => read(event.target.value)}
+        onKeyDown={({ key }) => key === 'Enter' && unfinished === null && submit?.()}
         onBlur={() => setUnfinished(null)}
         style={{
           colorScheme,

@@ -15,6 +15,7 @@ export * from './select';
 export * from './sheet';
 export * from './stat';
 export * from './status';
+export * from './table';
 export * from './text';
 export * from './text-field';
 export { matchesSearch } from '@earthworks/shared';

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidths, space, themedStyles, type PageWidth } from '@/theme';
 import { IconButton } from './button';
+import { DefaultActionScope } from './default-action';
 import { Fill, Inline } from './layout';
 import { Text } from './text';
 
@@ -68,18 +69,20 @@ export function Screen({
           </Fill>
           {action && <View style={styles.action}>{action}</View>}
         </Inline>
-        {scroll ? (
-          <ScrollView
-            style={styles.body}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.body]}>{children}</View>
-        )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        <DefaultActionScope>
+          {scroll ? (
+            <ScrollView
+              style={styles.body}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.body]}>{children}</View>
+          )}
+          {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        </DefaultActionScope>
       </View>
     </KeyboardAvoidingView>
   );

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidths, radii, space, themedStyles, useIsWide } from '@/theme';
 import { IconButton } from './button';
+import { DefaultActionScope } from './default-action';
 import { isSecondTap } from './double-tap';
 import { Fill, Inline } from './layout';
 import { Text } from './text';
@@ -45,13 +46,18 @@ export function Sheet({ title, onClose, scroll = true, padded = true, children }
             </Fill>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Inline>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          <DefaultActionScope>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={padded && styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </DefaultActionScope>
         </View>
         <Pressable
           aria-hidden

@@ -3,6 +3,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme';
+import { useDefaultAction } from './default-action';
 import { Field, useInputStyles, type FieldProps } from './field';
 
 interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -21,8 +22,11 @@ export function Input({
 }: InputProps & Omit<FieldProps, 'hint'>): ReactElement {
   const styles = useInputStyles();
   const palette = usePalette();
+  const submit = useDefaultAction();
+  const savesOnEnter = props.inputMode !== 'search' && !props.multiline;
   return (
     <TextInput
+      onSubmitEditing={savesOnEnter ? submit : undefined}
       {...props}
       aria-label={label}
       aria-invalid={Boolean(error)}

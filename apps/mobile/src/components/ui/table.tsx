@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { space, themedStyles, touchSize, useIsWide, type Tone } from '@/theme';
+import { List } from './list';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface TableColumn<T> {
+  heading: string;
+  /** Its share of the table's width. */
+  share: number;
+  text: (row: T) => string | null | undefined;
+  /** Figures line up at the end. */
+  isFigure?: boolean;
+  /** Cuts free text short after this many lines. */
+  maxLines?: number;
+  tone?: Tone;
+}
+
+interface Props<T> {
+  label: string;
+  columns: readonly TableColumn<T>[];
+  rows: readonly T[];
+  keyOf: (row: T) => string;
+  onPress: (row: T) => void;
+  onEndReached?: () => void;
+  rowTestID: string;
+}
+
+// A table's filters and headings do not scroll, and would fill a phone that is held sideways.
+const MIN_WINDOW_HEIGHT = 560;
+
+export function useHasRoomForTable(): boolean {
+  const { height } = useWindowDimensions();
+  return useIsWide() && height >= MIN_WINDOW_HEIGHT;
+}
+
+interface CellProps {
+  role: 'cell' | 'columnheader';
+  column: Pick<TableColumn<never>, 'share' | 'isFigure'>;
+  children: ReactNode;
+}
+
+function Cell({ role, column: { share, isFigure }, children }: CellProps): ReactElement {
+  const style: ViewStyle = { flex: share, minWidth: 0, alignItems: isFigure ? 'flex-end' : 'flex-start' };
+  return (
+    <View role={role} style={style}>
+      {children}
+    </View>
+  );
+}
+
+/** A long list with a column for each field, under headings that stay in view. */
+export function Table<T>({
+  label,
+  columns,
+  rows,
+  keyOf,
+  onPress,
+  onEndReached,
+  rowTestID,
+}: Props<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="table" aria-label={label} style={styles.table}>
+      <View role="row" style={styles.row}>
+        {columns.map((column) => (
+          <Cell key={column.heading} role="columnheader" column={column}>
+            <Text variant="tag" tone="secondary" style={styles.text}>
+              {column.heading}
+            </Text>
+          </Cell>
+        ))}
+      </View>
+      <List
+        data={rows}
+        keyExtractor={keyOf}
+        onEndReached={onEndReached}
+        renderItem={({ item }) => (
+          <Touchable
+            role="row"
+            testID={rowTestID}
+            onPress={() => onPress(item)}
+            style={[styles.row, styles.ruled]}
+          >
+            {columns.map((column) => (
+              <Cell key={column.heading} role="cell" column={column}>
+                <Text
+                  variant={column.isFigure ? 'tag' : 'caption'}
+                  tone={column.tone}
+                  numberOfLines={column.maxLines}
+                  style={[styles.text, column.isFigure && styles.figure]}
+                >
+                  {column.text(item)}
+                </Text>
+              </Cell>
+            ))}
+          </Touchable>
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  table: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    // Sized for a mouse in a browser, and for a finger on a tablet.
+    minHeight: Platform.OS === 'web' ? 32 : touchSize.min,
+    paddingHorizontal: space.lg,
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: palette.divider },
+  text: { fontSize: 13, lineHeight: 15 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));
