@@ -43,6 +43,11 @@ const settingsSchema = z
       .string()
       .regex(/\S@\S/, { error: 'must hold an e-mail address, such as log@example.com' })
       .optional(),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: 'must look like https://log.example.com' })
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    NEW_COMPANIES: z.enum(['on', 'off'], { error: 'must be on or off' }).default('on'),
     SIGNING_SECRET: z.string().min(32, { error: 'must be at least 32 characters' }).optional(),
     TRUST_PROXY: listOf(proxySchema),
     CORS_ORIGINS: listOf(originSchema),

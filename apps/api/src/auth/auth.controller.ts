@@ -2,28 +2,23 @@ import { codeRequestSchema, signInSchema, verifyRequestSchema, type SignIn } fro
 import { Controller, Inject, Ip, Req } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { ApiError } from '../http/api-error';
 import { Input, Route } from '../http/route';
-import { Mailer } from '../mail/mailer';
-import { AccountsService } from './accounts.service';
 import { bearerOf } from './caller';
-import { RateLimiter } from './rate-limiter';
+import { MembershipsService } from './memberships.service';
 import { SESSIONS, type Sessions } from './sessions';
+import { SignInCodes } from './sign-in-codes';
 
 @Controller()
 export class AuthController {
   constructor(
     @Inject(SESSIONS) private readonly sessions: Sessions,
-    @Inject(AccountsService) private readonly accounts: AccountsService,
-    @Inject(RateLimiter) private readonly limiter: RateLimiter,
-    @Inject(Mailer) private readonly mailer: Mailer,
+    @Inject(SignInCodes) private readonly codes: SignInCodes,
+    @Inject(MembershipsService) private readonly memberships: MembershipsService,
   ) {}
 
   @Route('POST /auth/code', { summary: 'Send a sign-in code', access: 'anyone', input: codeRequestSchema })
-  async sendCode(@Input() { email }: z.output<typeof codeRequestSchema>, @Ip() ip: string): Promise<void> {
-    await this.limiter.spend('mailsPerClient', ip);
-    await this.limiter.spend('codesPerAddress', email);
-    await this.mailer.sendCode(email, await this.sessions.issueCode(email));
+  sendCode(@Input() { email }: z.output<typeof codeRequestSchema>, @Ip() ip: string): Promise<void> {
+    return this.codes.send(email, ip);
   }
 
   @Route('POST /auth/verify', {
@@ -36,16 +31,14 @@ export class AuthController {
     @Input() { email, code }: z.output<typeof verifyRequestSchema>,
     @Ip() ip: string,
   ): Promise<SignIn> {
-    await this.limiter.spend('triesPerClient', ip);
-    const session = await this.sessions.open(email, code);
-    if (!session) {
-      throw new ApiError(401, {
-        code: 'invalid_code',
-        field: 'code',
-        message: 'The code is wrong or has expired. Check it, or ask for a new one.',
-      });
+    await this.codes.redeem(email, code, ip);
+    const { token, identity } = await this.sessions.open(email);
+    try {
+      return { token, ...(await this.memberships.welcome(identity)) };
+    } catch (error) {
+      await this.sessions.close(token);
+      throw error;
     }
-    return { token: session.token, ...(await this.accounts.admit(session.identity)) };
   }
 
   @Route('POST /auth/sign-out', { summary: 'End the token', access: 'token' })

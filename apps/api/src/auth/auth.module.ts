@@ -1,32 +1,28 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
-import { DATABASE, type Database } from '../db/database';
-import { IntegrationModule } from '../integration/integration.module';
-import { LOG, type Log } from '../log';
+import { DATABASE } from '../db/database';
+import { LOG } from '../log';
 import { MailModule } from '../mail/mail.module';
-import { SETTINGS, type Settings } from '../settings';
+import { SETTINGS } from '../settings';
 import { AccessGuard } from './access.guard';
 import { AccountsService } from './accounts.service';
 import { AuthController } from './auth.controller';
+import { MembershipsService } from './memberships.service';
 import { ProfileController } from './profile.controller';
-import { RateLimiter } from './rate-limiter';
-import { createSessions, SESSIONS, type Sessions } from './sessions';
-import { loadSigningSecret } from './signing-secret';
+import { createSessions, SESSIONS } from './sessions';
+import { SignInCodes } from './sign-in-codes';
+import { loadSigningSecret, SIGNING_SECRET } from './signing-secret';
 
 @Module({
-  imports: [MailModule, IntegrationModule],
+  imports: [MailModule],
   controllers: [AuthController, ProfileController],
   providers: [
     AccountsService,
-    RateLimiter,
+    MembershipsService,
+    SignInCodes,
     { provide: APP_GUARD, useClass: AccessGuard },
-    {
-      provide: SESSIONS,
-      inject: [DATABASE, SETTINGS, LOG],
-      useFactory: async (db: Database, settings: Settings, log: Log): Promise<Sessions> =>
-        createSessions(db, await loadSigningSecret(settings), log),
-    },
+    { provide: SIGNING_SECRET, inject: [SETTINGS], useFactory: loadSigningSecret },
+    { provide: SESSIONS, inject: [DATABASE, SIGNING_SECRET, LOG], useFactory: createSessions },
   ],
-  exports: [RateLimiter],
 })
 export class AuthModule {}

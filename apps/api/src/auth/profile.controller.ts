@@ -1,29 +1,74 @@
-import { accountSchema, profilePatchSchema, type Account, type ProfilePatch } from '@earthworks/shared';
+import {
+  newCompanySchema,
+  profilePatchSchema,
+  profileSchema,
+  type NewCompany,
+  type Profile,
+  type ProfilePatch,
+} from '@earthworks/shared';
 import { Controller, Inject } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
-import { DATABASE, onlyRow, type Database } from '../db/database';
-import { users } from '../db/schema';
-import { Input, Route } from '../http/route';
-import { Caller } from './caller';
+import { Input, PathId, Route } from '../http/route';
+import { AccountsService } from './accounts.service';
+import { Caller, SignedIn, type Member } from './caller';
+import { MembershipsService } from './memberships.service';
+import type { Identity } from './sessions';
 
 @Controller()
 export class ProfileController {
-  constructor(@Inject(DATABASE) private readonly db: Database) {}
+  constructor(
+    @Inject(AccountsService) private readonly accounts: AccountsService,
+    @Inject(MembershipsService) private readonly memberships: MembershipsService,
+  ) {}
 
-  @Route('GET /me', { summary: 'The caller and their company', access: 'user', reply: accountSchema })
-  readProfile(@Caller() account: Account): Account {
-    return account;
+  @Route('GET /me', {
+    summary: 'The caller, their company and their invitations. With no company, joins a lone invitation',
+    access: 'user',
+    reply: profileSchema,
+  })
+  readProfile(@SignedIn() identity: Identity): Promise<Profile> {
+    return this.memberships.welcome(identity);
   }
 
   @Route('PATCH /me', {
     summary: 'Change the caller’s name or tracking consent',
     access: 'user',
     input: profilePatchSchema,
-    reply: accountSchema,
+    reply: profileSchema,
   })
-  async changeProfile(@Caller() account: Account, @Input() patch: ProfilePatch): Promise<Account> {
-    if (Object.keys(patch).length === 0) return account;
-    const changed = await this.db.update(users).set(patch).where(eq(users.id, account.user.id)).returning();
-    return { ...account, user: onlyRow(changed) };
+  async changeProfile(@SignedIn() identity: Identity, @Input() patch: ProfilePatch): Promise<Profile> {
+    await this.accounts.change(identity, patch);
+    return this.accounts.profileOf(identity);
+  }
+
+  @Route('POST /companies', {
+    summary: 'Create a company, with the caller as its admin',
+    access: 'user',
+    input: newCompanySchema,
+    reply: profileSchema,
+  })
+  async createCompany(@SignedIn() identity: Identity, @Input() details: NewCompany): Promise<Profile> {
+    await this.memberships.found(identity, details);
+    return this.accounts.profileOf(identity);
+  }
+
+  @Route('POST /invitations/:id/accept', {
+    summary: 'Join the company that sent an invitation, leaving the present one',
+    access: 'user',
+    reply: profileSchema,
+  })
+  async acceptInvitation(@SignedIn() identity: Identity, @PathId() id: string): Promise<Profile> {
+    await this.memberships.accept(identity, id);
+    return this.accounts.profileOf(identity);
+  }
+
+  @Route('DELETE /invitations/:id', { summary: 'Decline an invitation', access: 'user' })
+  declineInvitation(@SignedIn() identity: Identity, @PathId() id: string): Promise<void> {
+    return this.memberships.decline(identity, id);
+  }
+
+  @Route('POST /me/leave', { summary: 'Leave the company', access: 'worker', reply: profileSchema })
+  async leaveCompany(@SignedIn() identity: Identity, @Caller() { company }: Member): Promise<Profile> {
+    await this.memberships.leave(identity, company.id);
+    return this.accounts.profileOf(identity);
   }
 }

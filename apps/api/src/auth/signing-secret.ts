@@ -5,6 +5,8 @@ import { join } from 'node:path';
 import { createDataFolder } from '../data-folder';
 import type { Settings } from '../settings';
 
+export const SIGNING_SECRET = Symbol('signing secret');
+
 /** A link never replaces a file, so processes that start together end up with the same secret. */
 async function createSecret(file: string): Promise<void> {
   const draft = `${file}.${randomUUID()}`;
@@ -19,8 +21,8 @@ async function createSecret(file: string): Promise<void> {
 }
 
 /** Kept outside the database, so that neither it nor a backup is enough to sign in. */
-export async function loadSigningSecret({ SIGNING_SECRET, DATA_DIR }: Settings): Promise<string> {
-  if (SIGNING_SECRET) return SIGNING_SECRET;
+export async function loadSigningSecret({ SIGNING_SECRET: given, DATA_DIR }: Settings): Promise<string> {
+  if (given) return given;
   const file = join(DATA_DIR, 'signing-secret');
   await createDataFolder(DATA_DIR);
   if (!existsSync(file)) await createSecret(file);

@@ -5,3 +5,7 @@ import { v5 } from 'uuid';
  * invited again after a restore the same one, and so their phone's records back.
  */
 export const userIdOf = (email: string): string => v5(`mailto:${email}`, v5.URL);
+
+/** A person has at most one invitation from a company. */
+export const invitationIdOf = ({ id, companyId }: { id: string; companyId: string }): string =>
+  v5(`${id} ${companyId}`, v5.URL);

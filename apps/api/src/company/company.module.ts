@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
-import { AuthModule } from '../auth/auth.module';
 import { MailModule } from '../mail/mail.module';
 import { CompanyController } from './company.controller';
 import { TeamController } from './team.controller';
 import { TeamService } from './team.service';
 
 @Module({
-  imports: [AuthModule, MailModule],
+  imports: [MailModule],
   controllers: [CompanyController, TeamController],
   providers: [TeamService],
 })

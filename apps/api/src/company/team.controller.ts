@@ -10,17 +10,16 @@ import {
 import { Controller, Inject, Req } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { Caller, type Member } from '../auth/caller';
-import { RateLimiter } from '../auth/rate-limiter';
+import { publicUrlOf } from '../http/public-url';
 import { Input, PathId, Route } from '../http/route';
-import { Mailer } from '../mail/mailer';
-import { TeamService } from './team.service';
+import { SETTINGS, type Settings } from '../settings';
+import { TeamService, type Inviter } from './team.service';
 
 @Controller()
 export class TeamController {
   constructor(
     @Inject(TeamService) private readonly team: TeamService,
-    @Inject(RateLimiter) private readonly limiter: RateLimiter,
-    @Inject(Mailer) private readonly mailer: Mailer,
+    @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
   @Route('GET /team', { summary: 'Everyone in the company', access: 'foreman', reply: teamSchema })
@@ -35,14 +34,24 @@ export class TeamController {
     reply: userReplySchema,
   })
   async invite(
-    @Caller() { company }: Member,
+    @Caller() admin: Member,
     @Input() invitation: Invitation,
-    @Req() { ip, protocol, host }: FastifyRequest,
+    @Req() request: FastifyRequest,
   ): Promise<{ user: User }> {
-    await this.limiter.spend('mailsPerClient', ip);
-    const user = await this.team.invite(company.id, invitation);
-    this.mailer.sendInvitation(user.email, { companyName: company.name, serverUrl: `${protocol}://${host}` });
-    return { user };
+    return { user: await this.team.invite(this.inviterOf(admin, request), invitation) };
+  }
+
+  @Route('POST /team/:id/invite', {
+    summary: 'Send an invitation again',
+    access: 'admin',
+    reply: userReplySchema,
+  })
+  async inviteAgain(
+    @Caller() admin: Member,
+    @PathId() id: string,
+    @Req() request: FastifyRequest,
+  ): Promise<{ user: User }> {
+    return { user: await this.team.inviteAgain(this.inviterOf(admin, request), id) };
   }
 
   @Route('PATCH /team/:id', {
@@ -52,15 +61,26 @@ export class TeamController {
     reply: userReplySchema,
   })
   async changeMember(
-    @Caller() { company }: Member,
+    @Caller() admin: Member,
     @PathId() id: string,
     @Input() patch: MemberPatch,
+    @Req() request: FastifyRequest,
   ): Promise<{ user: User }> {
-    return { user: await this.team.change(company.id, id, patch) };
+    return { user: await this.team.change(this.inviterOf(admin, request), id, patch) };
+  }
+
+  @Route('POST /team/:id/sign-out', { summary: 'End all of a member’s tokens', access: 'admin' })
+  signOutMember(@Caller() { company }: Member, @PathId() id: string): Promise<void> {
+    return this.team.signOut(company.id, id);
   }
 
   @Route('DELETE /team/:id', { summary: 'Withdraw an invitation', access: 'admin' })
   withdrawInvitation(@Caller() { company }: Member, @PathId() id: string): Promise<void> {
     return this.team.withdraw(company.id, id);
+  }
+
+  private inviterOf({ company }: Member, request: FastifyRequest): Inviter {
+    const serverUrl = publicUrlOf(this.settings, request);
+    return { companyId: company.id, companyName: company.name, serverUrl, ip: request.ip };
   }
 }

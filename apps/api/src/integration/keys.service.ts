@@ -1,14 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { IntegrationKey, IssuedKey } from '@earthworks/shared';
 import { Inject, Injectable } from '@nestjs/common';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
-import type { KeyHolder } from '../auth/caller';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { hashOfKey } from '../auth/key-holder';
 import { DATABASE, onlyRow, type Database } from '../db/database';
 import { integrationKeys as keys } from '../db/schema';
 import { notFound } from '../http/api-error';
-
-// A key is 256 random bits, so it needs neither a salt nor a slow hash.
-const hashOf = (key: string): string => createHash('sha256').update(key).digest('hex');
 
 @Injectable()
 export class KeysService {
@@ -26,7 +23,7 @@ export class KeysService {
     const key = `ewl_${randomBytes(32).toString('hex')}`;
     const stored = await this.db
       .insert(keys)
-      .values({ companyId, label, hash: hashOf(key) })
+      .values({ companyId, label, hash: hashOfKey(key) })
       .returning({ id: keys.id });
     return { id: onlyRow(stored).id, key };
   }
@@ -38,13 +35,5 @@ export class KeysService {
       .where(and(eq(keys.companyId, companyId), eq(keys.id, id)))
       .returning({ id: keys.id });
     if (revoked.length === 0) throw notFound('key');
-  }
-
-  async holderOf(key: string): Promise<KeyHolder | undefined> {
-    const [holder] = await this.db
-      .select({ companyId: keys.companyId })
-      .from(keys)
-      .where(and(eq(keys.hash, hashOf(key)), isNull(keys.revokedAt)));
-    return holder;
   }
 }

@@ -1,13 +1,16 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
-import { ApiError } from '../http/api-error';
 import { LOG, messageOf, type Log } from '../log';
 import { SETTINGS, type Settings } from '../settings';
 import { codeMessage, invitationMessage, type InvitationFacts, type Message } from './messages';
+import { withRequiredTls } from './smtp-url';
 
-// Shorter than the app's own timeout, so that the user hears what went wrong.
+/** Shorter than the app's own timeout, so that the user hears what went wrong. */
+export const MAIL_LIMIT_MS = 15_000;
+// These close a silent connection, but bound only one step each.
 const SMTP_TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 12_000 };
 
+/** Each method answers whether the mail server took the message. */
 @Injectable()
 export class Mailer {
   private readonly transport: Transporter | null;
@@ -17,28 +20,33 @@ export class Mailer {
     @Inject(LOG) private readonly log: Log,
   ) {
     this.transport = SMTP_URL
-      ? createTransport({ url: SMTP_URL, ...SMTP_TIMEOUTS }, { from: MAIL_FROM })
+      ? createTransport({ url: withRequiredTls(SMTP_URL), ...SMTP_TIMEOUTS }, { from: MAIL_FROM })
       : null;
   }
 
-  async sendCode(email: string, code: string): Promise<void> {
-    if (!this.transport) return this.log.info(`Sign-in code for ${email}: ${code}`);
-    if (await this.send(email, codeMessage(code))) return;
-    throw new ApiError(503, { code: 'mail_failed', message: 'The server could not send the code by mail.' });
+  sendCode(email: string, code: string, minutes: number): Promise<boolean> {
+    if (!this.transport) this.log.info(`Sign-in code for ${email}: ${code}`);
+    return this.send(email, codeMessage(code, minutes));
   }
 
-  /** The invitation stands whether or not its mail goes out, so nobody waits for it. */
-  sendInvitation(email: string, facts: InvitationFacts): void {
-    void this.send(email, invitationMessage(facts));
+  sendInvitation(email: string, facts: InvitationFacts): Promise<boolean> {
+    return this.send(email, invitationMessage(facts));
   }
 
-  private async send(to: string, message: Message): Promise<boolean> {
+  private async send(address: string, message: Message): Promise<boolean> {
+    if (!this.transport) return true;
+    let timer: NodeJS.Timeout | undefined;
+    const timeUp = new Promise((_, reject) => {
+      timer = setTimeout(() => reject(new Error(`Not sent in ${MAIL_LIMIT_MS / 1000} s.`)), MAIL_LIMIT_MS);
+    });
     try {
-      await this.transport?.sendMail({ to, ...message });
+      await Promise.race([this.transport.sendMail({ to: { name: '', address }, ...message }), timeUp]);
       return true;
     } catch (error) {
-      this.log.error(`Mail to ${to} failed: ${messageOf(error)}`);
+      this.log.error(`Mail to ${address} failed: ${messageOf(error)}`);
       return false;
+    } finally {
+      clearTimeout(timer);
     }
   }
 }

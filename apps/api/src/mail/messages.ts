@@ -1,5 +1,3 @@
-import { CODE_MINUTES } from '../auth/limits';
-
 // The server does not know a reader's language, so each message holds both.
 
 export interface Message {
@@ -7,24 +5,30 @@ export interface Message {
   text: string;
 }
 
-export const codeMessage = (code: string): Message => ({
+export const codeMessage = (code: string, minutes: number): Message => ({
   subject: `Earthworks Log: ${code}`,
   text: [
-    `Your sign-in code is ${code}. It works for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.`,
-    `Kirjautumiskoodisi on ${code}. Se on voimassa ${CODE_MINUTES} minuuttia. Jos et pyytänyt koodia, voit ohittaa tämän viestin.`,
+    `Your sign-in code is ${code}. It works for ${minutes} minutes. If you did not ask for it, ignore this message.`,
+    `Kirjautumiskoodisi on ${code}. Se on voimassa ${minutes} minuuttia. Jos et pyytänyt koodia, voit ohittaa tämän viestin.`,
   ].join('\n\n'),
 });
 
 export interface InvitationFacts {
   companyName: string;
-  serverUrl: string;
+  serverUrl: string | null;
 }
 
-export const invitationMessage = ({ companyName, serverUrl }: InvitationFacts): Message => ({
-  subject: `Earthworks Log: ${companyName}`,
-  text: [
-    `${companyName} has invited you to Earthworks Log. Sign in with this e-mail address.`,
-    `${companyName} on kutsunut sinut Earthworks Logiin. Kirjaudu sisään tällä sähköpostiosoitteella.`,
-    serverUrl,
-  ].join('\n\n'),
-});
+/** A name must not be able to add lines of its own to a message, or turn the text after it around. */
+const oneLine = (name: string): string => name.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').trim();
+
+export function invitationMessage({ companyName, serverUrl }: InvitationFacts): Message {
+  const name = oneLine(companyName);
+  return {
+    subject: `Earthworks Log: ${name}`,
+    text: [
+      `${name} has invited you to Earthworks Log. Sign in with this e-mail address. If you already use the app, the invitation is on Profile.`,
+      `${name} on kutsunut sinut Earthworks Logiin. Kirjaudu sisään tällä sähköpostiosoitteella. Jos jo käytät sovellusta, kutsu näkyy profiilissasi.`,
+      ...(serverUrl ? [serverUrl] : []),
+    ].join('\n\n'),
+  };
+}

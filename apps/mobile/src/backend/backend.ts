@@ -1,5 +1,4 @@
 import type {
-  Account,
   ChangesPage,
   Company,
   CompanyPatch,
@@ -13,6 +12,7 @@ import type {
   NewCompany,
   PageQuery,
   PointsReply,
+  Profile,
   ProfilePatch,
   Records,
   Registers,
@@ -31,6 +31,8 @@ import type { ApiError } from './errors';
 export interface BackendOptions {
   serverUrl: string;
   getToken: () => string | null;
+  /** The company that the calls are meant for. They are refused once the user works for another. */
+  companyId?: string;
   /** Hears of each ApiError before the caller does. */
   onApiError?: (error: ApiError) => void;
 }
@@ -42,9 +44,12 @@ export interface CoreBackend {
   requestCode: (email: string) => Promise<void>;
   verifyCode: (email: string, code: string) => Promise<SignIn>;
   signOut: () => Promise<void>;
-  getAccount: () => Promise<Account>;
-  updateProfile: (patch: ProfilePatch) => Promise<Account>;
-  createCompany: (input: NewCompany) => Promise<Account>;
+  getAccount: () => Promise<Profile>;
+  updateProfile: (patch: ProfilePatch) => Promise<Profile>;
+  createCompany: (input: NewCompany) => Promise<Profile>;
+  acceptInvitation: (id: string) => Promise<Profile>;
+  declineInvitation: (id: string) => Promise<void>;
+  leaveCompany: () => Promise<Profile>;
   updateCompany: (patch: CompanyPatch) => Promise<Company>;
   invite: (input: InvitationInput) => Promise<User>;
   updateMember: (id: string, patch: MemberPatch) => Promise<User>;
@@ -68,6 +73,8 @@ export interface Backend extends CoreBackend {
   summaryCsv: (query: SummaryQuery) => Promise<string>;
   getRoute: (shiftId: string) => Promise<ShiftRoute>;
   getTeam: () => Promise<User[]>;
+  inviteAgain: (id: string) => Promise<User>;
+  signOutMember: (id: string) => Promise<void>;
   withdrawInvitation: (id: string) => Promise<void>;
   getKeys: () => Promise<IntegrationKey[]>;
   createKey: (label: string) => Promise<IssuedKey>;

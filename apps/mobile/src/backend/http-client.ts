@@ -1,4 +1,4 @@
-import { errorBodySchema } from '@earthworks/shared';
+import { COMPANY_HEADER, errorBodySchema } from '@earthworks/shared';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import type { BackendOptions } from './backend';
@@ -30,11 +30,12 @@ function failureOf({ status, data }: AxiosResponse): ApiError | NetworkError {
   return new NetworkError(`The server answered with status ${status}.`);
 }
 
-export function createHttpClient({ serverUrl, getToken, onApiError }: BackendOptions): HttpClient {
+export function createHttpClient({ serverUrl, getToken, companyId, onApiError }: BackendOptions): HttpClient {
   const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null });
   http.interceptors.request.use((request) => {
     const token = getToken();
     if (token) request.headers.Authorization = `Bearer ${token}`;
+    if (companyId) request.headers[COMPANY_HEADER] = companyId;
     return request;
   });
 

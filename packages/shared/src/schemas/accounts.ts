@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { MAX_EDIT_WINDOW_DAYS, TEXT_LIMITS } from '../limits';
+import { nameSchema } from '../typed/names';
+import { plainText } from '../typed/plain-text';
 import {
   emailSchema,
   idSchema,
@@ -12,8 +14,11 @@ import {
   unitSchema,
 } from './values';
 
+/** Names the company that a call is meant for. The server refuses it once the caller works for another. */
+export const COMPANY_HEADER = 'earthworks-company';
+
 export const newCompanySchema = z.object({
-  name: textSchema(1, TEXT_LIMITS.companyName),
+  name: nameSchema(TEXT_LIMITS.companyName),
   timeZone: timeZoneSchema,
   defaultUnit: unitSchema,
 });
@@ -26,6 +31,7 @@ export const companyPatchSchema = companySettingsSchema.partial();
 
 export const companySchema = companySettingsSchema.extend({
   id: idSchema,
+  name: textSchema(1, TEXT_LIMITS.companyName),
   // Unchecked on the way out: a phone that lacks a zone must still be able to read the reply.
   timeZone: z.string(),
   createdAt: instantSchema,
@@ -34,28 +40,39 @@ export const companySchema = companySettingsSchema.extend({
 export const userSchema = z.object({
   id: idSchema,
   companyId: idSchema.nullable(),
-  /** Null until an invited person first signs in. */
+  /** Null while an invitation has not been taken up. */
   authId: z.string().nullable(),
   email: z.string(),
   displayName: z.string(),
   role: roleSchema.nullable(),
   active: z.boolean(),
   trackingConsent: z.boolean(),
+  /** On the team's routes, for someone who left the company or moved to another. */
+  leftAt: instantSchema.optional(),
+  /** On the team's routes, for an invitation whose last mail could not be sent. */
+  mailFailedAt: instantSchema.optional(),
+  /** On the team's routes, to the minute. */
+  lastSyncAt: instantSchema.optional(),
 });
 
-const displayNameSchema = textSchema(1, TEXT_LIMITS.displayName);
+const displayNameSchema = nameSchema(TEXT_LIMITS.displayName);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeSchema = z
   .string()
   .max(64)
-  .normalize('NFKC')
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => plainText(code).replace(/[\s-]|\.$/g, ''))
   .regex(/^\d{6}$/, { error: 'must be the 6 digits from the message' });
 export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema });
 
 export const accountSchema = z.object({ user: userSchema, company: companySchema.nullable() });
-export const signInSchema = accountSchema.extend({ token: z.string().min(1) });
+const receivedInvitationSchema = z.object({ id: idSchema, companyName: z.string(), role: roleSchema });
+export const profileSchema = accountSchema.extend({
+  invitations: z.array(receivedInvitationSchema).default([]),
+  /** Set when this very call took up the caller's only invitation. */
+  justJoined: z.boolean().optional(),
+});
+export const signInSchema = profileSchema.extend({ token: z.string().min(1) });
 export const profilePatchSchema = z
   .object({ displayName: displayNameSchema, trackingConsent: z.boolean() })
   .partial();
@@ -72,9 +89,10 @@ export const memberPatchSchema = z
 export const teamSchema = z.object({ users: z.array(userSchema) });
 export const userReplySchema = z.object({ user: userSchema });
 
-export const newKeySchema = z.object({ label: textSchema(1, TEXT_LIMITS.keyLabel) });
-export const integrationKeySchema = newKeySchema.extend({
+export const newKeySchema = z.object({ label: nameSchema(TEXT_LIMITS.keyLabel) });
+export const integrationKeySchema = z.object({
   id: idSchema,
+  label: textSchema(1, TEXT_LIMITS.keyLabel),
   createdAt: instantSchema,
   revokedAt: instantSchema.nullable(),
 });
@@ -86,6 +104,8 @@ export type NewCompany = z.output<typeof newCompanySchema>;
 export type CompanyPatch = z.output<typeof companyPatchSchema>;
 export type User = z.output<typeof userSchema>;
 export type Account = z.output<typeof accountSchema>;
+export type Profile = z.output<typeof profileSchema>;
+export type ReceivedInvitation = z.output<typeof receivedInvitationSchema>;
 export type SignIn = z.output<typeof signInSchema>;
 export type ProfilePatch = z.output<typeof profilePatchSchema>;
 export type Invitation = z.output<typeof invitationSchema>;

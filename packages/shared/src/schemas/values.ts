@@ -86,12 +86,7 @@ export const quantitySchema = z
   .max(MAX_QUANTITY, QUANTITY_ERROR)
   .refine(hasAtMostThreeDecimals, QUANTITY_ERROR);
 
-export const emailSchema = z
-  .string({ error: 'must be an e-mail address' })
-  .trim()
-  .toLowerCase()
-  .max(254, { abort: true, error: 'must be at most 254 characters' })
-  .check(z.email({ error: 'must be an e-mail address, such as name@example.com' }));
+export { emailSchema } from './email';
 
 export const timeZoneSchema = z
   .string()

@@ -10,6 +10,7 @@ const common = {
   updatedAt: timestamp('updated_at', ZONED).notNull(),
 };
 
+/** A person, whichever company they work for. `name` is empty until they choose one. */
 export const authUsers = pgTable('auth_users', {
   ...common,
   name: text('name').notNull(),
@@ -31,6 +32,8 @@ export const authSessions = pgTable('auth_sessions', {
   expiresAt: timestamp('expires_at', ZONED).notNull(),
   ipAddress: text('ip_address'),
   userAgent: text('user_agent'),
+  /** Our own addition. The row of an ended token stays, so that its holder can be told why. */
+  endedAt: instant('ended_at'),
 });
 
 export const authAccounts = pgTable('auth_accounts', {
@@ -59,5 +62,6 @@ export const authVerifications = pgTable(
 
 export const rateLimits = pgTable('rate_limits', {
   key: text('key').primaryKey(),
+  /** When each counted request stops counting. */
   hits: instant('hits').array().notNull(),
 });

@@ -1,6 +1,16 @@
 import type { Role, TrackingPolicy, Unit } from '@earthworks/shared';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const companies = pgTable('companies', {
@@ -33,21 +43,33 @@ export const feedMarks = pgTable(
   (table) => [primaryKey({ columns: [table.companyId, table.runId] })],
 );
 
+/** One person's place in one company, past, present or offered. auth/standing.ts reads the states. */
 export const users = pgTable(
   'users',
   {
-    /** Derived from the address, which this also keeps unique. */
-    id: uuid('id').primaryKey(),
-    companyId: uuid('company_id').references(() => companies.id),
+    /** Derived from the address, and so the same in every company. */
+    id: uuid('id').notNull(),
+    companyId: uuid('company_id')
+      .notNull()
+      .references(() => companies.id),
     /** Null while an invitation has not been taken up. */
     authId: text('auth_id'),
     email: text('email').notNull(),
     displayName: text('display_name').notNull(),
-    role: text('role').$type<Role>(),
+    role: text('role').$type<Role>().notNull(),
     active: boolean('active').notNull().default(true),
     trackingConsent: boolean('tracking_consent').notNull().default(false),
+    leftAt: instant('left_at'),
+    mailFailedAt: instant('mail_failed_at'),
+    lastSyncAt: instant('last_sync_at'),
   },
-  (table) => [index('users_by_company').on(table.companyId)],
+  (table) => [
+    primaryKey({ columns: [table.id, table.companyId] }),
+    index('users_by_company').on(table.companyId),
+    uniqueIndex('users_one_company')
+      .on(table.id)
+      .where(sql`auth_id is not null and left_at is null`),
+  ],
 );
 
 export const integrationKeys = pgTable('integration_keys', {
