@@ -58,6 +58,22 @@ function layerConfig([layer, allowed]) {
   };
 }
 
+/** The server's folders. Each may import only those before it. */
+const API_FOLDERS = 'db http mail auth company sync reports points integration backup meta'.split(' ');
+
+function apiFolderConfig(folder, index) {
+  const later = API_FOLDERS.slice(index + 1);
+  const wrongWay = {
+    regex: `^(\\.\\./)+(src/)?(${later.join('|')})(/|$)`,
+    message: `Imports run one way: ${folder}/ may not use ${later.join(', ')}.`,
+  };
+  const patterns = [NO_TEST_CODE, ...(later.length ? [wrongWay] : [])];
+  return {
+    files: [`apps/api/src/${folder}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -87,6 +103,7 @@ export default defineConfig(
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   Object.entries(LAYERS).map(layerConfig),
   { files: ['apps/api/src/**'], rules: { 'no-restricted-imports': ['error', { patterns: [NO_TEST_CODE] }] } },
+  API_FOLDERS.map(apiFolderConfig),
   {
     files: ['packages/shared/src/**'],
     rules: {
@@ -96,7 +113,7 @@ export default defineConfig(
           patterns: [
             NO_TEST_CODE,
             {
-              regex: '^(?!\\.|(zod|date-fns|date-fns-tz|lodash\\.deburr)(/|$))',
+              regex: '^(?!\\.|(zod|date-fns|date-fns-tz|lodash\\.deburr|punycode)(/|$))',
               message: 'The shared rules run on the phone and the server alike: no React, database or Node.',
             },
           ],

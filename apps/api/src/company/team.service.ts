@@ -109,7 +109,8 @@ export class TeamService {
       const place = await update(tx, before, patch);
       const isAdmin = and(eq(users.companyId, companyId), eq(users.role, 'admin'), IS_WORKING);
       if ((await tx.$count(users, isAdmin)) === 0) throw lastAdmin();
-      if (isPresent(place) && before.active && !place.active) await endTokens(tx, place.authId);
+      // At reactivation too, for a token that was issued in the moment of deactivation.
+      if (isPresent(place) && before.active !== place.active) await endTokens(tx, place.authId);
       return { place };
     });
     return this.finish(inviter, outcome);
