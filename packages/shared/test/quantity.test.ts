@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { isQuantityJump, parseQuantity, quantitySchema } from '../src';
+import { parseQuantity, quantitySchema, usualIfFarOff } from '../src';
 
 describe('a typed quantity', () => {
   test.each([
@@ -45,8 +45,8 @@ describe('a typed quantity', () => {
   test.each([
     ['missing', ['', '  ', '\u200b']],
     ['ambiguous', ['1,000', '1.000', ' 1,000 t', '1, 000', '01.000']],
-    ['other_unit', ['12 m³', '18500 kg']],
-    ['out_of_range', ['0', '0,0', '-5', '−5', '1000.001', '18 500', '9'.repeat(400)]],
+    ['other_unit', ['12 m³', '18.5 kg']],
+    ['out_of_range', ['0', '0,0', '-5', '−5', '1000.001', '-18420', '9'.repeat(400)]],
     ['too_precise', ['18.5004', '0.0001']],
     [
       'not_a_number',
@@ -54,6 +54,23 @@ describe('a typed quantity', () => {
     ],
   ])('is refused as %s, never guessed', (problem, spellings) => {
     for (const typed of spellings) expect(parseQuantity(typed, 't'), typed).toEqual({ problem });
+  });
+
+  test.each([
+    ['18420', 'out_of_range'],
+    ['18 420 t', 'out_of_range'],
+    ['18420 kg', 'other_unit'],
+    ['18,420 KG', 'other_unit'],
+  ])('in kilograms, as %s, is refused with the offer of 18.42 t', (typed, problem) => {
+    expect(parseQuantity(typed, 't')).toEqual({ problem, offer: 18.42 });
+    expect(parseQuantity(typed, 'm3')).not.toHaveProperty('offer');
+  });
+
+  test('of 1,250 pieces is over the limit, and never 1.25', () => {
+    for (const typed of ['1,250', '1.250', '1,250 kpl', '12,000'])
+      expect(parseQuantity(typed, 'pcs'), typed).toEqual({ problem: 'out_of_range' });
+    expect(parseQuantity('1,000', 'pcs')).toEqual({ problem: 'ambiguous' });
+    expect(parseQuantity('1,250', 't')).toEqual({ quantity: 1.25 });
   });
 
   test('reads back every quantity that can be stored', () => {
@@ -68,11 +85,17 @@ describe('a typed quantity', () => {
 });
 
 test.each([
-  [185, 18.5, true],
-  [92.501, 18.5, true],
-  [92.5, 18.5, false],
-  [3.45, 0.69, false],
-  [1, 18.5, false],
-])('%d after %d asks for confirmation: %s', (quantity, previous, asks) => {
-  expect(isQuantityJump(quantity, previous)).toBe(asks);
+  [185, [18.5], 18.5],
+  [92.501, [18.5], 18.5],
+  [92.5, [18.5], null],
+  [3.45, [0.69], null],
+  [3.7, [18.5], null],
+  [3.699, [18.5], 18.5],
+  [1.85, [20, 20, 20], 20],
+  [20, [1.85, 20, 20, 20], null],
+  [20, [1.85, 20], null],
+  [18.5, [185, 18.5], null],
+  [500, [], null],
+])('%d after %j is questioned against %s', (quantity, earlier, usual) => {
+  expect(usualIfFarOff(quantity, earlier)).toBe(usual);
 });

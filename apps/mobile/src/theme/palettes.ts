@@ -2,6 +2,8 @@ export interface Palette {
   background: string;
   surface: string;
   muted: string;
+  /** The fill of fields, tiles and quiet buttons, which stands out from both background and surface. */
+  cell: string;
   pressed: string;
   divider: string;
   outline: string;
@@ -24,6 +26,7 @@ export const palettes: Record<'dark' | 'light', Palette> = {
     background: '#000000',
     surface: '#0C0C0F',
     muted: '#1E1E24',
+    cell: '#1E1E24',
     pressed: '#24242B',
     divider: '#26262D',
     outline: '#6C6C78',
@@ -44,6 +47,7 @@ export const palettes: Record<'dark' | 'light', Palette> = {
     background: '#F4F4F6',
     surface: '#FFFFFF',
     muted: '#EFEFF2',
+    cell: '#E7E7EB',
     pressed: '#E7E7EB',
     divider: '#DEDEE4',
     outline: '#84848F',
@@ -70,6 +74,7 @@ export const GROUNDS = [
   'background',
   'surface',
   'muted',
+  'cell',
   'pressed',
   'accentTint',
   'warningTint',

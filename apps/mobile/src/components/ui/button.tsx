@@ -16,6 +16,8 @@ export type ButtonKind = keyof typeof LABEL_TONES;
 
 interface Props {
   label: string;
+  /** For a screen reader, where the label leans on its icon or its place. */
+  spokenLabel?: string;
   onPress: () => void;
   kind?: ButtonKind;
   /** `pill` is the closing action in a header. */
@@ -27,6 +29,7 @@ interface Props {
 
 export function Button({
   label,
+  spokenLabel,
   onPress,
   kind = 'primary',
   size = 'large',
@@ -42,6 +45,7 @@ export function Button({
     <Touchable
       onPress={onPress}
       disabled={disabled || busy}
+      aria-label={spokenLabel}
       aria-busy={busy}
       style={[styles.button, styles[size], styles[kind]]}
       pressedStyle={kind === 'primary' ? styles.primaryPressed : undefined}
@@ -89,7 +93,7 @@ const useStyles = themedStyles((palette) => ({
   pill: { borderRadius: radii.pill, paddingHorizontal: space.lg },
   primary: { backgroundColor: palette.accent },
   primaryPressed: { backgroundColor: palette.accentPressed },
-  secondary: { backgroundColor: palette.muted, borderWidth: 1, borderColor: palette.divider },
+  secondary: { backgroundColor: palette.cell },
   danger: { backgroundColor: palette.dangerTint },
   plain: {},
   label: { textAlign: 'center' },

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { radii, space, themedStyles, touchSize } from '@/theme';
-
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -18,6 +17,8 @@ interface Props<T> {
   value: T | null;
   onChange: (value: T) => void;
   disabled?: boolean;
+  /** Follows the last choice, such as a button for more. */
+  children?: ReactNode;
 }
 
 function Choices<T>({
@@ -26,6 +27,7 @@ function Choices<T>({
   value,
   onChange,
   disabled,
+  children,
   look,
 }: Props<T> & { look: 'segment' | 'chip' }): ReactElement {
   const styles = useStyles();
@@ -53,6 +55,7 @@ function Choices<T>({
           </Touchable>
         );
       })}
+      {children}
     </View>
   );
 }
@@ -65,18 +68,12 @@ export const Chips = <T,>(props: Props<T>): ReactElement => <Choices {...props} 
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
-  track: {
-    borderRadius: radii.md + 1,
-    borderWidth: 1,
-    borderColor: palette.divider,
-    backgroundColor: palette.muted,
-  },
+  track: { borderRadius: radii.md, backgroundColor: palette.cell },
   cloud: { gap: space.sm },
   choice: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-
     minHeight: touchSize.glove,
     maxWidth: '100%',
     paddingVertical: space.xs,
@@ -85,7 +82,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: 'transparent',
   },
   segment: { paddingHorizontal: space.sm },
-  chip: { paddingHorizontal: space.md, borderColor: palette.divider, backgroundColor: palette.muted },
+  chip: { paddingHorizontal: space.md, backgroundColor: palette.cell },
   selected: { borderColor: palette.accent, backgroundColor: palette.accentTint },
   label: { textAlign: 'center' },
 }));

@@ -18,9 +18,14 @@ interface OpenQuestion extends Question<unknown> {
 
 const useOpenQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
 
+/** Closes the open question as if the user had backed out. */
+export function dismissDialog(): void {
+  useOpenQuestion.getState().question?.settle(null);
+}
+
 /** Resolves with the chosen answer, or null when the user backs out. */
 export function ask<T>(question: Question<T>): Promise<T | null> {
-  useOpenQuestion.getState().question?.settle(null);
+  dismissDialog();
   return new Promise((resolve) => {
     const settle = (index: number | null): void => {
       useOpenQuestion.setState({ question: null });

@@ -9,15 +9,33 @@ interface Press {
   detail?: number;
 }
 
-let last = { x: 0, y: 0, at: -Infinity };
+let last = { x: 0, y: 0, at: -Infinity, repeats: false };
+let ignoredUntil = -Infinity;
 
-/** True for the second half of a double tap, which would otherwise hit whatever the first half brought up. */
-export function isSecondTap({ pageX: x, pageY: y, pointerType, detail = 1 }: Press = {}): boolean {
-  if (pointerType === 'mouse' && detail > 1) return true;
-  // A mouse counts its own clicks, and a keyboard or screen reader has no spot.
-  if (pointerType === 'mouse' || !x || !y || detail === 0) return false;
+/** For an input that has just lost the focus to a tap, and holds something that the user must see first. */
+export function ignoreTapUnderWay(): void {
+  ignoredUntil = performance.now() + DOUBLE_TAP_MS;
+}
+
+/**
+ * True for the second half of a double tap, which would otherwise hit whatever the first half brought up.
+ * It does count when both halves land on a control that `repeats`.
+ */
+export function isSecondTap(
+  { pageX: x, pageY: y, pointerType, detail = 1 }: Press = {},
+  repeats = false,
+): boolean {
   const at = performance.now();
-  if (at - last.at < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < SAME_SPOT) return true;
-  last = { x, y, at };
+  const isIgnored = at < ignoredUntil;
+  ignoredUntil = -Infinity;
+  if (isIgnored) return true;
+  // A keyboard or screen reader has no spot, and a mouse counts its own clicks.
+  if (!x || !y || detail === 0) return false;
+  const isDouble =
+    pointerType === 'mouse'
+      ? detail > 1
+      : at - last.at < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < SAME_SPOT;
+  if (isDouble && !(repeats && last.repeats)) return true;
+  last = { x, y, at, repeats };
   return false;
 }

@@ -34,7 +34,7 @@ export function Field({ label, error, hint, children }: FieldProps & { children:
   );
 }
 
-/** The frame that every kind of input shares. */
+/** The filled cell that every kind of input shares. */
 export const useInputStyles = themedStyles((palette) => ({
   box: {
     flexDirection: 'row',
@@ -42,13 +42,15 @@ export const useInputStyles = themedStyles((palette) => ({
     gap: space.sm,
     minHeight: touchSize.glove,
     minWidth: 0,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingHorizontal: space.md - 2,
+    paddingVertical: space.xs,
     borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.surface,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: palette.cell,
   },
+  // The border shows the focus, in place of the browser's own ring.
+  focused: { borderColor: palette.accent, outlineStyle: 'solid', outlineWidth: 0 },
   typed: { fontFamily: typeScale.body.fontFamily, fontSize: typeScale.amount.fontSize, color: palette.text },
   figure: { fontFamily: typeScale.figure.fontFamily, fontSize: typeScale.figure.fontSize },
   invalid: { borderColor: palette.danger },

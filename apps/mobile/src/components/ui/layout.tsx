@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme';
 
 interface Props extends ViewProps {
@@ -34,9 +34,13 @@ export function Inline({ gap = 'sm', wrap, top, spread, style, ...props }: Inlin
   );
 }
 
-/** Takes the room that is left in an `Inline`. In a wrapping one it moves down when narrower than `min`. */
+/**
+ * Takes the room that is left in an `Inline`. In a wrapping one it moves down when narrower than `min`,
+ * which grows with the text size.
+ */
 export function Fill({ min = 0, style, ...props }: ViewProps & { min?: number | 'auto' }): ReactElement {
-  return <View {...props} style={[styles.fill, { flexBasis: min }, style]} />;
+  const flexBasis = min && min !== 'auto' ? min * PixelRatio.getFontScale() : min;
+  return <View {...props} style={[styles.fill, { flexBasis }, style]} />;
 }
 
 const gaps = StyleSheet.create(

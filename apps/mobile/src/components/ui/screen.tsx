@@ -91,7 +91,7 @@ export function Screen({
 const useStyles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { minHeight: 76, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md },
   headerWithBack: { paddingLeft: space.xs },
   action: { maxWidth: '55%' },
   body: { flex: 1 },
@@ -102,6 +102,6 @@ const useStyles = themedStyles((palette) => ({
     borderTopColor: palette.divider,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
-    paddingBottom: space.md,
+    paddingBottom: space.sm,
   },
 }));

@@ -128,8 +128,8 @@ const usePillStyles = themedStyles((palette) => ({
     paddingVertical: space.xs,
     borderRadius: radii.xl + space.xs,
     borderWidth: 1,
-    borderColor: palette.divider,
-    backgroundColor: palette.muted,
+    borderColor: 'transparent',
+    backgroundColor: palette.cell,
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.accentTint },
 }));

@@ -7,24 +7,37 @@ import { IconButton } from './button';
 import { DefaultActionScope } from './default-action';
 import { isSecondTap } from './double-tap';
 import { Fill, Inline } from './layout';
+import { useOpenForm } from './open-forms';
 import { Text } from './text';
 
 interface Props {
   title: string;
+  subtitle?: string;
   onClose: () => void;
   /** False when the child is a `List`. The sheet then takes its full height. */
   scroll?: boolean;
   /** False for `Row`s, which bring their own padding. */
   padded?: boolean;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Shown while mounted: from the bottom on a phone, in the middle of a wide screen. */
-export function Sheet({ title, onClose, scroll = true, padded = true, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  scroll = true,
+  padded = true,
+  footer,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
+  useOpenForm();
   return (
     <Modal
       transparent
@@ -43,6 +56,7 @@ export function Sheet({ title, onClose, scroll = true, padded = true, children }
               <Text variant="heading" role="heading" aria-level={2}>
                 {title}
               </Text>
+              {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
             </Fill>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Inline>
@@ -57,6 +71,7 @@ export function Sheet({ title, onClose, scroll = true, padded = true, children }
             ) : (
               children
             )}
+            {footer && <View style={styles.content}>{footer}</View>}
           </DefaultActionScope>
         </View>
         <Pressable
@@ -78,7 +93,7 @@ const useStyles = themedStyles((palette) => ({
     zIndex: 1,
     width: '100%',
     maxWidth: maxWidths.form,
-    maxHeight: '85%',
+    maxHeight: '94%',
     overflow: 'hidden',
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
@@ -88,6 +103,6 @@ const useStyles = themedStyles((palette) => ({
   },
   floating: { borderRadius: radii.xl },
   tall: { height: '85%' },
-  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.sm },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, space, usePalette, type Ground } from '@/theme';
+import { radii, space, touchSize, usePalette, type Ground } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Fill, Inline } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const LOOKS = {
-  secondary: { ground: 'muted', icon: 'information-circle' },
+  secondary: { ground: 'cell', icon: 'information-circle' },
   accent: { ground: 'accentTint', icon: 'checkmark-circle' },
   warning: { ground: 'warningTint', icon: 'warning' },
   danger: { ground: 'dangerTint', icon: 'alert-circle' },
@@ -37,6 +37,8 @@ interface BannerProps extends Props {
   action?: ReactNode;
   /** Makes the whole banner a button. */
   onPress?: () => void;
+  /** Fits two lines into the height of its button. */
+  compact?: boolean;
   testID?: string;
 }
 
@@ -46,16 +48,17 @@ export function Banner({
   icon,
   action,
   onPress,
+  compact,
   testID,
 }: BannerProps): ReactElement {
   const palette = usePalette();
-  const colours = { backgroundColor: palette[LOOKS[tone].ground], borderColor: palette.divider };
+  const colours = { backgroundColor: palette[LOOKS[tone].ground] };
   const style = [styles.banner, Boolean(action) && styles.withAction, colours];
   const content = (
     <>
       <Icon name={icon ?? LOOKS[tone].icon} tone={tone} />
-      <Fill style={styles.message}>
-        <Text>{text}</Text>
+      <Fill style={compact ? styles.compactMessage : styles.message}>
+        <Text variant={compact ? 'caption' : 'body'}>{text}</Text>
       </Fill>
       {onPress ? <Icon name="chevron-forward" size={16} /> : action}
     </>
@@ -82,10 +85,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    minHeight: touchSize.min,
     paddingHorizontal: space.md,
     borderRadius: radii.lg,
-    borderWidth: 1,
   },
   withAction: { paddingRight: 0 },
-  message: { paddingVertical: space.sm + 3 },
+  message: { paddingVertical: space.md },
+  compactMessage: { paddingVertical: 3 },
 });

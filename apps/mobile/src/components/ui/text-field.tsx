@@ -1,14 +1,15 @@
-import type { ReactElement, Ref } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme';
 import { useDefaultAction } from './default-action';
 import { Field, useInputStyles, type FieldProps } from './field';
 
-interface InputProps extends Omit<TextInputProps, 'style'> {
+export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** Large digits, for the main number of a form. */
   figure?: boolean;
+  /** Outlines it, or not, whatever has the focus: for an input that a keypad types into. */
+  chosen?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -18,10 +19,14 @@ export function Input({
   error,
   disabled,
   figure,
+  chosen,
+  onFocus,
+  onBlur,
   ...props
 }: InputProps & Omit<FieldProps, 'hint'>): ReactElement {
   const styles = useInputStyles();
   const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
   const submit = useDefaultAction();
   const savesOnEnter = props.inputMode !== 'search' && !props.multiline;
   return (
@@ -32,12 +37,21 @@ export function Input({
       aria-invalid={Boolean(error)}
       aria-disabled={disabled}
       readOnly={disabled}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
       placeholderTextColor={palette.secondary}
       selectionColor={palette.accent}
       style={[
         styles.box,
         styles.typed,
         figure && styles.figure,
+        (chosen ?? isFocused) && styles.focused,
         Boolean(error) && styles.invalid,
         disabled && styles.disabled,
       ]}
@@ -67,36 +81,6 @@ export function SearchField({
       autoCapitalize="none"
       value={value}
       onChangeText={onChangeText}
-    />
-  );
-}
-
-interface FormTextFieldProps<Values extends FieldValues, Parsed>
-  extends InputProps, Omit<FieldProps, 'error'> {
-  control: Control<Values, unknown, Parsed>;
-  name: FieldPath<Values>;
-  /** Says what is allowed. Shown when the form's schema refuses the value. */
-  rule: string;
-}
-
-export function FormTextField<Values extends FieldValues, Parsed>({
-  control,
-  name,
-  rule,
-  ...props
-}: FormTextFieldProps<Values, Parsed>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={String(value ?? '')}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.invalid ? rule : null}
     />
   );
 }

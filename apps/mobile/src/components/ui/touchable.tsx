@@ -12,20 +12,29 @@ import { spaceKeyProps } from './space-key';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** Counts both halves of a double tap, as a key must for 11. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of every control: large enough for a thumb, and visibly pressed or disabled. */
-export function Touchable({ role = 'button', style, pressedStyle, onPress, ...props }: Props): ReactElement {
+export function Touchable({
+  role = 'button',
+  style,
+  pressedStyle,
+  repeats,
+  onPress,
+  ...props
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       {...props}
       {...(role !== 'button' && !props.disabled && spaceKeyProps(onPress))}
       role={role}
-      onPress={(event?: GestureResponderEvent) => !isSecondTap(event?.nativeEvent) && onPress()}
+      onPress={(event?: GestureResponderEvent) => !isSecondTap(event?.nativeEvent, repeats) && onPress()}
       style={({ pressed }) => [
         styles.base,
         style,
@@ -38,6 +47,6 @@ export function Touchable({ role = 'button', style, pressedStyle, onPress, ...pr
 
 const useStyles = themedStyles((palette) => ({
   base: { minHeight: touchSize.min, minWidth: touchSize.min },
-  pressed: { backgroundColor: palette.pressed },
+  pressed: { backgroundColor: palette.pressed, opacity: 0.6 },
   disabled: { opacity: 0.45 },
 }));

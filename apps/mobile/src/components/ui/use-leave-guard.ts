@@ -3,14 +3,19 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from './dialog';
+import { useOpenForm } from './open-forms';
 import { goBack } from './screen';
 import { useBrowserExits } from './use-browser-exits';
 
-/** Asks before a form with changes is left. Returns the way out that does not ask, for after a save. */
-export function useLeaveGuard(hasChanges: boolean): () => void {
+/**
+ * Asks before a form with changes is left, or lets `ownQuestion` ask and then leave.
+ * Returns the way out that does not ask, for after a save.
+ */
+export function useLeaveGuard(hasChanges: boolean, ownQuestion?: (leave: () => void) => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFinished = useRef(false);
+  useOpenForm(hasChanges);
 
   function finish(leave: () => void): void {
     isFinished.current = true;
@@ -19,6 +24,7 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
 
   function askToLeave(leave: () => void): void {
     if (isFinished.current) return leave();
+    if (ownQuestion) return ownQuestion(() => finish(leave));
     void confirm({
       title: t('common.leaveTitle'),
       confirmLabel: t('common.leave'),

@@ -7,9 +7,11 @@ import { PendingBadge } from '@/features/sync/pending-badge';
 import { dotted, useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
+import { useUnlikeShift } from './use-unlike-shift';
 
 interface Props {
   load: Load;
+  /** Stands in for the vehicle and site, which are otherwise named where they are not the shift's. */
   detail?: string;
 }
 
@@ -18,12 +20,13 @@ export const LoadRow = memo(function LoadRow({ load, detail }: Props): ReactElem
   const wording = useWording();
   const { timeZone } = useMember().company;
   const isRefused = useRecords(({ pending }) => Boolean(pending.get(load.id)?.refusal));
+  const unlikeShift = useUnlikeShift(load, load.shiftId);
   return (
     <Row
       testID="load-row"
       lead={format.time(load.at, timeZone)}
       title={wording.name('material', load.materialId)}
-      detail={dotted(wording.movement(load), detail, load.note)}
+      detail={dotted(wording.movement(load), detail ?? unlikeShift, load.ticket, load.note)}
       value={format.quantity(load.quantity, load.unit)}
       marks={isRefused && <PendingBadge recordId={load.id} />}
       onPress={() => router.push(`/load/${load.id}`)}

@@ -1,46 +1,57 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, Field, OptionSheet } from '@/components/ui';
+import { Button, Chips, Field, Fill, OptionSheet } from '@/components/ui';
 import { EmptyRegister } from '@/features/pickers/empty-register';
-import { pickableOptions } from '@/features/pickers/register-options';
+import { isActive, pickableOptions } from '@/features/pickers/register-options';
 import { useRecords } from '@/store/records';
 import { recentMaterialIds } from './recent-loads';
 
-const CHIPS_SHOWN = 4;
+const CELLS_SHOWN = 4;
 
 interface Props {
   value: string | null;
   onChange: (id: string) => void;
+  mayPick: (id: string) => boolean;
   error?: string | null;
   disabled?: boolean;
 }
 
-/** The recent materials in place, and the rest one tap away. */
-export function MaterialField({ error, ...choice }: Props): ReactElement {
+/** The user's own materials in place, and the rest one tap away. A register that fits is shown whole. */
+export function MaterialField({ error, mayPick, ...choice }: Props): ReactElement {
   const { t } = useTranslation();
   const materials = useRecords((state) => state.materials);
-  const loads = useRecords((state) => state.loads);
+  const recentIds = recentMaterialIds(useRecords((state) => state.loads));
   const [isListOpen, setListOpen] = useState(false);
   const label = t('entities.material');
-  const options = pickableOptions(materials, { recentIds: recentMaterialIds(loads), keepId: choice.value });
-  const chips = options.filter((option, index) => index < CHIPS_SHOWN || option.value === choice.value);
+
+  const options = pickableOptions(materials, { recentIds, mayPick, archivedMark: t('common.archived') });
+  const chosen = options.filter(({ value }) => value === choice.value);
+  const active = options.filter(({ value }) => isActive(materials.get(value)));
+  const isShort = active.length <= CELLS_SHOWN;
+  const own = active.filter(({ value }) => recentIds.includes(value)).slice(0, CELLS_SHOWN - 1);
+  const lead = isShort ? active : own;
+  const chips = chosen.every((option) => lead.includes(option))
+    ? lead
+    : [...lead.slice(0, CELLS_SHOWN - 2), ...chosen];
 
   return (
     <Field label={label} error={error}>
       {options.length === 0 ? (
         <EmptyRegister entity="material" />
       ) : (
-        <Chips {...choice} label={label} options={chips} />
-      )}
-      {chips.length < options.length && (
-        <Button
-          kind="plain"
-          size="small"
-          icon="search"
-          label={t('load.allMaterials')}
-          disabled={choice.disabled}
-          onPress={() => setListOpen(true)}
-        />
+        <Chips {...choice} label={label} options={chips}>
+          {chips.length < options.length && (
+            <Fill min="auto">
+              <Button
+                kind="secondary"
+                icon="search"
+                label={t('load.allMaterials')}
+                disabled={choice.disabled}
+                onPress={() => setListOpen(true)}
+              />
+            </Fill>
+          )}
+        </Chips>
       )}
       {isListOpen && (
         <OptionSheet {...choice} label={label} options={options} onClose={() => setListOpen(false)} />

@@ -1,113 +1,107 @@
+import { isOutsideShift, shiftCovering, stretchSpanOf } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, ErrorBanner, Fill, goBack, Inline, Screen, signal } from '@/components/ui';
-import { RecentTimeField } from '@/features/time/recent-time-field';
-import { firstActiveId, onlyActiveId } from '@/features/pickers/register-options';
-
-import { useWording } from '@/features/wording/use-wording';
-import { isOutsideShift } from '@/features/shifts/shift-times';
+import { Button, ErrorBanner, Fill, goBack, Inline, Screen } from '@/components/ui';
+import { onlyActiveId } from '@/features/pickers/register-options';
 import type { OpenShiftProps } from '@/features/shifts/with-open-shift';
+import { RecentTimeField } from '@/features/time/recent-time-field';
+import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
-import { useRecords } from '@/store/records';
+import { findRecord, useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
-import { repeatOf, type LoadDraft } from './load-draft';
+import { usualVehicleId } from './hauls';
+import { useKeptDraft } from './kept-draft';
+import { BLANK_FIELDS, repeatOf, type LoadDraft } from './load-draft';
 import { LoadFields } from './load-fields';
-import { logLoad } from './log-load';
+import { useLogLoad } from './log-load';
 import { SavedLine } from './saved-line';
 import { useDoubleTapGuard } from './use-double-tap-guard';
-import { useKeptDraft } from './use-kept-draft';
 import { useLoadCheck } from './use-load-check';
+import { useMayPick } from './use-may-pick';
+import { useUnsavedLoadGuard } from './use-unsaved-load-guard';
 
 export function NewLoadScreen({ shift, action }: OpenShiftProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
-
+  const logLoad = useLogLoad(shift);
+  const mayPick = useMayPick();
   const isFirstTap = useDoubleTapGuard();
   const { defaultUnit, timeZone } = useMember().company;
-  const sites = useRecords((state) => state.sites);
   const vehicles = useRecords((state) => state.vehicles);
-  const materials = useRecords((state) => state.materials);
+  const shifts = useRecords((state) => state.shifts);
   const loads = useRecords((state) => state.loads);
-  const { entered, isStarted, enter, clear } = useKeptDraft(shift.id);
+  const { entered, isStarted, enter, keep, clear } = useKeptDraft(shift.id);
 
   const [last] = loads;
-  const previous = entered.materialId
-    ? loads.find((load) => load.materialId === entered.materialId)
-    : undefined;
-  const filled: LoadDraft = {
-    vehicleId: null,
-    materialId: null,
-    quantity: '',
-    unit: defaultUnit,
-    direction: (previous ?? last)?.direction ?? 'in',
-    otherSiteId: null,
-    note: '',
-    at: null,
-    ...entered,
-  };
-  // A repeat or a kept draft may name something that has been archived since.
-  const vehicleIds = [filled.vehicleId, shift.vehicleId, last?.vehicleId];
+  const at = entered.at ?? null;
+  const joined = (at !== null && shiftCovering(shifts, at)) || shift;
   const draft: LoadDraft = {
-    ...filled,
-    vehicleId: firstActiveId(vehicles, vehicleIds) ?? onlyActiveId(vehicles),
-    materialId: firstActiveId(materials, [filled.materialId]),
-    otherSiteId: firstActiveId(sites, [filled.otherSiteId]),
+    ...BLANK_FIELDS,
+    unit: defaultUnit,
+    direction: last?.direction ?? 'in',
+    ...entered,
+    at,
+    siteId: entered.siteId ?? joined.siteId,
+    vehicleId: entered.vehicleId ?? usualVehicleId(joined, loads) ?? onlyActiveId(vehicles),
   };
-  const check = useLoadCheck(draft);
+  const check = useLoadCheck(draft, mayPick);
 
-  async function save(): Promise<void> {
-    const values = await check.accept();
-    if (!values) return;
-    await logLoad(shift, { ...values, at: draft.at });
+  async function save(): Promise<boolean> {
+    const values = await check.accept(loads);
+    if (!values) return false;
+    await logLoad({ ...values, at, shiftId: joined.id });
     clear();
     Keyboard.dismiss();
-    signal('saved', t('load.saved', { load: wording.load(values) }));
+    return true;
   }
+  useUnsavedLoadGuard(isStarted, action, { save, keep, discard: clear });
 
   // The second half of a double tap would meet the cleared form and complain about it.
   function pressSave(): void {
     if (isFirstTap() || isStarted) action.run(save);
   }
 
+  function timeHint(): string | null {
+    if (joined.id !== shift.id) return t('load.joinsShift', { span: wording.span(joined) });
+    return at !== null && isOutsideShift(at, shift) ? t('load.outsideShift') : null;
+  }
+
   const error = action.error ?? check.summary;
   return (
     <Screen
       title={t('load.new')}
-      subtitle={wording.name('site', shift.siteId)}
       action={<Button kind="secondary" size="pill" label={t('common.done')} onPress={goBack} />}
       footer={
         <>
           <ErrorBanner error={error} />
           {!error && !isStarted && <SavedLine shiftId={shift.id} />}
-          <Inline>
+          <Inline wrap>
             {last && (
-              <Fill>
+              <Fill min={110}>
                 <Button
                   kind="secondary"
                   label={t('load.repeatLast')}
-                  onPress={() => enter(repeatOf(last, shift, format))}
+                  onPress={() => enter(repeatOf(last, findRecord('shift', last.shiftId), shift, format))}
                 />
               </Fill>
             )}
-            <Fill>
-              <Button
-                label={dotted(t('common.save'), draft.at && format.time(draft.at, timeZone))}
-                onPress={pressSave}
-              />
+            <Fill min={110}>
+              <Button label={dotted(t('common.save'), at && format.time(at, timeZone))} onPress={pressSave} />
             </Fill>
           </Inline>
         </>
       }
     >
-      <LoadFields draft={draft} problems={check.problems} onChange={enter} previous={previous}>
+      <LoadFields draft={draft} problems={check.problems} mayPick={mayPick} onChange={enter} earlier={loads}>
         <RecentTimeField
           label={t('load.time')}
-          value={draft.at}
-          hint={draft.at && isOutsideShift(draft.at, shift) ? t('load.outsideShift') : null}
+          value={at}
+          purpose={{ kind: 'load', stretch: stretchSpanOf(shifts, shift) }}
+          hint={timeHint()}
           error={check.problems.at && t('refusals.too_far_ahead')}
-          onChange={(at) => enter({ at })}
+          onChange={(time) => enter({ at: time })}
         />
       </LoadFields>
     </Screen>

@@ -1,3 +1,4 @@
+import type { Load } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,18 +9,16 @@ import { dotted, useFormat } from '@/i18n/format';
 import { findRecord, useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
 import { undoLoad, useLastLogged } from './log-load';
+import { useUnlikeShift } from './use-unlike-shift';
 
-/** Confirms the latest save in this shift, and offers to take it back. */
-export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
+function Line({ load }: { load: Load }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
   const { timeZone } = useMember().company;
   const action = useAction();
-  const logged = useLastLogged((state) => (state.load?.shiftId === shiftId ? state.load : null));
-  // It may have been corrected or deleted since.
-  const load = useRecords(() => logged && findRecord('load', logged.id));
-  const undo = load && !load.deleted && (
+  const unlikeShift = useUnlikeShift(load, load.shiftId);
+  const undo = !load.deleted && (
     <Button
       kind="plain"
       size="small"
@@ -28,23 +27,31 @@ export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
     />
   );
   return (
-    <View aria-live="polite">
-      {load && (
-        <Banner
-          testID="saved-line"
-          tone={load.deleted ? 'secondary' : 'accent'}
-          icon={load.deleted ? 'arrow-undo' : undefined}
-          text={t(load.deleted ? 'load.undone' : 'load.saved', {
-            // The time tells one save from the next just like it, for the eye and for a screen reader.
-            load: dotted(
-              `${format.quantity(load.quantity, load.unit)} ${wording.name('material', load.materialId)}`,
-              format.time(load.at, timeZone),
-            ),
-          })}
-          action={undo}
-        />
-      )}
+    <>
+      <Banner
+        compact
+        testID="saved-line"
+        tone={load.deleted ? 'secondary' : 'accent'}
+        icon={load.deleted ? 'arrow-undo' : undefined}
+        text={t(load.deleted ? 'load.undone' : 'load.saved', {
+          // The time tells one save from the next just like it, for the eye and for a screen reader.
+          load: dotted(
+            `${format.quantity(load.quantity, load.unit)} ${wording.name('material', load.materialId)}`,
+            unlikeShift,
+            format.time(load.at, timeZone),
+          ),
+        })}
+        action={undo}
+      />
       <ErrorBanner error={action.error} />
-    </View>
+    </>
   );
+}
+
+/** Confirms the latest save from this shift's screens, and offers to take it back. */
+export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
+  const logged = useLastLogged(({ load, shownOn }) => (shownOn === shiftId ? load : null));
+  // It may have been corrected or deleted since.
+  const load = useRecords(() => logged && (findRecord('load', logged.id) ?? logged));
+  return <View aria-live="polite">{load && <Line load={load} />}</View>;
 }

@@ -12,7 +12,9 @@ interface Props {
   onChange: (id: string) => void;
   /** Makes the field optional. */
   onClear?: () => void;
-  recentIds?: readonly string[];
+  recentIds?: readonly (string | null)[];
+  /** Unless given: the active items, and the present value. */
+  mayPick?: (id: string) => boolean;
   error?: string | null;
   disabled?: boolean;
 }
@@ -23,6 +25,7 @@ export function RegisterField({
   onChange,
   onClear,
   recentIds,
+  mayPick,
   ...field
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +35,15 @@ export function RegisterField({
     <SelectField
       {...field}
       label={label ?? t(`entities.${entity}`)}
-      options={[...none, ...pickableOptions(register, { recentIds, keepId: field.value })]}
+      options={[
+        ...none,
+        ...pickableOptions(register, {
+          recentIds,
+          mayPick,
+          keepId: field.value,
+          archivedMark: t('common.archived'),
+        }),
+      ]}
       onChange={(id) => (id === null ? onClear?.() : onChange(id))}
     />
   );

@@ -36,19 +36,25 @@ interface Offer {
   recentIds?: readonly (string | null)[];
   /** What the record being edited already has. It stays in the list even when archived. */
   keepId?: string | null;
+  /** Decides which items are listed, in place of their status and `keepId`. */
+  mayPick?: (id: string) => boolean;
+  /** The detail of an archived item. */
+  archivedMark?: string;
 }
 
-/** The items that can be picked: recent ones first, then the rest by name. */
+/** The items that can be picked: recent ones first, then the rest by name, and archived ones last. */
 export function pickableOptions(
   register: ReadonlyMap<string, RegisterItem>,
-  { recentIds = [], keepId }: Offer = {},
+  { recentIds = [], keepId, mayPick, archivedMark }: Offer = {},
 ): Option<string>[] {
   const recent = [...new Set(recentIds)];
   const rank = ({ id }: RegisterItem): number => (recent.includes(id) ? recent.indexOf(id) : recent.length);
   return [...register.values()]
-    .filter((item) => isActive(item) || item.id === keepId)
-    .sort((a, b) => rank(a) - rank(b) || byName(a, b))
-    .map(toOption);
+    .filter((item) => mayPick?.(item.id) ?? (isActive(item) || item.id === keepId))
+    .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || rank(a) - rank(b) || byName(a, b))
+    .map((item) =>
+      isActive(item) || !archivedMark ? toOption(item) : { ...toOption(item), detail: archivedMark },
+    );
 }
 
 type Register = ReadonlyMap<string, RegisterItem>;

@@ -2,19 +2,78 @@ import type { Shift } from '@earthworks/shared';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner } from '@/components/ui';
-import { RecentTiles } from '@/features/loads/recent-tiles';
+import { Button, ErrorBanner, Fill, Inline, Sheet, signal } from '@/components/ui';
+import { errorText } from '@/features/actions/error-text';
+import { HaulTile } from '@/features/loads/haul-tile';
+import { tileKey, type Haul } from '@/features/loads/hauls';
+import { useHasDraft } from '@/features/loads/kept-draft';
+import { KeypadSheet } from '@/features/loads/keypad-sheet';
+import { useLogLoad } from '@/features/loads/log-load';
 import { SavedLine } from '@/features/loads/saved-line';
+import { TileGrid } from '@/features/loads/tile-grid';
+import { useTiles } from '@/features/loads/use-tiles';
 
 /** Messages go above the tiles, which sit on the bottom edge and so never move for them. */
 export function LoadControls({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
+  const logLoad = useLogLoad(shift);
+  const hasDraft = useHasDraft(shift.id);
+  const { places, rest } = useTiles(shift);
   const [error, setError] = useState<string | null>(null);
+  // The other tiles, or the keypad for a haul.
+  const [sheet, setSheet] = useState<'rest' | Haul | null>(null);
+  const closeSheet = (): void => setSheet(null);
+
+  function save(haul: Haul, quantity: number): void {
+    setSheet(null);
+    setError(null);
+    logLoad({ ...haul, quantity, ticket: null, note: '' }).catch((cause: unknown) => {
+      setError(errorText(t, cause));
+      signal('failed', errorText(t, cause));
+    });
+  }
+
+  function weigh(haul: Haul): void {
+    setError(null);
+    setSheet(haul);
+  }
+
+  function openForm(): void {
+    setError(null);
+    router.push('/load/new');
+  }
+
   return (
     <>
       {error ? <ErrorBanner error={error} /> : <SavedLine shiftId={shift.id} />}
-      <RecentTiles shift={shift} onOutcome={setError} />
-      <Button icon="add" label={t('load.new')} onPress={() => router.push('/load/new')} />
+      <TileGrid shiftId={shift.id} places={places} onSave={save} onWeigh={weigh} />
+      <Inline>
+        <Fill>
+          <Button
+            kind="secondary"
+            icon={hasDraft ? 'create-outline' : 'add'}
+            label={t(hasDraft ? 'load.draftKept' : 'load.new')}
+            onPress={openForm}
+          />
+        </Fill>
+        {rest.length > 0 && (
+          <Button
+            kind="secondary"
+            label={t('load.moreTiles', { more: rest.length })}
+            onPress={() => setSheet('rest')}
+          />
+        )}
+      </Inline>
+      {sheet === 'rest' && (
+        <Sheet title={t('load.otherHauls')} onClose={closeSheet}>
+          <Inline wrap>
+            {rest.map((tile) => (
+              <HaulTile key={tileKey(tile)} {...tile} shiftId={shift.id} onSave={save} onWeigh={weigh} />
+            ))}
+          </Inline>
+        </Sheet>
+      )}
+      {sheet !== null && sheet !== 'rest' && <KeypadSheet shift={shift} haul={sheet} onClose={closeSheet} />}
     </>
   );
 }
