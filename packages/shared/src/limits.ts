@@ -8,6 +8,7 @@ export const DEVICE_HISTORY_DAYS = 35;
 export const MAX_BODY_BYTES = 1024 * 1024;
 export const MAX_WRITES_PER_CALL = 500;
 export const MAX_REPLACED_WRITES = 20;
+export const MAX_EDITS_PER_WRITE = 20;
 export const MAX_POINTS_PER_CALL = 1000;
 export const DEFAULT_PAGE_SIZE = 100;
 export const MAX_PAGE_SIZE = 1000;

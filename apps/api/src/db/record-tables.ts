@@ -1,4 +1,11 @@
-import { ENTITIES, recordSchemas, type Entity, type Records } from '@earthworks/shared';
+import {
+  ENTITIES,
+  MAX_SHIFT_HOURS,
+  recordSchemas,
+  syncedSchemas,
+  type Entity,
+  type Records,
+} from '@earthworks/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Database } from './database';
 import { rowJson, uuidArray } from './json-rows';
@@ -12,13 +19,17 @@ export const RECORD_TABLES = {
   load: loads,
 } as const;
 
+const jsonOf = (schemas: Record<Entity, { shape: object }>): Record<Entity, SQL> =>
+  Object.fromEntries(
+    ENTITIES.map((entity) => [entity, rowJson(RECORD_TABLES[entity], Object.keys(schemas[entity].shape))]),
+  ) as Record<Entity, SQL>;
+
 /** The current row of an entity's table, as the record that the API returns. */
-export const RECORD_JSON = Object.fromEntries(
-  ENTITIES.map((entity) => [
-    entity,
-    rowJson(RECORD_TABLES[entity], Object.keys(recordSchemas[entity].shape)),
-  ]),
-) as Record<Entity, SQL>;
+export const RECORD_JSON = jsonOf(recordSchemas);
+/** The same with its trail, as devices sync it. */
+export const SYNCED_JSON = jsonOf(syncedSchemas);
+
+export const LONGEST_SHIFT = sql.raw(`interval '${MAX_SHIFT_HOURS} hours'`);
 
 /** Written out rather than passed as parameters, so that it matches the partial index. */
 export const IS_OPEN_SHIFT = sql`(${shifts.state} = 'open' and not ${shifts.deleted})`;
@@ -27,9 +38,14 @@ export const IS_OPEN_SHIFT = sql`(${shifts.state} = 'open' and not ${shifts.dele
  * A query for a company's records by id. `offset 0` keeps the company out of the index choice:
  * with stale statistics the planner would otherwise scan the whole company for every id.
  */
-export function recordsById(entity: Entity, companyId: string, ids: Iterable<string>): SQL {
+export function recordsById(
+  entity: Entity,
+  companyId: string,
+  ids: Iterable<string>,
+  json = RECORD_JSON,
+): SQL {
   const table = RECORD_TABLES[entity];
-  return sql`select ${RECORD_JSON[entity]} as record
+  return sql`select ${json[entity]} as record
     from unnest(${uuidArray(ids)}) as wanted(id),
       lateral (select * from ${table} where id = wanted.id offset 0) as ${table}
     where ${table.companyId} = ${companyId}`;

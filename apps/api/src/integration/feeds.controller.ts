@@ -3,8 +3,6 @@ import {
   pageQuerySchema,
   recordSchemas,
   REGISTER_ENTITIES,
-  shiftRowSchema,
-  workedOn,
   type Change,
   type ChangesPage,
   type Entity,
@@ -26,9 +24,7 @@ const feedRoute = { access: 'key', input: pageQuerySchema } as const;
 /** A key cannot read the team, so an entry carries its person's name. */
 function toExported({ entity, record }: Change, names: Map<string, string>): object {
   if (entity !== 'shift' && entity !== 'load') return { entity, ...record };
-  const entry = { ...record, displayName: names.get(record.userId) ?? '' };
-  if (entity === 'load') return entry;
-  return { ...entry, hours: null, minutes: null, ...(record.deleted ? null : workedOn(record)) };
+  return { ...record, displayName: names.get(record.userId) ?? '' };
 }
 
 @Controller()
@@ -47,7 +43,7 @@ export class FeedsController {
   @Route('GET /integration/shifts', {
     ...feedRoute,
     summary: 'Shifts in the order of their last change, deleted ones too',
-    reply: pageOf(shiftRowSchema.omit({ overlapping: true }).extend(named)),
+    reply: pageOf(recordSchemas.shift.extend(named)),
   })
   followShifts(@Caller() holder: KeyHolder, @Input() query: FeedQuery): Promise<RecordsPage> {
     return this.follow(holder, ['shift'], query);

@@ -1,12 +1,10 @@
 import {
-  isTooFarAhead,
-  isUsableFix,
+  decidePoints,
   minutesBetween,
   routeDistanceM,
   toInstant,
   type LocationPoint,
   type PointsReply,
-  type Shift,
   type ShiftRoute,
 } from '@earthworks/shared';
 import { Inject, Injectable } from '@nestjs/common';
@@ -17,13 +15,8 @@ import { DATABASE, type Database } from '../db/database';
 import { insertRows } from '../db/json-rows';
 import { readRecords } from '../db/record-tables';
 import { points } from '../db/schema';
-import { forbidden } from '../http/api-error';
+import { ApiError } from '../http/api-error';
 import { readEntry } from '../reports/entry-filter';
-
-function belongsTo(shift: Shift | undefined, { at }: LocationPoint, now: number): boolean {
-  if (!shift?.tracking || shift.deleted || at < shift.startAt) return false;
-  return shift.endAt === null ? !isTooFarAhead(at, now) : at <= shift.endAt;
-}
 
 @Injectable()
 export class PointsService {
@@ -33,16 +26,12 @@ export class PointsService {
   add({ user, company: { id: companyId } }: Member, sent: LocationPoint[]): Promise<PointsReply> {
     return withCompanyLock(this.db, { companyId }, async (tx, { trackingPolicy }) => {
       const shifts = await readRecords(tx, 'shift', companyId, new Set(sent.map(({ shiftId }) => shiftId)));
-      if (shifts.some(({ userId }) => userId !== user.id))
-        throw forbidden('Points go only on your own shifts.');
-
       const shiftsById = new Map(shifts.map((shift) => [shift.id, shift]));
-      const now = Date.now();
-      const kept = (trackingPolicy === 'off' ? [] : sent)
-        .filter(isUsableFix)
-        .filter((point) => belongsTo(shiftsById.get(point.shiftId), point, now))
-        .map((point) => ({ ...point, companyId }));
-      await tx.execute(sql`${insertRows(points, kept)} on conflict do nothing`);
+      const context = { senderId: user.id, trackingPolicy, now: Date.now() };
+      const { kept, refusal } = decidePoints(sent, shiftsById, context);
+      if (refusal) throw new ApiError(refusal.status, refusal.error);
+      const rows = kept.map((point) => ({ ...point, companyId }));
+      await tx.execute(sql`${insertRows(points, rows)} on conflict do nothing`);
       return { accepted: kept.length, dropped: sent.length - kept.length };
     });
   }

@@ -1,10 +1,13 @@
 import {
   ENTITIES,
+  isEntry,
   toInstant,
-  workedOn,
-  type AppliedWrites,
+  type CountedShift,
   type Entity,
-  type Records,
+  type EntryEntity,
+  type LogRow,
+  type RecordMaps,
+  type Synced,
 } from '@earthworks/shared';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
@@ -12,10 +15,24 @@ import type { Database } from '../db/database';
 import { insertRows } from '../db/json-rows';
 import { RECORD_TABLES } from '../db/record-tables';
 import { points, writeLog } from '../db/schema';
+import { storeRecounts } from './stretch-hours';
 
-function toRow(record: Records[Entity], change: number): Record<string, unknown> {
-  const worked = 'state' in record && !record.deleted ? workedOn(record) : null;
-  return { change, ...record, ...worked };
+/** Lets the feed find what foremen have written of other people's entries. */
+function correctedAt({ userId, trail }: Synced[EntryEntity]): string | undefined {
+  const byOthers = Object.entries(trail?.writers ?? {}).filter(([writerId]) => writerId !== userId);
+  return byOthers
+    .map(([, at]) => at)
+    .sort()
+    .at(-1);
+}
+
+function toRow(entity: Entity, record: Synced[Entity], change: number): Record<string, unknown> {
+  const isCorrectable = record.trail !== null && isEntry(entity);
+  return {
+    change,
+    ...record,
+    correctedAt: isCorrectable ? correctedAt(record as Synced[EntryEntity]) : undefined,
+  };
 }
 
 function upsert(table: PgTable, rows: Record<string, unknown>[]): SQL {
@@ -30,23 +47,40 @@ const DROP_STRAY_POINTS = sql`delete from ${points} using stored_shift shift
   where ${points.shiftId} = shift.id and ${points.companyId} = shift.company_id
     and (shift.deleted or ${points.at} < shift.start_at or ${points.at} > shift.end_at)`;
 
-/** Stores the changed records and the log in one statement, numbering changes upwards from `firstChange`. */
+interface Commit {
+  companyId: string;
+  now: number;
+  /** The numbers from one to the other are free for the changed records. */
+  firstChange: number;
+  lastChange: number;
+  changed: RecordMaps;
+  /** Shifts with new figures, changed by these writes or not. */
+  recounted: ReadonlyMap<string, CountedShift>;
+}
+
+/** Stores the changed records and the log in one statement. */
 export async function storeWrites(
   tx: Database,
-  calls: (AppliedWrites & { userId: string })[],
-  { companyId, now, firstChange }: { companyId: string; now: number; firstChange: number },
+  calls: { userId: string; logRows: LogRow[] }[],
+  { companyId, now, firstChange, lastChange, changed, recounted }: Commit,
 ): Promise<void> {
   const receivedAt = toInstant(now);
-  const logRows = calls.flatMap(({ userId, logEntries }) =>
-    logEntries.map((entry) => ({ companyId, userId, receivedAt, ...entry })),
+  const logRows = calls.flatMap(({ userId, logRows: own }) =>
+    own.map((row) => ({ companyId, userId, receivedAt, earlier: null, ...row })),
   );
   if (logRows.length === 0) return;
 
   let change = firstChange;
   const steps: SQL[] = [];
   for (const entity of ENTITIES) {
-    const latest = new Map(calls.flatMap(({ changed }): [string, Records[Entity]][] => [...changed[entity]]));
-    const rows = [...latest.values()].map((record) => toRow(record, change++));
+    const rows = [...changed[entity].values()].map((record) => {
+      const counted = entity === 'shift' ? recounted.get(record.id) : undefined;
+      return toRow(
+        entity,
+        counted ? { ...record, hours: counted.hours, minutes: counted.minutes } : record,
+        change++,
+      );
+    });
     if (rows.length === 0) continue;
     const stored = upsert(RECORD_TABLES[entity], rows);
     steps.push(
@@ -55,6 +89,9 @@ export async function storeWrites(
         : sql`${sql.identifier(`stored_${entity}`)} as (${stored})`,
     );
   }
+
+  const neighbours = [...recounted.values()].filter(({ id }) => !changed.shift.has(id));
+  if (neighbours.length > 0) steps.push(storeRecounts(companyId, neighbours, lastChange));
 
   const logged = insertRows(writeLog, logRows);
   await tx.execute(steps.length > 0 ? sql`with ${sql.join(steps, sql`, `)} ${logged}` : logged);

@@ -1,43 +1,27 @@
 import {
-  addDays,
   changesPageSchema,
-  dayOf,
-  DEVICE_HISTORY_DAYS,
-  pageQuerySchema,
-  REGISTER_ENTITIES,
+  changesQuerySchema,
   registersSchema,
-  startOfDay,
   syncReplySchema,
   syncRequestSchema,
+  toInstant,
+  versionsSchemas,
   type ChangesPage,
   type Registers,
   type UncheckedWrite,
+  type Version,
   type WriteResult,
 } from '@earthworks/shared';
 import { Controller, Inject } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import type { z } from 'zod';
 import { Caller, type Member } from '../auth/caller';
 import { DATABASE, type Database } from '../db/database';
-import { IS_OPEN_SHIFT } from '../db/record-tables';
-import { Input, Route } from '../http/route';
-import { readFeed, type Feed, type FeedQuery } from './change-feed';
+import { Input, PathId, Route } from '../http/route';
+import { readFeed } from './change-feed';
+import { deviceFeed } from './device-feed';
 import { readRegisters } from './registers';
 import { SyncService } from './sync.service';
-
-function deviceFeed({ user, company }: Member): Feed {
-  const own = sql`user_id = ${user.id}`;
-  const firstDay = addDays(dayOf(Date.now(), company.timeZone), -DEVICE_HISTORY_DAYS);
-  return {
-    companyId: company.id,
-    name: user.id,
-    floor: startOfDay(firstDay, company.timeZone),
-    sources: [
-      ...REGISTER_ENTITIES.map((entity) => ({ entity })),
-      { entity: 'shift', where: own, backlog: (floor) => sql`(start_at >= ${floor} or ${IS_OPEN_SHIFT})` },
-      { entity: 'load', where: own, backlog: (floor) => sql`at >= ${floor}` },
-    ],
-  };
-}
+import { readVersions } from './versions';
 
 @Controller()
 export class SyncController {
@@ -62,11 +46,39 @@ export class SyncController {
   @Route('GET /changes', {
     summary: 'Changes to the registers and to the caller’s own shifts and loads',
     access: 'worker',
-    input: pageQuerySchema,
+    input: changesQuerySchema,
     reply: changesPageSchema,
   })
-  listChanges(@Caller() member: Member, @Input() query: FeedQuery): Promise<ChangesPage> {
-    return readFeed(this.db, deviceFeed(member), query);
+  async listChanges(
+    @Caller() member: Member,
+    @Input() query: z.output<typeof changesQuerySchema>,
+  ): Promise<ChangesPage> {
+    const page = await readFeed(this.db, deviceFeed(member, query.include === 'written'), query);
+    return { ...page, serverTime: toInstant(Date.now()) };
+  }
+
+  @Route('GET /loads/:id/versions', {
+    summary: 'A load’s versions, newest first',
+    access: 'worker',
+    reply: versionsSchemas.load,
+  })
+  async listLoadVersions(
+    @Caller() member: Member,
+    @PathId() id: string,
+  ): Promise<{ versions: Version<'load'>[] }> {
+    return { versions: await readVersions(this.db, member, 'load', id) };
+  }
+
+  @Route('GET /shifts/:id/versions', {
+    summary: 'A shift’s versions, newest first',
+    access: 'worker',
+    reply: versionsSchemas.shift,
+  })
+  async listShiftVersions(
+    @Caller() member: Member,
+    @PathId() id: string,
+  ): Promise<{ versions: Version<'shift'>[] }> {
+    return { versions: await readVersions(this.db, member, 'shift', id) };
   }
 
   @Route('GET /registers', {

@@ -1,18 +1,21 @@
 import {
   applyWrites,
   checkWrite,
+  emptyRecordMaps,
   lookupsFor,
+  withCountedHours,
   type CheckedWrite,
   type UncheckedWrite,
   type WriteResult,
 } from '@earthworks/shared';
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Member } from '../auth/caller';
 import { withCompanyLock } from '../db/company-lock';
 import { DATABASE, type Database } from '../db/database';
 import { BatchQueue } from './batch-queue';
 import { readLedgers } from './read-ledgers';
 import { storeWrites } from './store-writes';
+import { countUncountedShifts, recountAround } from './stretch-hours';
 
 const MAX_CALLS_PER_COMMIT = 8;
 
@@ -22,13 +25,17 @@ interface Call {
 }
 
 @Injectable()
-export class SyncService {
+export class SyncService implements OnModuleInit {
   // A company's calls have to take turns anyway, so those that are waiting share one commit.
   private readonly queue = new BatchQueue<Call, WriteResult[]>(MAX_CALLS_PER_COMMIT, (companyId, calls) =>
     this.commit(companyId, calls),
   );
 
   constructor(@Inject(DATABASE) private readonly db: Database) {}
+
+  onModuleInit(): Promise<void> {
+    return countUncountedShifts(this.db);
+  }
 
   /** Resolves only after the commit. Every rule is in the shared `applyWrites`. */
   apply({ user, company }: Member, writes: UncheckedWrite[]): Promise<WriteResult[]> {
@@ -42,14 +49,19 @@ export class SyncService {
     const lookups = lookupsFor(writes);
 
     return withCompanyLock(this.db, { companyId, changes: writes.length }, async (tx, company) => {
-      const ledgerOf = await readLedgers(tx, companyId, lookups);
+      const { records, ledgerOf } = await readLedgers(tx, companyId, lookups);
+      const shiftsBefore = new Map(records.shift);
       const now = Date.now();
+      const changed = emptyRecordMaps();
       const decided = calls.map(({ writer, checked }) => ({
         userId: writer.id,
-        ...applyWrites(checked, ledgerOf(writer.id), { writer, company, now }),
+        ...applyWrites(checked, ledgerOf(writer.id), { writer, company, now }, changed),
       }));
-      await storeWrites(tx, decided, { companyId, now, firstChange: company.lastChange - writes.length + 1 });
-      return decided.map(({ results }) => results);
+      const recounted = await recountAround(tx, companyId, shiftsBefore, changed.shift.values());
+      const { lastChange } = company;
+      const firstChange = lastChange - writes.length + 1;
+      await storeWrites(tx, decided, { companyId, now, firstChange, lastChange, changed, recounted });
+      return decided.map(({ results }) => withCountedHours(results, recounted));
     });
   }
 }

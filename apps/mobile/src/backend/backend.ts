@@ -1,7 +1,9 @@
 import type {
   ChangesPage,
+  ChangesQuery,
   Company,
   CompanyPatch,
+  EntryEntity,
   IntegrationKey,
   Invitation,
   IssuedKey,
@@ -10,7 +12,6 @@ import type {
   LocationPoint,
   MemberPatch,
   NewCompany,
-  PageQuery,
   PointsReply,
   Profile,
   ProfilePatch,
@@ -23,6 +24,7 @@ import type {
   Summary,
   SummaryQuery,
   User,
+  Version,
   Write,
   WriteResult,
 } from '@earthworks/shared';
@@ -54,9 +56,9 @@ export interface CoreBackend {
   invite: (input: InvitationInput) => Promise<User>;
   updateMember: (id: string, patch: MemberPatch) => Promise<User>;
   getRegisters: () => Promise<Registers>;
-  /** One result for each write, in the same order. */
+  /** One result for each write, in the same order, but none where the app is too old to read it. */
   sync: (writes: readonly Write[]) => Promise<WriteResult[]>;
-  getChanges: (query: PageQuery) => Promise<ChangesPage>;
+  getChanges: (query: ChangesQuery) => Promise<ChangesPage>;
   sendPoints: (points: readonly LocationPoint[]) => Promise<PointsReply>;
   searchLoads: (query: LoadsQuery) => Promise<LoadsPage>;
   searchShifts: (query: ShiftsQuery) => Promise<ShiftsPage>;
@@ -66,6 +68,8 @@ export interface CoreBackend {
 
 /** With the office's reports and administration, which the stand-in leaves out. */
 export interface Backend extends CoreBackend {
+  /** Newest first. */
+  getVersions: <E extends EntryEntity>(entity: E, id: string) => Promise<Version<E>[]>;
   getSummary: (query: SummaryQuery) => Promise<Summary>;
   /** With its byte order mark. */
   loadsCsv: (query: LoadsQuery) => Promise<string>;

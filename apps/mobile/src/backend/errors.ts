@@ -28,3 +28,8 @@ export class ServerFault extends NetworkError {
     this.code = code;
   }
 }
+
+/** The server answered with something that only a later release of the app can read. */
+export class AppTooOld extends Error {
+  override name = 'AppTooOld';
+}

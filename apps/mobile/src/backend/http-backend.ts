@@ -13,13 +13,17 @@ import {
   shiftsPageSchema,
   signInSchema,
   summarySchema,
-  syncReplySchema,
   teamSchema,
   userReplySchema,
+  versionsSchemas,
+  writeResultSchemas,
+  type EntryEntity,
+  type Version,
   type Write,
   type WriteResult,
 } from '@earthworks/shared';
 import type { AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 import type { Backend, BackendOptions } from './backend';
 import { createHttpClient, invalidReply, TIMEOUT_MS } from './http-client';
 
@@ -36,8 +40,17 @@ const carrying = (records: number, request: AxiosRequestConfig): AxiosRequestCon
 });
 const item = (collection: string, id: string): string => `${collection}/${encodeURIComponent(id)}`;
 
-const answers = (write: Write, result: WriteResult | undefined): boolean =>
-  result?.id === write.id && (result.outcome === 'refused' || result.record.id === write.payload.id);
+const answersSchema = z.object({ results: z.array(z.looseObject({ id: z.string() })) });
+
+/** Each answer is read by itself, so that one from a later release does not hide the others. */
+function readResults(writes: readonly Write[], answers: readonly { id: string }[]): WriteResult[] {
+  return writes.flatMap((write, index) => {
+    if (answers[index]?.id !== write.id) throw invalidReply();
+    const { data: result } = writeResultSchemas[write.entity].safeParse(answers[index]);
+    if (result && result.outcome !== 'refused' && result.record.id !== write.payload.id) throw invalidReply();
+    return result ?? [];
+  });
+}
 
 export function createHttpBackend(options: BackendOptions): Backend {
   const { json, noContent, csv } = createHttpClient(options);
@@ -55,9 +68,8 @@ export function createHttpBackend(options: BackendOptions): Backend {
 
     getRegisters: () => json(registersSchema, get('/registers')),
     async sync(writes) {
-      const { results } = await json(syncReplySchema, carrying(writes.length, post('/sync', { writes })));
-      if (!writes.every((write, index) => answers(write, results[index]))) throw invalidReply();
-      return results;
+      const { results } = await json(answersSchema, carrying(writes.length, post('/sync', { writes })));
+      return readResults(writes, results);
     },
     getChanges: (query) =>
       json(changesPageSchema, carrying(Number(query.limit ?? 0), get('/changes', query))),
@@ -67,6 +79,10 @@ export function createHttpBackend(options: BackendOptions): Backend {
     searchShifts: (query) => json(shiftsPageSchema, get('/shifts', query)),
     getLoad: async (id) => (await json(loadReplySchema, get(item('/loads', id)))).load,
     getShift: async (id) => (await json(shiftReplySchema, get(item('/shifts', id)))).shift,
+    async getVersions<E extends EntryEntity>(entity: E, id: string) {
+      const schema: z.ZodType<{ versions: unknown[] }> = versionsSchemas[entity];
+      return (await json(schema, get(`${item(`/${entity}s`, id)}/versions`))).versions as Version<E>[];
+    },
     getSummary: (query) => json(summarySchema, get('/summary', query)),
     loadsCsv: (query) => csv('/loads', query),
     summaryCsv: (query) => csv('/summary', query),

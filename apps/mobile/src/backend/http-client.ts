@@ -2,7 +2,7 @@ import { COMPANY_HEADER, errorBodySchema } from '@earthworks/shared';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import type { BackendOptions } from './backend';
-import { ApiError, NetworkError, ServerFault } from './errors';
+import { ApiError, AppTooOld, NetworkError, ServerFault } from './errors';
 
 // Otherwise zod tries `eval`, which the web build's content security policy reports as a violation.
 z.config({ jitless: true });
@@ -27,7 +27,9 @@ function failureOf({ status, data }: AxiosResponse): ApiError | NetworkError {
   // A proxy with a lower limit than the server's answers with a page of its own.
   if (status === 413)
     return new ApiError(status, { code: 'too_large', message: 'The request is too large.' });
-  return new NetworkError(`The server answered with status ${status}.`);
+  const message = `The server answered with status ${status}.`;
+  // A proxy answers for a server that is down, so there is signal.
+  return status >= 500 ? new ServerFault({ code: 'internal', message }) : new NetworkError(message);
 }
 
 export function createHttpClient({ serverUrl, getToken, companyId, onApiError }: BackendOptions): HttpClient {
@@ -53,8 +55,10 @@ export function createHttpClient({ serverUrl, getToken, companyId, onApiError }:
   return {
     async json(schema, request) {
       const reply = schema.safeParse((await send(request)).data);
-      if (!reply.success) throw invalidReply(reply.error);
-      return reply.data;
+      if (reply.success) return reply.data;
+      // A log-in page or a cut-off body fails at the top. This reply has the right outline and strange contents.
+      const isFromLaterRelease = reply.error.issues.every(({ path }) => path.length > 1);
+      throw isFromLaterRelease ? new AppTooOld() : invalidReply(reply.error);
     },
     async noContent(request) {
       if ((await send(request)).status !== 204) throw invalidReply();

@@ -3,16 +3,19 @@ import {
   entryTime,
   isDeleted,
   sameContent,
+  timeOf,
   type Entity,
+  type EntryEntity,
   type ErrorDetail,
   type Load,
   type Material,
   type Payloads,
   type Shift,
   type Site,
+  type Values,
   type Vehicle,
 } from '@earthworks/shared';
-import { currentVersion, type Slot, type Local, type LocalRecord } from '@/storage/slot';
+import { currentVersion, type Slot, type Local, type LocalRecord, type StoredNotice } from '@/storage/slot';
 import type { ChangedSlots } from '@/storage/slot-table';
 
 export type PendingWrite = {
@@ -23,14 +26,23 @@ export type PendingWrite = {
     payload: Payloads[E];
     attempts: number;
     refusal: ErrorDetail | null;
+    /** The server's version, as last heard. */
+    confirmed: Local<Payloads[E]> | undefined;
     /** The server has never confirmed the record. */
     isNew: boolean;
   };
 }[Entity];
 
-/** Another version took the place of the user's. `id` is the record's. */
+/** `mine` is the record with the user's `fields`, and `theirs` the server's present version. */
 export type Notice = {
-  [E in Entity]: { id: string; entity: E; mine: Local<Payloads[E]>; theirs: Local<Payloads[E]> };
+  [E in Entity]: Omit<StoredNotice, 'mine'> & {
+    /** The record's. */
+    id: string;
+    entity: E;
+    fields: string[];
+    mine: Local<Payloads[E]>;
+    theirs: Local<Payloads[E]>;
+  };
 }[Entity];
 
 export interface RecordsState {
@@ -107,11 +119,15 @@ function listed<T>(
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 export const newestFirst = (a: Shift | Load, b: Shift | Load): number =>
   compare(entryTime(b), entryTime(a)) || compare(b.id, a.id);
+const latestFirst =
+  <E extends EntryEntity>(entity: E) =>
+  (a: Payloads[E], b: Payloads[E]): number =>
+    compare(timeOf(entity, b), timeOf(entity, a)) || compare(b.id, a.id);
 const noticeOrder = (a: Notice, b: Notice): number =>
   ENTITIES.indexOf(a.entity) - ENTITIES.indexOf(b.entity) || compare(b.theirs.updatedAt, a.theirs.updatedAt);
 
 export const isOthers = (record: LocalRecord, userId: string): boolean =>
-  'userId' in record && record.userId !== userId;
+  ((record as Values).userId ?? userId) !== userId;
 
 /** Turns changed slots into the next state, for screens that compare by identity. */
 export function createRecordsView(userId: string): (changed: ChangedSlots) => RecordsState {
@@ -128,20 +144,25 @@ export function createRecordsView(userId: string): (changed: ChangedSlots) => Re
   const sites = mapped(recordsOf('site'));
   const vehicles = mapped(recordsOf('vehicle'));
   const materials = mapped(recordsOf('material'));
-  const shifts = listed(recordsOf('shift'), newestFirst);
-  const loads = listed(recordsOf('load'), newestFirst);
+  const shifts = listed(recordsOf('shift'), latestFirst('shift'));
+  const loads = listed(recordsOf('load'), latestFirst('load'));
   const pending = mapped<PendingWrite>({
     select({ entity, write, confirmed }) {
       if (!write) return undefined;
       const { id, payload, attempts, refusal } = write;
-      return { id, entity, payload, attempts, refusal, isNew: !confirmed } as PendingWrite;
+      return { id, entity, payload, attempts, refusal, confirmed, isNew: !confirmed } as PendingWrite;
     },
-    isSame: (a, b) => a.id === b.id && a.attempts === b.attempts && a.isNew === b.isNew,
+    isSame: (a, b) =>
+      a.id === b.id && a.attempts === b.attempts && a.confirmed?.updatedAt === b.confirmed?.updatedAt,
   });
   const notices = listed<Notice>(
     {
-      select: ({ entity, notice }, id) => notice && ({ id, entity, ...notice } as Notice),
-      isSame: (a, b) => a.mine.updatedAt === b.mine.updatedAt && a.theirs.updatedAt === b.theirs.updatedAt,
+      select: ({ entity, notice, confirmed: theirs }, id) => {
+        if (!notice || !theirs) return undefined;
+        const mine = { ...theirs, deleted: false, ...notice.mine };
+        return { ...notice, id, entity, fields: Object.keys(notice.mine), mine, theirs } as Notice;
+      },
+      isSame: (a, b) => JSON.stringify(a) === JSON.stringify(b),
     },
     noticeOrder,
   );

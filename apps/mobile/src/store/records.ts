@@ -4,8 +4,8 @@ import type { Local } from '@/storage/slot';
 import { StorageError } from '@/storage/errors';
 import { NO_RECORDS, type RecordsState } from './records-view';
 import { NO_STATUS, type Replica } from './replica';
-import { storeSaves } from './saves';
-import { useSyncStatus } from './sync-status';
+import { discardWriteOf, dismissNoticeOf, storeSaves } from './saves';
+import { NOT_YET_TRIED, useSyncStatus } from './sync-status';
 
 export type { Local } from '@/storage/slot';
 export { newId } from './new-id';
@@ -19,7 +19,7 @@ let shown: Replica | null = null;
 export function showReplica(replica: Replica | null): void {
   shown = replica;
   useRecords.setState(replica?.records.getState() ?? NO_RECORDS);
-  useSyncStatus.setState({ ...(replica?.status.getState() ?? NO_STATUS), isOffline: false });
+  useSyncStatus.setState({ ...(replica?.status.getState() ?? NO_STATUS), ...NOT_YET_TRIED });
   replica?.records.subscribe((state) => shown === replica && useRecords.setState(state));
   replica?.status.subscribe((state) => shown === replica && useSyncStatus.setState(state));
 }
@@ -53,11 +53,11 @@ export function findRecord<E extends Entity>(entity: E, id: string): Local<Paylo
   return shown?.find(entity, id);
 }
 
-/** Brings back the server's version. A shift or load that has none is sent as deleted. */
+/** Brings back the server's version. A shift that has none is sent as deleted. */
 export async function discardWrite(recordId: string): Promise<void> {
-  await signedInReplica().discard(recordId);
+  await discardWriteOf(signedInReplica(), recordId);
 }
 
 export async function dismissNotice(id: string): Promise<void> {
-  await signedInReplica().dismissNotice(id);
+  await dismissNoticeOf(signedInReplica(), id);
 }

@@ -7,7 +7,6 @@ import { keysOf, type Owner } from '@/storage/keys';
 import { makingRoom } from '@/storage/make-room';
 import { openPointBuffer, type PointBuffer } from '@/storage/point-buffer';
 import { readProgress, updateProgress, type Progress } from '@/storage/progress';
-import { discarded, saved, type Draft, type Edit } from './slot-changes';
 import { createRecordsView, isOthers, NO_RECORDS, type RecordsState } from './records-view';
 
 export interface Device {
@@ -40,9 +39,6 @@ export interface Replica extends SlotTable, Omit<Device, 'storage'> {
   points: PointBuffer;
   isOpen: () => boolean;
   find: <E extends Entity>(entity: E, id: string) => Local<Payloads[E]> | undefined;
-  save: <E extends Entity>(entity: E, draft: Draft<E>, base?: Local<Payloads[E]>) => Promise<Payloads[E]>;
-  discard: (recordId: string) => Promise<void>;
-  dismissNotice: (recordId: string) => Promise<void>;
   readProgress: () => Promise<Progress>;
   updateProgress: (patch: Partial<Progress>) => Promise<void>;
 }
@@ -109,16 +105,6 @@ export async function openReplica(device: Device, owner: Owner): Promise<Replica
       const slot = table.slots.get(id);
       return slot?.entity === entity ? (currentVersion(slot) as Local<Payloads[E]>) : undefined;
     },
-    async save<E extends Entity>(entity: E, draft: Draft<E>, base?: Local<Payloads[E]>) {
-      const edit = { entity, draft, base } as Edit;
-      let slot: Slot | undefined;
-      await update([
-        [edit.draft.id, (stored) => (slot = saved(stored, edit, { writeId: newId(), now: now() }))],
-      ]);
-      return currentVersion(slot) as Payloads[E];
-    },
-    discard: (id) => update([[id, (slot) => slot && discarded(slot, { writeId: newId(), now: now() })]]),
-    dismissNotice: (id) => update([[id, (slot) => slot && { ...slot, notice: undefined }]]),
     readProgress: () => readProgress(storage, keys),
     updateProgress: async (patch) => showProgress(await updateProgress(storage, keys, patch)),
   };

@@ -1,18 +1,123 @@
-import type { Entity, Payloads, Save } from '@earthworks/shared';
+// What the user does to a record: save it, discard a refused write, dismiss a notice. Each is a pure
+// change of the record's slot, which runs on the slot as storage has it at that moment.
+import {
+  agreeOn,
+  differingGroups,
+  isDeleted,
+  MAX_REPLACED_WRITES,
+  nextStamp,
+  payloadSchemas,
+  sameContent,
+  shareField,
+  valuesOf,
+  type Edit,
+  type Entity,
+  type Payloads,
+  type Save,
+  type Values,
+} from '@earthworks/shared';
+import { currentVersion, type LocalRecord, type Slot } from '@/storage/slot';
 import type { Replica } from './replica';
+import { toLocal } from './server-versions';
 
-export async function storeSaves(replica: Replica, saves: readonly Save[]): Promise<Payloads[Entity][]> {
-  const stored: Payloads[Entity][] = [];
-  for (const save of saves) {
-    if ('draft' in save) stored.push(await replica.save(save.entity, save.draft));
-    else {
-      const held = replica.find(save.entity, save.shown.id);
-      const changed = Object.entries(save.changes).filter(
-        ([field, value]) => value !== save.shown[field as 'id'],
-      );
-      const draft = { ...(held ?? save.shown), ...Object.fromEntries(changed) };
-      stored.push(await replica.save(save.entity, draft, held ? undefined : save.shown));
-    }
-  }
-  return stored;
+type Correction = Extract<Save, { shown: unknown }>;
+
+interface NewWrite {
+  writeId: string;
+  now: number;
+}
+
+/** Puts a write in place of the one that is waiting. Earlier edits of other fields travel on with it. */
+export function queued(slot: Slot, writeId: string, payload: Payloads[Entity], added: readonly Edit[]): Slot {
+  const { write } = slot;
+  const kept = write?.edits.filter(({ fields }) => !added.some((edit) => shareField(edit.fields, fields)));
+  const replaces = write ? [...write.replaces, write.id].slice(-MAX_REPLACED_WRITES) : [];
+  const edits = [...(kept ?? []), ...added];
+  return { ...slot, write: { id: writeId, payload, edits, replaces, attempts: 0, refusal: null } };
+}
+
+/** The server's version in which the user saw these fields, or null if they have changed behind the form. */
+function versionSeen(slot: Slot, shown: LocalRecord & Values, fields: readonly string[]): string | null {
+  // Only a record that came straight from the server names its company.
+  if (shown.companyId !== undefined) return shown.updatedAt;
+  const current = currentVersion(slot) ?? shown;
+  const isDeletion = fields.includes('deleted');
+  if (!(isDeletion ? sameContent(slot.entity, shown, current) : agreeOn(fields, shown, current))) return null;
+  // A waiting edit hides whatever has arrived for its fields since.
+  const covering = slot.write?.edits.filter((edit) => isDeletion || shareField(edit.fields, fields)) ?? [];
+  const versions = [slot.confirmed?.updatedAt, ...covering.map(({ seen }) => seen)];
+  return versions.map((version) => version ?? '').sort()[0] || null;
+}
+
+function corrected(stored: Slot | undefined, save: Correction, { writeId, now }: NewWrite): Slot | undefined {
+  const { entity, shown, changes, isSuggested } = save;
+  const slot = stored ?? { entity, confirmed: toLocal(entity, shown) };
+  const wanted = { ...shown, ...changes };
+  const groups = differingGroups(entity, shown, wanted);
+  // Saving a refused write as it is tries it again.
+  if (groups.length === 0 && !slot.write?.refusal) return stored;
+
+  const current = currentVersion(slot) ?? shown;
+  const at = nextStamp(now, shown.updatedAt > current.updatedAt ? shown.updatedAt : current.updatedAt);
+  const edits = groups.map((fields) => ({
+    id: writeId,
+    fields,
+    at,
+    seen: versionSeen(slot, shown, fields),
+    ...(isSuggested && { suggested: true }),
+  }));
+  // An edit of a record that has just been deleted is still sent, so that its author is told.
+  const base = isDeleted(current) && !isDeleted(wanted) ? shown : current;
+  const payload = { ...base, ...valuesOf(wanted, groups.flat()), updatedAt: at };
+  return queued(slot, writeId, payloadSchemas[entity].parse(payload), edits);
+}
+
+/** Throws when the result is not a valid record. */
+function saved(stored: Slot | undefined, save: Save, write: NewWrite): Slot | undefined {
+  if (!('draft' in save)) return corrected(stored, save, write);
+  const { entity, draft } = save;
+  const shown = currentVersion(stored);
+  // A form that is saved twice corrects the record that it added the first time.
+  if (shown) return corrected(stored, { entity, shown, changes: draft } as Correction, write);
+  const payload = payloadSchemas[entity].parse({ ...draft, updatedAt: nextStamp(write.now, undefined) });
+  return queued({ entity, ...(entity === 'shift' && { startedHere: true }) }, write.writeId, payload, []);
+}
+
+/** Stores and queues every save or none. Gives each record as it now stands. */
+export async function storeSaves(replica: Replica, saves: readonly Save[]): Promise<LocalRecord[]> {
+  const now = replica.now();
+  const records = new Array<LocalRecord>(saves.length);
+  await replica.update(
+    saves.map((save, index) => {
+      const writeId = replica.newId();
+      const given = 'draft' in save ? save.draft : save.shown;
+      function change(stored: Slot | undefined): Slot | undefined {
+        const slot = saved(stored, save, { writeId, now });
+        records[index] = currentVersion(slot) ?? (given as LocalRecord);
+        return slot;
+      }
+      return [given.id, change];
+    }),
+  );
+  return records;
+}
+
+function discarded(slot: Slot, { writeId, now }: NewWrite): Slot | undefined {
+  const { entity, confirmed, write } = slot;
+  if (!write) return slot;
+  if (confirmed) return { ...slot, write: undefined };
+  if (entity !== 'shift' || isDeleted(write.payload)) return undefined;
+  // Its loads need a shift to point at. With no edits, the write changes nothing if the server has one after all.
+  const payload = { ...write.payload, deleted: true, updatedAt: nextStamp(now, write.payload.updatedAt) };
+  return queued({ ...slot, write: { ...write, edits: [] } }, writeId, payload, []);
+}
+
+/** Brings back the server's version. A shift that has none is sent as deleted. */
+export function discardWriteOf(replica: Replica, recordId: string): Promise<void> {
+  const write = { writeId: replica.newId(), now: replica.now() };
+  return replica.update([[recordId, (slot) => slot && discarded(slot, write)]]);
+}
+
+export function dismissNoticeOf(replica: Replica, recordId: string): Promise<void> {
+  return replica.update([[recordId, (slot) => slot && { ...slot, notice: undefined }]]);
 }

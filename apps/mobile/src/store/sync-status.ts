@@ -1,9 +1,16 @@
 import { create } from 'zustand';
 import { NO_STATUS, type ReplicaStatus } from './replica';
 
-interface SyncStatus extends ReplicaStatus {
-  /** The last sync got no answer. It stays set while the next one is tried. */
-  isOffline: boolean;
+/** No signal, a failing server, or a server whose replies this app is too old to read. */
+export type SyncFailure = 'offline' | 'server' | 'outdated';
+
+interface LinkStatus {
+  /** Why the last sync stopped short. It stays set while the next one is tried. */
+  failure: SyncFailure | null;
+  /** The server's clock less this device's, at the last sync. */
+  clockOffsetMs: number | null;
 }
 
-export const useSyncStatus = create<SyncStatus>(() => ({ ...NO_STATUS, isOffline: false }));
+export const NOT_YET_TRIED: LinkStatus = { failure: null, clockOffsetMs: null };
+
+export const useSyncStatus = create<ReplicaStatus & LinkStatus>(() => ({ ...NO_STATUS, ...NOT_YET_TRIED }));

@@ -12,8 +12,8 @@ it('lists entries newest first, ties by id, and moves one whose time is edited',
   ];
   expect(phone.state.loads).toEqual([c, a, b]);
 
-  const moved = await phone.replica.save('load', { ...b, ...at('07:00') });
-  await phone.replica.save('load', { ...c, deleted: true });
+  const moved = await phone.save('load', { ...b, ...at('07:00') });
+  await phone.save('load', { ...c, deleted: true });
   expect(phone.state.loads).toEqual([moved, a]);
   await phone.restart();
   expect(phone.state.loads).toEqual([moved, a]);

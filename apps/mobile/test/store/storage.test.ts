@@ -12,7 +12,7 @@ describe('a full device', () => {
     phone.disk.capacity = phone.disk.size();
 
     await expect(addLoad(shift)).rejects.toThrow(StorageError);
-    await expect(phone.replica.save('load', { ...load, note: 'Wet' })).rejects.toThrow(StorageError);
+    await expect(phone.save('load', { ...load, note: 'Wet' })).rejects.toThrow(StorageError);
     expect(phone.replica.status.getState().storageFull).toBe(true);
     expect(phone.state.loads).toEqual([load]);
     await phone.restart();
@@ -91,7 +91,7 @@ it('puts back an edit that another tab, with a lagging view of storage, has over
   const { phone, syncedLoad, log } = await crew();
   const { load } = await syncedLoad();
   const staleView = [...phone.disk.texts].filter(([key]) => key.endsWith(load.id));
-  await phone.replica.save('load', { ...load, quantity: 20 });
+  await phone.save('load', { ...load, quantity: 20 });
   await phone.disk.open().write(staleView);
   await phone.disk.settled();
 
@@ -104,7 +104,7 @@ it('lets one tab finish sending what a foreman saved in another', async () => {
   const { server, foreman, syncedLoad, log } = await crew();
   const { load } = await syncedLoad();
   const tab = await TestPhone.open(server, foreman.session, foreman.disk);
-  await foreman.replica.save('load', { ...load, quantity: 21 }, load);
+  await foreman.save('load', { ...load, quantity: 21 }, load);
   await foreman.disk.settled();
   await tab.sync();
   await tab.sync();

@@ -8,7 +8,7 @@ it('does not lose an edit to a slow clock', async () => {
   const { phone, syncedLoad, log } = await crew();
   const { load } = await syncedLoad();
   phone.clockSkewMs = -3 * DAY_MS;
-  await phone.replica.save('load', { ...load, quantity: 20 });
+  await phone.save('load', { ...load, quantity: 20 });
   await phone.sync();
   expect(log.records.load.get(load.id).quantity).toBe(20);
 });
@@ -17,7 +17,7 @@ it('does not let a fast clock block the office’s later edit', async () => {
   const { phone, syncedLoad, officeEdits } = await crew();
   const { load } = await syncedLoad();
   phone.clockSkewMs = 3 * DAY_MS;
-  await phone.replica.save('load', { ...load, quantity: 20 });
+  await phone.save('load', { ...load, quantity: 20 });
   await phone.sync();
   await officeEdits('load', load.id, { quantity: 21 });
   await phone.sync();
@@ -30,7 +30,7 @@ it.each([
 ])('tells the user when their edit loses to %s, until they dismiss it', async (_, theirs) => {
   const { phone, foreman, syncedLoad, officeEdits } = await crew();
   const { load } = await syncedLoad();
-  await phone.replica.save('load', { ...load, quantity: 20 });
+  await phone.save('load', { ...load, quantity: 20 });
   await officeEdits('load', load.id, theirs);
   await phone.sync();
   await phone.restart();
@@ -38,7 +38,7 @@ it.each([
     { entity: 'load', mine: { quantity: 20 }, theirs: { ...theirs, editedBy: { userId: foreman.userId } } },
   ]);
 
-  await phone.replica.dismissNotice(phone.state.notices[0].id);
+  await phone.dismissNotice(phone.state.notices[0].id);
   await phone.sync();
   expect(phone.state.notices).toEqual([]);
 });
@@ -57,7 +57,7 @@ it('says nothing of the user’s own edit from another phone', async () => {
   const { server, phone, syncedLoad } = await crew();
   const { load } = await syncedLoad();
   const other = await TestPhone.open(server, phone.session);
-  await other.replica.save('load', { ...load, quantity: 20 }, load);
+  await other.save('load', { ...load, quantity: 20 }, load);
   await other.sync();
   await phone.sync();
   expect(phone.state).toMatchObject({ loads: [{ quantity: 20 }], notices: [] });
@@ -66,7 +66,7 @@ it('says nothing of the user’s own edit from another phone', async () => {
 it('keeps a check-out that is older than the office’s edit, and tells of the mix', async () => {
   const { phone, syncedLoad, officeEdits } = await crew();
   const { shift } = await syncedLoad();
-  const { endAt } = await phone.replica.save('shift', checkedOut(shift));
+  const { endAt } = await phone.save('shift', checkedOut(shift));
   await officeEdits('shift', shift.id, { vehicleId: null });
   await phone.sync();
   expect(phone.state).toMatchObject({ shifts: [{ endAt, vehicleId: null }], notices: [{ id: shift.id }] });
@@ -78,7 +78,7 @@ it('does not let a page of changes cover an edit made while it was on its way', 
   await officeEdits('load', load.id, { quantity: 21 });
   server.advance(1000);
   await phone.sync(
-    once('/changes', (_, forward) => phone.replica.save('load', { ...load, quantity: 20 }).then(forward)),
+    once('/changes', (_, forward) => phone.save('load', { ...load, quantity: 20 }).then(forward)),
   );
   expect(phone.state.loads).toMatchObject([{ quantity: 20 }]);
   expect(phone.state.pending.has(load.id)).toBe(true);
@@ -92,7 +92,7 @@ it('does not let one tab’s late page bring back what another tab has deleted',
   await phone.sync(
     once('/changes', async (_, forward) => {
       const page = await forward();
-      await tab.replica.save('load', { ...load, deleted: true });
+      await tab.save('load', { ...load, deleted: true });
       await tab.sync();
       return page;
     }),
@@ -103,7 +103,7 @@ it('does not let one tab’s late page bring back what another tab has deleted',
 it('holds a foreman’s edit of another person’s entry only until it is answered', async () => {
   const { foreman, syncedLoad, log } = await crew();
   const { load } = await syncedLoad();
-  await foreman.replica.save('load', { ...load, quantity: 21 }, log.records.load.get(load.id));
+  await foreman.save('load', { ...load, quantity: 21 }, log.records.load.get(load.id));
   expect(foreman.state.loads).toEqual([]);
   expect(foreman.state.pending.get(load.id).isNew).toBe(false);
   expect(foreman.replica.find('load', load.id).quantity).toBe(21);

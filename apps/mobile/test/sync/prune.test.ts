@@ -6,7 +6,7 @@ import { checkedOut } from './support/drafts';
 it('forgets entries after 35 days, but not pending ones, nor an open shift and its loads', async () => {
   const { server, phone, addLoad, syncedLoad, log } = await crew();
   const old = await syncedLoad();
-  await phone.replica.save('shift', checkedOut(old.shift));
+  await phone.save('shift', checkedOut(old.shift));
   const edited = await addLoad(old.shift);
   const open = await syncedLoad();
   server.advance(2 * DAY_MS);
@@ -14,7 +14,7 @@ it('forgets entries after 35 days, but not pending ones, nor an open shift and i
   await phone.sync();
 
   server.advance(34 * DAY_MS);
-  await phone.replica.save('load', { ...edited, quantity: 20 });
+  await phone.save('load', { ...edited, quantity: 20 });
   const today = await addLoad(open.shift);
   await phone.sync();
   await phone.restart();
@@ -26,7 +26,7 @@ it('forgets entries after 35 days, but not pending ones, nor an open shift and i
 it('keeps the history on a phone whose clock is a year fast', async () => {
   const { phone, syncedLoad } = await crew();
   const { shift, load } = await syncedLoad();
-  await phone.replica.save('shift', checkedOut(shift));
+  await phone.save('shift', checkedOut(shift));
   phone.clockSkewMs = 365 * DAY_MS;
   await phone.sync();
   expect(phone.state.loads).toEqual([load]);

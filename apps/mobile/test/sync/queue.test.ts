@@ -50,8 +50,8 @@ describe('saving', () => {
   it('does not let a form opened before the check-out reopen the shift', async () => {
     const { phone, checkIn, log } = await crew();
     const open = await checkIn();
-    const { endAt } = await phone.replica.save('shift', checkedOut(open));
-    await phone.replica.save('shift', { ...open, vehicleId: null });
+    const { endAt } = await phone.save('shift', checkedOut(open));
+    await phone.save('shift', { ...open, vehicleId: null });
     await phone.sync();
     expect(log.records.shift.get(open.id)).toMatchObject({ state: 'closed', endAt, vehicleId: null });
   });
@@ -62,9 +62,9 @@ describe('sending', () => {
     const { foreman, checkIn, addLoad } = await crew();
     const open = await checkIn(foreman);
     const load = await addLoad(open, {}, foreman);
-    const closed = await foreman.replica.save('shift', checkedOut({ ...open, id: nextId() }));
+    const closed = await foreman.save('shift', checkedOut({ ...open, id: nextId() }));
     const deleted = await checkIn(foreman, { deleted: true });
-    const site = await foreman.replica.save('site', siteDraft());
+    const site = await foreman.save('site', siteDraft());
     await foreman.sync();
     expect(foreman.batches()).toMatchObject([
       [site, closed, deleted, open, load].map((payload) => ({ payload })),
@@ -77,7 +77,7 @@ describe('sending', () => {
     const shift = await checkIn();
     await expect(phone.sync(FAULTS.lostRequest)).rejects.toThrow();
     await expect(phone.sync(FAULTS.lostRequest)).rejects.toThrow();
-    await phone.replica.save('shift', checkedOut(shift));
+    await phone.save('shift', checkedOut(shift));
     await phone.sync();
 
     const [[first], [resent], edits] = phone.batches();
@@ -103,7 +103,7 @@ describe('sending', () => {
     const load = await addLoad(await checkIn());
     await phone.sync(
       once('/sync', async (_, forward) => {
-        await phone.replica.save('load', { ...load, quantity: 20 });
+        await phone.save('load', { ...load, quantity: 20 });
         return forward();
       }),
     );
@@ -123,7 +123,7 @@ describe('sending', () => {
     for (let day = 0; day < 14; day++) {
       const shift = await checkIn();
       for (let count = 0; count < 60; count++) await addLoad(shift);
-      await phone.replica.save('shift', checkedOut(shift));
+      await phone.save('shift', checkedOut(shift));
       server.advance(DAY_MS);
     }
     await phone.sync();
@@ -141,7 +141,7 @@ describe('sending', () => {
       lat: -1e-5 / 3,
       lon: -1e-5 / 3,
     };
-    for (let edit = 0; edit < MAX_REPLACED_WRITES + 5; edit++) await foreman.replica.save('site', site);
+    for (let edit = 0; edit < MAX_REPLACED_WRITES + 5; edit++) await foreman.save('site', site);
     await foreman.sync();
     expect(foreman.state.pending.size).toBe(0);
     expect((JSON.stringify(foreman.batches()[0][0]).length + 1) * WRITES_PER_BATCH).toBeLessThan(

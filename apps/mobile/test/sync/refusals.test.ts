@@ -8,7 +8,7 @@ it('sets a refused write aside, sends the others, and sends it again only once i
   const { phone, checkIn, addLoad, log } = await crew();
   const shift = await checkIn();
   await phone.sync();
-  await phone.replica.save('shift', checkedOut(shift, 17 * 60));
+  await phone.save('shift', checkedOut(shift, 17 * 60));
   await addLoad(shift);
   await phone.sync();
   await phone.sync();
@@ -17,7 +17,7 @@ it('sets a refused write aside, sends the others, and sends it again only once i
   ]);
   expect(log.records.load.size).toBe(1);
 
-  await phone.replica.save('shift', checkedOut(shift));
+  await phone.save('shift', checkedOut(shift));
   expect(phone.state.pending.get(shift.id).refusal).toBeNull();
   await phone.sync();
   expect(log.records.shift.get(shift.id).state).toBe('closed');
@@ -27,22 +27,22 @@ it('brings back the server’s version when an edit is discarded', async () => {
   const { server, phone, syncedLoad } = await crew();
   const { shift, load } = await syncedLoad();
   server.advance(8 * DAY_MS);
-  await phone.replica.save('load', { ...load, deleted: true });
-  await phone.replica.save('shift', checkedOut(shift, 17 * 60));
+  await phone.save('load', { ...load, deleted: true });
+  await phone.save('shift', checkedOut(shift, 17 * 60));
   await phone.sync();
   expect(phone.state.pending.get(load.id).refusal.code).toBe('edit_window_closed');
 
-  await phone.replica.discard(load.id);
-  await phone.replica.discard(shift.id);
+  await phone.discard(load.id);
+  await phone.discard(shift.id);
   expect(phone.state).toMatchObject({ shifts: [shift], loads: [load], pending: new Map() });
 });
 
 it('sends a discarded new shift as deleted, so that its loads still arrive', async () => {
   const { phone, checkIn, addLoad, log } = await crew();
-  const shift = await phone.replica.save('shift', checkedOut(await checkIn(), 17 * 60));
+  const shift = await phone.save('shift', checkedOut(await checkIn(), 17 * 60));
   const load = await addLoad(shift);
   await phone.sync();
-  await phone.replica.discard(shift.id);
+  await phone.discard(shift.id);
   await phone.sync();
   expect(log.records.shift.get(shift.id).deleted).toBe(true);
   expect(log.records.load.get(load.id).deleted).toBe(false);
@@ -64,7 +64,7 @@ it.each(['this phone', 'the other phone'])(
     expect(phone.state.pending.get(second.id).refusal.code).toBe('shift_already_open');
     expect(phone.state.pending.get(load.id)).toMatchObject({ refusal: null, attempts: 1 });
 
-    await (closer === 'this phone' ? phone : other).replica.save('shift', checkedOut(first));
+    await (closer === 'this phone' ? phone : other).save('shift', checkedOut(first));
     await other.sync();
     await phone.sync();
     expect([phone.state.pending.size, log.records.load.size]).toEqual([0, 1]);

@@ -8,9 +8,9 @@ it('sends again what a server restored from a backup has lost, or has older', as
   const { phone, syncedLoad, addLoad, log } = await crew();
   const { shift, load } = await syncedLoad();
   const restore = log.backUp();
-  await phone.replica.save('load', { ...load, quantity: 20 });
+  await phone.save('load', { ...load, quantity: 20 });
   await addLoad(shift, { quantity: 12 });
-  await phone.replica.save('shift', checkedOut(shift));
+  await phone.save('shift', checkedOut(shift));
   await phone.sync();
 
   restore();
@@ -24,7 +24,7 @@ it('sends again what a server restored from a backup has lost, or has older', as
 it('gets a lost site back from the foreman’s phone, and then the entries that waited for it', async () => {
   const { phone, foreman, checkIn, log } = await crew();
   const restore = log.backUp();
-  const site = await foreman.replica.save('site', siteDraft('Quarry tip'));
+  const site = await foreman.save('site', siteDraft('Quarry tip'));
   await foreman.sync();
   const shift = await checkIn(phone, { siteId: site.id });
   await phone.sync();

@@ -108,9 +108,9 @@ describe('the point buffer', () => {
     await office.updateCompany({ trackingPolicy: 'required' });
     const shift = await checkIn(phone, { tracking: true });
     await phone.replica.points.add(pointAt(shift.id, server.now()));
-    await phone.replica.save('shift', checkedOut(shift, 17 * 60));
+    await phone.save('shift', checkedOut(shift, 17 * 60));
     await phone.sync();
-    await phone.replica.save('shift', checkedOut(shift));
+    await phone.save('shift', checkedOut(shift));
     await expect(phone.sync(once('/points', FAULTS.logInPage))).rejects.toThrow();
     await phone.restart();
     expect(phone.replica.status.getState().waitingPoints).toBe(1);

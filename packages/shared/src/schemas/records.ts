@@ -18,6 +18,10 @@ export const REGISTER_ENTITIES = ['site', 'vehicle', 'material'] as const;
 export const ENTITIES = [...REGISTER_ENTITIES, 'shift', 'load'] as const;
 export type RegisterEntity = (typeof REGISTER_ENTITIES)[number];
 export type Entity = (typeof ENTITIES)[number];
+/** An entry is a shift or a load: what a person logs, as opposed to a register's item. */
+export type EntryEntity = Exclude<Entity, RegisterEntity>;
+
+export const isEntry = (entity: Entity): entity is EntryEntity => entity === 'shift' || entity === 'load';
 
 const versioned = { id: idSchema, updatedAt: instantSchema };
 const register = { ...versioned, status: z.enum(['active', 'archived']).default('active') };
@@ -96,27 +100,45 @@ export const payloadSchemas = {
 } as const;
 export type Payloads = { [E in Entity]: z.output<(typeof payloadSchemas)[E]> };
 
-/** Who last changed a record after it was made, under the name they had then. */
+/** A record beside the tag that says what it is, so that checking the tag narrows the record. */
+export type Tagged<Of extends Record<Entity, unknown> = Payloads, Among extends Entity = Entity> = {
+  [E in Among]: { entity: E; record: Of[E] };
+}[Among];
+
+/** A person who wrote a record, under the name they had then. */
 export const editorSchema = z.object({ userId: idSchema, displayName: z.string() });
 export type Editor = z.output<typeof editorSchema>;
 
+/** `editedBy` is who last changed the record after it was made. */
 const addedByServer = { companyId: idSchema, editedBy: editorSchema.nullable() };
+/** `enteredBy` is set when that was not the entry's own person. */
+const addedToEntry = { ...addedByServer, enteredBy: optional(editorSchema) };
 
 /** What the server holds and returns, by entity. */
 export const recordSchemas = {
   site: siteSchema.extend(addedByServer),
   vehicle: vehicleSchema.extend(addedByServer),
   material: materialSchema.extend(addedByServer),
-  shift: shiftSchema.extend({ ...addedByServer, noTracking: z.boolean() }),
-  load: loadSchema.extend(addedByServer),
+  shift: shiftSchema.extend({
+    ...addedToEntry,
+    noTracking: z.boolean(),
+    /** What the shift counts for in its stretch. Both are null while it is open or deleted. */
+    hours: optional(z.number()),
+    minutes: optional(z.int()),
+  }),
+  load: loadSchema.extend(addedToEntry),
 } as const;
 export type Records = { [E in Entity]: z.output<(typeof recordSchemas)[E]> };
 
-export const changeSchema = z.discriminatedUnion('entity', [
-  z.object({ entity: z.literal('site'), record: recordSchemas.site }),
-  z.object({ entity: z.literal('vehicle'), record: recordSchemas.vehicle }),
-  z.object({ entity: z.literal('material'), record: recordSchemas.material }),
-  z.object({ entity: z.literal('shift'), record: recordSchemas.shift }),
-  z.object({ entity: z.literal('load'), record: recordSchemas.load }),
-]);
-export type Change = z.output<typeof changeSchema>;
+const versionsOf = <T extends z.ZodType>(
+  record: T,
+): z.ZodObject<{
+  versions: z.ZodArray<z.ZodObject<{ at: typeof instantSchema; by: typeof editorSchema; record: T }>>;
+}> => z.object({ versions: z.array(z.object({ at: instantSchema, by: editorSchema, record })) });
+
+export const versionsSchemas = { shift: versionsOf(shiftSchema), load: versionsOf(loadSchema) } as const;
+export interface Version<E extends EntryEntity> {
+  at: string;
+  by: Editor;
+  record: Payloads[E];
+}

@@ -1,14 +1,24 @@
 import { describeInvalid } from '../schemas/errors';
-import { payloadSchemas, type Entity, type Records } from '../schemas/records';
+import { payloadSchemas, type Editor, type Entity, type Payloads } from '../schemas/records';
 import { writeEnvelopeSchema, type UncheckedWrite, type Write, type WriteResult } from '../schemas/sync';
+import type { Synced } from '../schemas/trail';
 import { without } from '../schemas/values';
 import { decideWrite, type Decision } from './decide-write';
+import { sameContent, toPayload, type Values } from './fields';
 import { emptyRecordMaps, type Ledger, type LoggedWrite, type RecordMaps, type WriteContext } from './ledger';
+import { earlierWriteIds } from './references';
 import { unprocessable, type Refusal } from './refusals';
-import { sameContent } from './versions';
 
-/** `id` is the write's id just as it was sent. */
-export type CheckedWrite = { id: string; write: Write } | { id: string; refusal: Refusal };
+/** Fields that release 0.1.0 lacks. A whole-record write that leaves one out keeps its stored value. */
+const LATER_FIELDS: Partial<Record<Entity, string[]>> = { load: ['ticket'] };
+
+interface ValidWrite {
+  /** The write's id just as it was sent. */
+  id: string;
+  write: Write;
+  unknownFields: readonly string[];
+}
+export type CheckedWrite = ValidWrite | { id: string; refusal: Refusal };
 
 export function checkWrite(unchecked: UncheckedWrite): CheckedWrite {
   const { id } = unchecked;
@@ -16,18 +26,23 @@ export function checkWrite(unchecked: UncheckedWrite): CheckedWrite {
   if (!envelope.success) return { id, refusal: { status: 422, error: describeInvalid(envelope.error) } };
   const payload = payloadSchemas[envelope.data.entity].safeParse(without(null, envelope.data.payload));
   if (!payload.success) return { id, refusal: { status: 422, error: describeInvalid(payload.error) } };
-  return { id, write: { ...envelope.data, payload: payload.data } as Write };
+  const sent = envelope.data.payload as Values;
+  const unknownFields =
+    LATER_FIELDS[envelope.data.entity]?.filter((field) => sent[field] === undefined) ?? [];
+  return { id, write: { ...envelope.data, payload: payload.data } as Write, unknownFields };
 }
 
-export interface LogEntry extends LoggedWrite {
+export interface LogRow extends LoggedWrite {
   writeId: string;
+  /** The version that this write put an end to, and the id of whoever made it. */
+  earlier?: { by: string | null; record: Payloads[Entity] };
 }
 
 export interface AppliedWrites {
   results: WriteResult[];
   /** The last version of each record that changed. */
   changed: RecordMaps;
-  logEntries: LogEntry[];
+  logRows: LogRow[];
 }
 
 function repeatDecision(write: Write, logged: LoggedWrite, ledger: Ledger): Decision {
@@ -35,49 +50,67 @@ function repeatDecision(write: Write, logged: LoggedWrite, ledger: Ledger): Deci
   const isSameWrite =
     isSameRecord && (!logged.payload || sameContent(write.entity, logged.payload, write.payload));
   const record = isSameWrite ? ledger.records[write.entity].get(logged.recordId) : undefined;
-  if (record) return { outcome: logged.outcome, record, changed: false };
+  if (record) return { outcome: logged.outcome, record, isNewVersion: false };
   return { outcome: 'refused', ...unprocessable('invalid', 'id', 'was already used for another write') };
 }
 
-/** Decides writes in order, updating `ledger` as it goes, and returns what the caller must store. */
+/** Null for the record's own person, or for whoever added a register's item. */
+export const authorIdOf = ({
+  editedBy,
+  enteredBy,
+}: {
+  editedBy: Editor | null;
+  enteredBy?: Editor | null;
+}): string | null => (editedBy ?? enteredBy)?.userId ?? null;
+
+const earlierVersion = (entity: Entity, record: Synced[Entity]): LogRow['earlier'] => ({
+  by: authorIdOf(record),
+  record: toPayload(entity, record),
+});
+
+/** Decides writes in order, updating `ledger` as it goes, and returns what the caller must store. Calls may share `changed`. */
 export function applyWrites(
   writes: readonly CheckedWrite[],
   ledger: Ledger,
   context: WriteContext,
+  changed = emptyRecordMaps(),
 ): AppliedWrites {
-  const changed = emptyRecordMaps();
-  const logEntries: LogEntry[] = [];
+  const logRows: LogRow[] = [];
 
-  function log(entry: LogEntry): void {
-    if (ledger.log.has(entry.writeId)) return;
-    ledger.log.set(entry.writeId, entry);
-    logEntries.push(entry);
+  const isDecided = (writeId: string): boolean => ledger.log.has(writeId);
+
+  function log(row: LogRow): void {
+    if (isDecided(row.writeId)) return;
+    ledger.log.set(row.writeId, row);
+    logRows.push(row);
   }
 
-  function store<E extends Entity>(entity: E, record: Records[E]): void {
+  function store<E extends Entity>(entity: E, record: Synced[E]): void {
     ledger.records[entity].set(record.id, record);
     changed[entity].set(record.id, record);
   }
 
-  function apply(id: string, write: Write): WriteResult {
+  function apply({ id, write, unknownFields }: ValidWrite): WriteResult {
     const logged = ledger.log.get(write.id);
-    const decision = logged ? repeatDecision(write, logged, ledger) : decideWrite(write, ledger, context);
+    const decision = logged
+      ? repeatDecision(write, logged, ledger)
+      : decideWrite(write, ledger, { ...context, isDecided, unknownFields });
     if (decision.outcome === 'refused') return { id, ...decision };
 
     const { outcome, record } = decision;
     const { entity, payload } = write;
-    if (decision.changed) store(entity, record);
-    log({ writeId: write.id, entity, recordId: record.id, outcome, payload });
-    for (const writeId of write.replaces ?? []) {
+    const before = ledger.records[entity].get(record.id);
+    if (record !== before) store(entity, record);
+    const earlier = before && decision.isNewVersion ? earlierVersion(entity, before) : undefined;
+    log({ writeId: write.id, entity, recordId: record.id, outcome, payload, earlier });
+    for (const writeId of earlierWriteIds(write)) {
       log({ writeId, entity, recordId: record.id, outcome: 'superseded', payload: null });
     }
     return { id, outcome, record };
   }
 
   const results = writes.map((checked): WriteResult =>
-    'write' in checked
-      ? apply(checked.id, checked.write)
-      : { id: checked.id, outcome: 'refused', ...checked.refusal },
+    'write' in checked ? apply(checked) : { id: checked.id, outcome: 'refused', ...checked.refusal },
   );
-  return { results, changed, logEntries };
+  return { results, changed, logRows };
 }

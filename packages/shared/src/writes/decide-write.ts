@@ -1,8 +1,9 @@
 import { MAX_SHIFT_HOURS } from '../limits';
-import type { Entity, Load, Payloads, Records, Shift } from '../schemas/records';
+import { isEntry, type EntryEntity, type Payloads, type Shift, type Tagged } from '../schemas/records';
 import type { Write } from '../schemas/sync';
 import { minutesBetween } from '../time/instants';
 import type { Ledger, WriteContext } from './ledger';
+import { mergeWrite, type Merge, type MergeContext } from './merge-write';
 import { referencesOf } from './references';
 import {
   editWindowClosed,
@@ -12,19 +13,14 @@ import {
   unprocessable,
   type Refusal,
 } from './refusals';
-import { entryTime, hasRole, mayEditAt } from './rights';
-import { isDeleted, nextStamp, sameContent, winningShift, winningVersion } from './versions';
+import { hasRole, isInOpenStretch, isOpenShift, mayEditAt, timeOf } from './rights';
 
-export type Decision =
-  | ({ outcome: 'refused' } & Refusal)
-  | { outcome: 'applied' | 'superseded'; record: Records[Entity]; changed: boolean };
+export type Decision = ({ outcome: 'refused' } & Refusal) | Merge;
 
-type EntryWrite = Extract<Write, { entity: 'shift' | 'load' }>;
+type Entry = Tagged<Payloads, EntryEntity>;
 
-const isEntryWrite = (write: Write): write is EntryWrite =>
-  write.entity === 'shift' || write.entity === 'load';
-
-export const isOpenShift = (shift: Shift): boolean => shift.state === 'open' && !shift.deleted;
+const isEntryWrite = (write: Write): write is Extract<Write, { entity: EntryEntity }> =>
+  isEntry(write.entity);
 
 function refuseWriter(
   write: Write,
@@ -64,18 +60,24 @@ function refuseValues(write: Write, { records }: Ledger, now: number): Refusal |
   return unprocessable(code, missing.field, `no such ${missing.entity} is on the server`);
 }
 
-/** A check-out or a discard is taken however late. It may correct the start, but not move the shift to other days. */
-function endsOpenShift(stored: Shift | Load, next: Shift | Load): boolean {
-  if (!('state' in stored && 'state' in next) || !isOpenShift(stored) || isOpenShift(next)) return false;
-  return Math.abs(minutesBetween(stored.startAt, next.startAt)) <= MAX_SHIFT_HOURS * 60;
+/**
+ * A check-out or a discard is taken however late, and so are corrections to its stretch until then.
+ * They may move a start, but not to other days.
+ */
+function isPartOfLateCheckOut(stored: Shift, next: Shift, { records }: Ledger): boolean {
+  if (Math.abs(minutesBetween(stored.startAt, next.startAt)) > MAX_SHIFT_HOURS * 60) return false;
+  const own = [...records.shift.values()].filter(({ userId }) => userId === stored.userId);
+  return isInOpenStretch(own, stored.id);
 }
 
-function refuseLateEdit(stored: Shift | Load, next: Shift | Load, context: WriteContext): Refusal | null {
-  const { editWindowDays } = context.company;
-  const rights = { role: context.writer.role, editWindowDays, now: context.now };
-  const isAllowed = mayEditAt(entryTime(stored), rights)
-    ? mayEditAt(entryTime(next), rights)
-    : endsOpenShift(stored, next);
+function refuseLateEdit(next: Entry, ledger: Ledger, { writer, company, now }: WriteContext): Refusal | null {
+  const stored = ledger.records[next.entity].get(next.record.id);
+  if (!stored) return null;
+  const { editWindowDays } = company;
+  const rights = { role: writer.role, editWindowDays, now };
+  const isAllowed = mayEditAt(timeOf(next.entity, stored), rights)
+    ? mayEditAt(timeOf(next.entity, next.record), rights)
+    : next.entity === 'shift' && isPartOfLateCheckOut(stored as Shift, next.record, ledger);
   return isAllowed ? null : editWindowClosed(editWindowDays);
 }
 
@@ -89,51 +91,16 @@ function refuseSecondOpenShift(shift: Shift, { records }: Ledger): Refusal | nul
   return null;
 }
 
-function versionToStore(write: Write, { records }: Ledger): Payloads[Entity] | null {
-  if (write.entity === 'shift') {
-    const stored = records.shift.get(write.payload.id);
-    return stored ? winningShift(stored, write.payload) : write.payload;
-  }
-  const stored = records[write.entity].get(write.payload.id);
-  return stored ? winningVersion<Payloads[Entity]>(stored, write.payload) : write.payload;
-}
-
-function toRecord(
-  next: Payloads[Entity],
-  stamp: string,
-  stored: Records[Entity] | undefined,
-  { writer, company, now }: WriteContext,
-): Records[Entity] {
-  const added = {
-    companyId: company.id,
-    editedBy: stored ? { userId: writer.id, displayName: writer.displayName } : null,
-    // A stamp from the future would block every later edit.
-    updatedAt: nextStamp(Math.min(Date.parse(stamp), now), stored?.updatedAt),
-  };
-  if (!('state' in next)) return { ...next, ...added };
-  const noTracking =
-    stored && 'noTracking' in stored
-      ? stored.noTracking
-      : !next.tracking && company.trackingPolicy === 'required';
-  return { ...next, ...added, noTracking };
-}
-
 /** The one judgement on a write, for the server and the stand-in alike. It changes nothing. */
-export function decideWrite(write: Write, ledger: Ledger, context: WriteContext): Decision {
+export function decideWrite(write: Write, ledger: Ledger, context: MergeContext): Decision {
   const unfit = refuseWriter(write, ledger, context) ?? refuseValues(write, ledger, context.now);
   if (unfit) return { outcome: 'refused', ...unfit };
 
-  const stored = ledger.records[write.entity].get(write.payload.id);
-  const next = versionToStore(write, ledger);
-  if (stored && !next) {
-    const isRepeat = !isDeleted(stored) && stored.updatedAt === write.payload.updatedAt;
-    const outcome = isRepeat && sameContent(write.entity, stored, write.payload) ? 'applied' : 'superseded';
-    return { outcome, record: stored, changed: false };
-  }
-
-  const record = toRecord(next ?? write.payload, write.payload.updatedAt, stored, context);
+  const merge = mergeWrite(write, ledger.records[write.entity].get(write.payload.id), context);
+  if (!merge.isNewVersion || !isEntryWrite(write)) return merge;
+  const next = { entity: write.entity, record: merge.record } as Entry;
   const clash =
-    (stored && 'userId' in stored && 'userId' in record ? refuseLateEdit(stored, record, context) : null) ??
-    ('state' in record ? refuseSecondOpenShift(record, ledger) : null);
-  return clash ? { outcome: 'refused', ...clash } : { outcome: 'applied', record, changed: true };
+    refuseLateEdit(next, ledger, context) ??
+    (next.entity === 'shift' ? refuseSecondOpenShift(next.record, ledger) : null);
+  return clash ? { outcome: 'refused', ...clash } : merge;
 }

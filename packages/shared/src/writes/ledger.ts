@@ -1,8 +1,9 @@
 import type { Company } from '../schemas/accounts';
-import type { Entity, Payloads, Records } from '../schemas/records';
+import type { Entity, Payloads } from '../schemas/records';
+import type { Synced } from '../schemas/trail';
 import type { Role } from '../schemas/values';
 
-export type RecordMaps = { [E in Entity]: Map<string, Records[E]> };
+export type RecordMaps = { [E in Entity]: Map<string, Synced[E]> };
 
 export interface LoggedWrite {
   entity: Entity;

@@ -24,10 +24,18 @@ export function referencesOf(write: Write): Reference[] {
   return references;
 }
 
+/** The device's earlier writes that this one takes the place of. */
+export const earlierWriteIds = ({ replaces = [], edits = [] }: Write): string[] => [
+  ...replaces,
+  ...edits.map(({ id }) => id),
+];
+
 export interface Lookups {
   recordIds: Record<Entity, Set<string>>;
-  /** The people written for. The ledger needs those who are members, and their open shifts. */
+  /** The people written for. The ledger needs those who are members. */
   userIds: Set<string>;
+  /** Those among them whose shifts are written. The ledger needs their open stretches. */
+  shiftOwnerIds: Set<string>;
   writeIds: Set<string>;
 }
 
@@ -41,13 +49,15 @@ export function lookupsFor(writes: Iterable<Write>): Lookups {
       load: new Set(),
     },
     userIds: new Set(),
+    shiftOwnerIds: new Set(),
     writeIds: new Set(),
   };
   for (const write of writes) {
-    for (const id of [write.id, ...(write.replaces ?? [])]) lookups.writeIds.add(id);
+    for (const id of [write.id, ...earlierWriteIds(write)]) lookups.writeIds.add(id);
     lookups.recordIds[write.entity].add(write.payload.id);
     for (const { entity, id } of referencesOf(write)) lookups.recordIds[entity].add(id);
-    if ('userId' in write.payload) lookups.userIds.add(write.payload.userId);
+    if (write.entity === 'shift' || write.entity === 'load') lookups.userIds.add(write.payload.userId);
+    if (write.entity === 'shift') lookups.shiftOwnerIds.add(write.payload.userId);
   }
   return lookups;
 }

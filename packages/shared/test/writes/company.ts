@@ -56,10 +56,13 @@ export function newCompany(settings = {}) {
   const log = [];
 
   function ledgerFor(writer, checked) {
-    const { recordIds, userIds, writeIds } = lookupsFor(checked.flatMap(({ write }) => write ?? []));
+    const { recordIds, userIds, shiftOwnerIds, writeIds } = lookupsFor(
+      checked.flatMap(({ write }) => write ?? []),
+    );
     const needed = (entity) =>
       [...records[entity]].filter(
-        ([id, { state, userId }]) => recordIds[entity].has(id) || (state === 'open' && userIds.has(userId)),
+        ([id, { state, userId }]) =>
+          recordIds[entity].has(id) || (state !== undefined && shiftOwnerIds.has(userId)),
       );
     return {
       records: Object.fromEntries(Object.keys(records).map((entity) => [entity, new Map(needed(entity))])),
@@ -74,14 +77,14 @@ export function newCompany(settings = {}) {
 
   function send(writer, writes) {
     const checked = writes.map(checkWrite);
-    const { results, changed, logEntries } = applyWrites(checked, ledgerFor(writer, checked), {
+    const { results, changed, logRows } = applyWrites(checked, ledgerFor(writer, checked), {
       writer,
       company,
       now: NOW,
     });
     for (const [entity, byId] of Object.entries(changed))
       byId.forEach((next, id) => records[entity].set(id, next));
-    log.push(...logEntries.map((entry) => ({ ...entry, writer })));
+    log.push(...logRows.map((entry) => ({ ...entry, writer })));
     return results;
   }
 

@@ -1,4 +1,14 @@
-import type { Direction, Editor, Entity, Shift, Site, Unit, VehicleType } from '@earthworks/shared';
+import type {
+  Direction,
+  Editor,
+  Entity,
+  LogRow,
+  Shift,
+  Site,
+  Trail,
+  Unit,
+  VehicleType,
+} from '@earthworks/shared';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -24,6 +34,7 @@ const versioned = {
   change: bigint('change', { mode: 'number' }).notNull(),
   updatedAt: instant('updated_at').notNull(),
   editedBy: json('edited_by').$type<Editor>(),
+  trail: json('trail').$type<Trail>(),
 };
 const register = { ...versioned, status: text('status').$type<Site['status']>().notNull() };
 const entry = {
@@ -31,6 +42,9 @@ const entry = {
   userId: uuid('user_id').notNull(),
   siteId: uuid('site_id').notNull(),
   deleted: boolean('deleted').notNull(),
+  enteredBy: json('entered_by').$type<Editor>(),
+  /** When someone other than its own person last wrote it. */
+  correctedAt: instant('corrected_at'),
 };
 
 export const sites = pgTable(
@@ -83,7 +97,7 @@ export const shifts = pgTable(
     state: text('state').$type<Shift['state']>().notNull(),
     tracking: boolean('tracking').notNull(),
     noTracking: boolean('no_tracking').notNull(),
-    /** What the shared `workedTime` gave, kept so that SQL only ever adds. Null while open or deleted. */
+    /** What the shared `countHours` gave, kept so that SQL only ever adds. Null while open or deleted. */
     minutes: integer('minutes'),
     hours: doublePrecision('hours'),
   },
@@ -92,6 +106,9 @@ export const shifts = pgTable(
     index('shifts_by_change').on(table.companyId, table.change),
     index('shifts_by_time').on(table.companyId, table.startAt, table.id),
     index('shifts_by_user').on(table.userId, table.startAt),
+    index('shifts_corrected')
+      .on(table.companyId, table.correctedAt)
+      .where(sql`corrected_at is not null`),
     index('shifts_open')
       .on(table.userId)
       .where(sql`state = 'open' and not deleted`),
@@ -118,6 +135,9 @@ export const loads = pgTable(
     index('loads_by_change').on(table.companyId, table.change),
     index('loads_by_time').on(table.companyId, table.at, table.id),
     index('loads_by_shift').on(table.shiftId),
+    index('loads_corrected')
+      .on(table.companyId, table.correctedAt)
+      .where(sql`corrected_at is not null`),
   ],
 );
 
@@ -147,6 +167,13 @@ export const writeLog = pgTable(
     entity: text('entity').$type<Entity>().notNull(),
     outcome: text('outcome').$type<'applied' | 'superseded'>().notNull(),
     payload: json('payload'),
+    /** The version that this write put an end to. */
+    earlier: json('earlier').$type<LogRow['earlier']>(),
   },
-  (table) => [primaryKey({ columns: [table.writeId, table.userId, table.companyId] })],
+  (table) => [
+    primaryKey({ columns: [table.writeId, table.userId, table.companyId] }),
+    index('write_log_versions')
+      .on(table.recordId)
+      .where(sql`earlier is not null`),
+  ],
 );

@@ -1,6 +1,6 @@
 import type { ErrorDetail } from '@earthworks/shared';
 import type { TFunction } from 'i18next';
-import { ApiError, NetworkError, ServerFault } from '@/backend/errors';
+import { ApiError, AppTooOld, NetworkError, ServerFault } from '@/backend/errors';
 import { texts } from '@/i18n/texts';
 import { StorageError } from '@/storage/errors';
 
@@ -15,6 +15,7 @@ export function refusalText(t: TFunction, { code, reason, field, message }: Erro
 
 export function errorText(t: TFunction, error: unknown): string {
   if (error instanceof StorageError) return t('errors.storage');
+  if (error instanceof AppTooOld) return t('errors.outdated');
   if (error instanceof ServerFault) return t(error.code === 'mail_failed' ? 'errors.mail' : 'errors.server');
   if (error instanceof NetworkError) return t('errors.offline');
   if (error instanceof ApiError) return refusalText(t, error.detail);

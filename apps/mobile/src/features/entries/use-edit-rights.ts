@@ -1,19 +1,41 @@
-import { entryTime, mayEditAt, type Load, type Shift } from '@earthworks/shared';
+import {
+  isEntry,
+  isInOpenStretch,
+  mayEditAt,
+  timeOf,
+  type Entity,
+  type EntryEntity,
+  type Payloads,
+} from '@earthworks/shared';
+import { useClock } from '@/features/time/clock';
 import { useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
-import { useClock } from '@/features/time/clock';
 
 export interface EditRights {
   isLocked: boolean;
   mayMoveTo: (time: string) => boolean;
 }
 
-export function useEditRights(entry: Shift | Load): EditRights {
+function useMayMove(entity: Entity, id: string): EditRights['mayMoveTo'] {
   const { user, company } = useMember();
   const now = useClock((clock) => clock.now);
-  // The server takes a new record however late, so one that was refused can always be fixed.
-  const isUnsent = useRecords(({ pending }) => pending.get(entry.id)?.isNew === true);
-  const mayMoveTo = (time: string): boolean =>
-    isUnsent || mayEditAt(time, { role: user.role, editWindowDays: company.editWindowDays, now });
-  return { isLocked: !mayMoveTo(entryTime(entry)), mayMoveTo };
+  // The server takes a new record however late, and a stretch until it has been checked out of.
+  const isExempt = useRecords(
+    ({ pending, shifts }) =>
+      pending.get(id)?.isNew === true || (entity === 'shift' && isInOpenStretch(shifts, id)),
+  );
+  return (time) =>
+    isExempt || mayEditAt(time, { role: user.role, editWindowDays: company.editWindowDays, now });
+}
+
+export function useEditRights(entry: Payloads[EntryEntity]): EditRights {
+  const entity = 'at' in entry ? 'load' : 'shift';
+  const mayMoveTo = useMayMove(entity, entry.id);
+  return { isLocked: !mayMoveTo(timeOf(entity, entry)), mayMoveTo };
+}
+
+/** Whether the edit window lets the user change this record. A register's item has none. */
+export function useMayEdit(entity: Entity, record: Payloads[Entity]): boolean {
+  const mayMoveTo = useMayMove(entity, record.id);
+  return !isEntry(entity) || mayMoveTo(timeOf(entity, record as Payloads[EntryEntity]));
 }

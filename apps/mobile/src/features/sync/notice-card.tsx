@@ -1,41 +1,72 @@
-import type { ReactElement } from 'react';
+import { isDeleted } from '@earthworks/shared';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, ErrorBanner, Section, SectionLabel, Text } from '@/components/ui';
+import { Button, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
-import { dismissNotice, type Notice } from '@/store/records';
-import { useRecordText, type RecordText } from './use-record-text';
+import { useMayEdit } from '@/features/entries/use-edit-rights';
+import { dismissNotice, newId, saveAll, type Notice } from '@/store/records';
+import { useMember } from '@/store/session';
+import { RecordSummary } from './record-summary';
+import { takeBack } from './take-back';
+import { VersionTable } from './version-table';
 
-function Version({ label, title, detail }: RecordText & { label: string }): ReactElement {
-  return (
-    <Column gap="xs">
-      <SectionLabel>{label}</SectionLabel>
-      <Text variant="strong">{title}</Text>
-      <Text variant="caption" tone="secondary">
-        {detail}
-      </Text>
-    </Column>
-  );
+function headingOf(
+  { kind, by, theirs }: Notice,
+  userId: string,
+): Notice['kind'] | 'restored' | 'deleted' | 'byYou' | 'deletedByYou' {
+  if (!by) return 'restored';
+  if (by.userId === userId) return isDeleted(theirs) ? 'deletedByYou' : 'byYou';
+  return isDeleted(theirs) ? 'deleted' : kind;
 }
 
-/** Tells the user that another version took the place of theirs, and shows both. */
-export function NoticeCard({ notice: { id, entity, mine, theirs } }: { notice: Notice }): ReactElement {
+/** Tells the user what became of a record of theirs, and offers to put their version back. */
+export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
-  const textOf = useRecordText();
+  const { user, company } = useMember();
+  // Chosen once, so that a second press cannot add a second entry.
+  const [idOfCopy] = useState(newId);
+  const { id, entity, mine, theirs, by } = notice;
+  const isGone = isDeleted(theirs);
+  const isLocked = !useMayEdit(entity, theirs) && !isGone;
+  const save = takeBack(notice, idOfCopy);
+
+  async function putMineBack(): Promise<void> {
+    if (save) await saveAll([save]);
+    await dismissNotice(id);
+  }
+
   return (
     <Section padded>
       <Text variant="strong" tone="warning">
-        {theirs.editedBy ? t('sync.replacedBy', { name: theirs.editedBy.displayName }) : t('sync.replaced')}
+        {t(`sync.notice.${headingOf(notice, user.id)}`, { name: by?.displayName })}
       </Text>
-      <Version label={t('sync.yours')} {...textOf(entity, mine)} />
-      <Version label={t('sync.kept')} {...textOf(entity, theirs)} />
+      <RecordSummary entity={entity} record={isGone ? mine : theirs} />
+      {!isGone && <VersionTable entity={entity} mine={mine} stored={theirs} />}
+      {save && isLocked && (
+        <Text tone="secondary">{t('entry.locked', { count: company.editWindowDays })}</Text>
+      )}
       <ErrorBanner error={action.error} />
-      <Button
-        kind="secondary"
-        size="small"
-        label={t('common.ok')}
-        onPress={() => action.run(() => dismissNotice(id))}
-      />
+      <Inline>
+        {save && !isLocked && (
+          <Fill>
+            <Button
+              kind="secondary"
+              size="small"
+              label={t(isGone ? 'sync.addAgain' : 'sync.useMine')}
+              onPress={() => action.run(putMineBack)}
+            />
+          </Fill>
+        )}
+        <Fill>
+          <Button
+            kind="secondary"
+            size="small"
+            label={t('common.ok')}
+            onPress={() => action.run(() => dismissNotice(id))}
+          />
+        </Fill>
+      </Inline>
     </Section>
   );
 }

@@ -1,12 +1,30 @@
-import type { Change, ChangesPage, Registers } from '@earthworks/shared';
+import {
+  DAY_MS,
+  DEVICE_HISTORY_DAYS,
+  isOpenShift,
+  MAX_PAGE_SIZE,
+  stretchOf,
+  toInstant,
+  type Change,
+  type ChangesPage,
+  type Registers,
+} from '@earthworks/shared';
 import type { CoreBackend } from '@/backend/backend';
 import { ApiError } from '@/backend/errors';
-import { received } from '@/store/slot-changes';
+import type { Reader } from '@/store/notices';
 import type { Replica } from '@/store/replica';
+import { received } from '@/store/server-versions';
 import { requeueLostRecords } from './requeue-lost';
 
 // A save waits while a page is stored, so pages stay well under the server's limit.
 const PAGE_SIZE = 250;
+
+export interface Pull {
+  replica: Replica;
+  backend: CoreBackend;
+  isForeman: boolean;
+  onServerTime: (instant: string) => void;
+}
 
 const asChanges = ({ sites, vehicles, materials }: Registers): Change[] => [
   ...sites.map((record) => ({ entity: 'site' as const, record })),
@@ -14,67 +32,96 @@ const asChanges = ({ sites, vehicles, materials }: Registers): Change[] => [
   ...materials.map((record) => ({ entity: 'material' as const, record })),
 ];
 
-function storeChanges(replica: Replica, changes: readonly Change[]): Promise<void> {
+const readerOf = ({ userId, now }: Replica, isFilling: boolean): Reader => ({
+  userId,
+  now: now(),
+  isFilling,
+});
+
+function storeChanges(replica: Replica, changes: readonly Change[], isFilling: boolean): Promise<void> {
+  const reader = readerOf(replica, isFilling);
   return replica.update(
-    changes.map(({ entity, record }) => [
-      record.id,
-      (slot) => received(slot ?? { entity }, record, replica.userId),
-    ]),
+    changes.map(({ entity, record }) => [record.id, (slot) => received(slot ?? { entity }, record, reader)]),
   );
 }
 
-async function fetchPage(backend: CoreBackend, cursor: string | null): Promise<ChangesPage> {
+/** A UTC date that is not after the company's date at this moment, in any zone. */
+const dayBefore = (ms: number): string => toInstant(ms - DAY_MS).slice(0, 10);
+
+/** The open stretch and its loads, which the feed would bring last. */
+async function fetchOpenStretch({ replica: { userId, now }, backend }: Pull): Promise<Change[]> {
+  const { shifts } = await backend.searchShifts({
+    userId,
+    from: dayBefore(now() - DEVICE_HISTORY_DAYS * DAY_MS),
+  });
+  const stretch = stretchOf(shifts, shifts.find(isOpenShift)?.id ?? '');
+  if (!stretch[0]) return [];
+  const from = dayBefore(Date.parse(stretch[0].startAt));
+  const { loads } = await backend.searchLoads({ userId, from, limit: MAX_PAGE_SIZE });
+  return [
+    ...stretch.map((shift) => ({ entity: 'shift' as const, record: { ...shift, trail: null } })),
+    ...loads
+      .filter(({ shiftId }) => stretch.some(({ id }) => id === shiftId))
+      .map((load) => ({ entity: 'load' as const, record: { ...load, trail: null } })),
+  ];
+}
+
+async function fetchPage(pull: Pull, cursor: string | null): Promise<ChangesPage> {
   try {
-    return await backend.getChanges({ cursor: cursor ?? undefined, limit: PAGE_SIZE });
+    const page = await pull.backend.getChanges({
+      cursor: cursor ?? undefined,
+      limit: PAGE_SIZE,
+      include: 'written',
+    });
+    if (page.serverTime) pull.onServerTime(page.serverTime);
+    return page;
   } catch (error) {
     if (!(cursor && error instanceof ApiError && error.status === 422)) throw error;
     // A cursor that the server cannot read would otherwise stop the feed for good.
-    return { ...(await fetchPage(backend, null)), restarted: true };
+    return { ...(await fetchPage(pull, null)), restarted: true };
   }
 }
 
 /** The new cursor is stored last, so an interrupted recovery starts again from the old one. */
-async function recover(
-  replica: Replica,
-  backend: CoreBackend,
-  first: ChangesPage,
-  keepsRegisters: boolean,
-): Promise<void> {
+async function recover(pull: Pull, first: ChangesPage): Promise<void> {
+  const { replica, backend, isForeman } = pull;
   const changes = [...asChanges(await backend.getRegisters()), ...first.changes];
   let page = first;
   while (page.hasMore) {
-    page = await fetchPage(backend, page.cursor);
-    if (page.restarted) return recover(replica, backend, page, keepsRegisters);
+    page = await fetchPage(pull, page.cursor);
+    if (page.restarted) return recover(pull, page);
     changes.push(...page.changes);
   }
-  await requeueLostRecords(replica, changes, keepsRegisters);
-  await storeChanges(replica, changes);
+  await requeueLostRecords(replica, changes, readerOf(replica, true), isForeman);
+  await storeChanges(replica, changes, true);
   await replica.updateProgress({ cursor: page.cursor });
 }
 
 /** Stores everything that changed on the server. Returns whether lost records may have been queued again. */
-export async function pullChanges(
-  replica: Replica,
-  backend: CoreBackend,
-  keepsRegisters: boolean,
-): Promise<boolean> {
+export async function pullChanges(pull: Pull): Promise<boolean> {
+  const { replica, backend } = pull;
   const progress = await replica.readProgress();
   // Without a cursor the server cannot say that it was restored, so what is already held is checked anyway.
   const isUnchecked = progress.cursor === null && [...replica.slots.values()].some((slot) => slot.confirmed);
   if (!progress.hasRegisters) {
-    // Ahead of the history, so that a new phone can check in at once.
-    await storeChanges(replica, asChanges(await backend.getRegisters()));
+    // Ahead of the history, so that a new phone can check in, or go on with the day, at once.
+    const [registers, stretch] = [asChanges(await backend.getRegisters()), await fetchOpenStretch(pull)];
+    await storeChanges(
+      replica,
+      [...registers, ...stretch.filter(({ record }) => !replica.slots.has(record.id))],
+      true,
+    );
     await replica.updateProgress({ hasRegisters: true });
   }
 
   let { cursor } = progress;
   for (;;) {
-    const page = await fetchPage(backend, cursor);
+    const page = await fetchPage(pull, cursor);
     if (page.restarted || isUnchecked) {
-      await recover(replica, backend, page, keepsRegisters);
+      await recover(pull, page);
       return true;
     }
-    await storeChanges(replica, page.changes);
+    await storeChanges(replica, page.changes, progress.lastSyncedAt === null);
     if (page.cursor !== cursor) await replica.updateProgress({ cursor: page.cursor });
     if (!page.hasMore) return false;
     cursor = page.cursor;

@@ -13,7 +13,7 @@ export function QueueStatus({ onShowQueue }: { onShowQueue?: () => void }): Reac
   const format = useFormat();
   const action = useAction();
   const { timeZone } = useMember().company;
-  const { unsent, refused, isOffline, text } = useQueueSummary();
+  const { unsent, refused, failure, text } = useQueueSummary();
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
   const waitingPoints = useSyncStatus((status) => status.waitingPoints);
 
@@ -22,8 +22,8 @@ export function QueueStatus({ onShowQueue }: { onShowQueue?: () => void }): Reac
       <Inline gap="md">
         <Icon
           size={28}
-          name={isOffline ? 'cloud-offline' : unsent > 0 ? 'cloud-upload' : 'cloud-done'}
-          tone={refused > 0 ? 'danger' : unsent > 0 || isOffline ? 'secondary' : 'success'}
+          name={failure ? 'cloud-offline' : unsent > 0 ? 'cloud-upload' : 'cloud-done'}
+          tone={refused > 0 ? 'danger' : unsent > 0 || failure ? 'secondary' : 'success'}
         />
         <Fill aria-live="polite">
           <Text variant="strong">{text}</Text>

@@ -1,21 +1,22 @@
-import { isDeleted, isOpenShift } from '@earthworks/shared';
+import { isDeleted, isOpenShift, type Save } from '@earthworks/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ask, Button, Column, confirm, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
+import { ask, Button, confirm, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
 import { refusalText } from '@/features/actions/error-text';
 import { useAction } from '@/features/actions/use-action';
 import { dotted } from '@/i18n/format';
-import { discardWrite, addRecord, useRecords, type PendingWrite } from '@/store/records';
+import { discardWrite, findRecord, saveAll, useRecords, type PendingWrite } from '@/store/records';
 import { PendingBadge } from './pending-badge';
+import { RecordSummary } from './record-summary';
+import { VersionTable } from './version-table';
 import { useRecordText } from './use-record-text';
 
 export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
   const textOf = useRecordText();
-  const { entity, payload, refusal, isNew } = write;
-  const { title, detail } = textOf(entity, payload);
+  const { entity, payload, refusal, confirmed, isNew } = write;
   // Nothing in the form can mend these: only a change of role or of the edit window can.
   const isBeyondUser =
     isDeleted(payload) || refusal?.code === 'forbidden' || refusal?.code === 'edit_window_closed';
@@ -33,7 +34,7 @@ export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
   }
 
   async function fix(): Promise<void> {
-    if (isBeyondUser) await addRecord(entity, payload);
+    if (isBeyondUser) await saveAll([{ entity, shown: payload, changes: {} } as Save]);
     else if (refusal?.code === 'shift_already_open') await chooseShiftToEnd();
     else if (entity === 'load' || entity === 'shift') router.push(`/${entity}/${payload.id}`);
     else router.push(`/office/register/${entity}?id=${payload.id}`);
@@ -56,15 +57,13 @@ export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
 
   return (
     <Section padded>
-      <Column gap="xs">
-        <Inline>
-          <PendingBadge recordId={payload.id} />
-        </Inline>
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption" tone="secondary">
-          {detail}
-        </Text>
-      </Column>
+      <Inline>
+        <PendingBadge recordId={payload.id} />
+      </Inline>
+      <RecordSummary entity={entity} record={payload} />
+      {confirmed && (
+        <VersionTable entity={entity} mine={findRecord(entity, payload.id) ?? payload} stored={confirmed} />
+      )}
       {refusal && <Text tone="danger">{refusalText(t, refusal)}</Text>}
       <ErrorBanner error={action.error} />
       <Inline>

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from '@earthworks/shared';
-import { StorageError } from '@/storage/errors';
 
 const FIRST_RETRY_MS = 5_000;
 const LAST_RETRY_MS = 5 * MINUTE_MS;
@@ -9,7 +8,8 @@ const AFTER_SAVE_MS = 300;
 
 interface SchedulerOptions {
   runPass: () => Promise<void>;
-  onPassEnd: (isOffline: boolean) => void;
+  /** `error` is undefined after a whole pass. */
+  onPassEnd: (error: unknown) => void;
   isForeground: () => boolean;
 }
 
@@ -39,16 +39,16 @@ export function createScheduler({ runPass, onPassEnd, isForeground }: SchedulerO
     waiting = null;
     if (isStopped) return;
     clearTimers();
-    let isOffline = false;
+    let failure: unknown;
     try {
       await runPass();
       failures = 0;
     } catch (error) {
       failures += 1;
-      isOffline = !(error instanceof StorageError);
+      failure = error;
     }
     if (isStopped) return;
-    onPassEnd(isOffline);
+    onPassEnd(failure);
     nextTimer =
       failures > 0
         ? setTimeout(() => void enqueue(), Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS))

@@ -18,13 +18,13 @@ function UnsentBanner({ summary }: { summary: ReturnType<typeof useQueueSummary>
     return () => clearTimeout(timer);
   }, []);
 
-  const { refused, isOffline, text } = summary;
+  const { refused, failure, text } = summary;
   if (refused > 0) return <Banner testID="sync-banner" tone="danger" text={text} onPress={openQueue} />;
-  if (!isOffline && !hasLingered) return null;
+  if (!failure && !hasLingered) return null;
   return (
     <Banner
       testID="sync-banner"
-      icon={isOffline ? 'cloud-offline' : 'cloud-upload'}
+      icon={failure ? 'cloud-offline' : 'cloud-upload'}
       text={text}
       onPress={openQueue}
     />
@@ -38,7 +38,7 @@ export function SyncBanner(): ReactElement {
   const isStorageFull = useSyncStatus((status) => status.storageFull);
   return (
     <>
-      {summary.unsent > 0 && <UnsentBanner summary={summary} />}
+      {(summary.unsent > 0 || summary.failure === 'outdated') && <UnsentBanner summary={summary} />}
       {notices > 0 && (
         <Banner tone="warning" text={t('sync.notices', { count: notices })} onPress={openQueue} />
       )}

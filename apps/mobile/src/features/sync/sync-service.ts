@@ -1,9 +1,10 @@
 import { addNetworkStateListener } from 'expo-network';
+import { ApiError, AppTooOld, NetworkError, ServerFault } from '@/backend/errors';
 import { activeSession, type ActiveSession } from '@/store/active-session';
 import { isForeground, watchForeground } from '@/store/foreground';
 import type { RecordsState } from '@/store/records';
 import { refreshAccount, useSession } from '@/store/session';
-import { useSyncStatus } from '@/store/sync-status';
+import { useSyncStatus, type SyncFailure } from '@/store/sync-status';
 import { createScheduler, type Scheduler } from './scheduler';
 import { runSyncPass } from './sync-pass';
 
@@ -19,15 +20,22 @@ function hasNewWrite({ pending }: RecordsState, before: RecordsState): boolean {
   return [...pending].some(([recordId, { id }]) => before.pending.get(recordId)?.id !== id);
 }
 
+function failureOf(error: unknown): SyncFailure | null {
+  if (error instanceof AppTooOld) return 'outdated';
+  if (error instanceof ServerFault || error instanceof ApiError) return 'server';
+  return error instanceof NetworkError ? 'offline' : null;
+}
+
 function schedulerFor(session: ActiveSession): Scheduler {
   const { replica, backend } = session;
   const created = createScheduler({
     isForeground,
-    onPassEnd: (isOffline) => useSyncStatus.setState({ isOffline }),
+    onPassEnd: (error) => useSyncStatus.setState({ failure: failureOf(error) }),
     runPass: () =>
       runSyncPass({
         replica,
         backend,
+        onClockOffset: (clockOffsetMs) => replica.isOpen() && useSyncStatus.setState({ clockOffsetMs }),
         async refreshRole() {
           if (replica.isOpen()) await refreshAccount();
           return session.stored.user.role;

@@ -1,4 +1,4 @@
-import { dayOf, isDeleted, type Entity, type Payloads } from '@earthworks/shared';
+import { dayOf, isDeleted, type Entity, type Payloads, type Tagged } from '@earthworks/shared';
 import { useTranslation } from 'react-i18next';
 import { registerDetail, registerName } from '@/features/pickers/register-options';
 import { useWording } from '@/features/wording/use-wording';
@@ -17,18 +17,26 @@ export function useRecordText(): (entity: Entity, record: Payloads[Entity]) => R
   const wording = useWording();
   const { timeZone } = useMember().company;
 
-  return (entity, record) => {
+  return (tag, untagged) => {
+    const { entity, record } = { entity: tag, record: untagged } as Tagged;
     const kind = dotted(t(`entities.${entity}`), isDeleted(record) && t('sync.deleted'));
-    if (!('userId' in record)) {
+    if (entity !== 'shift' && entity !== 'load') {
       const archived = record.status === 'archived' && t('common.archived');
       return { title: registerName(record), detail: dotted(kind, registerDetail(record), archived) };
     }
     const site = wording.name('site', record.siteId);
     const vehicle = record.vehicleId && wording.name('vehicle', record.vehicleId);
-    if ('at' in record) {
+    if (entity === 'load') {
       return {
         title: wording.load(record),
-        detail: dotted(kind, format.dayAndTime(record.at, timeZone), site, vehicle, record.note),
+        detail: dotted(
+          kind,
+          format.dayAndTime(record.at, timeZone),
+          site,
+          vehicle,
+          record.ticket,
+          record.note,
+        ),
       };
     }
     const when = `${format.day(dayOf(record.startAt, timeZone))} ${wording.span(record)}`;

@@ -32,7 +32,7 @@ export async function createWorld(server: TestServer & { advance?; standIn? }) {
   async function save(phone: TestPhone, entity, draft, base?) {
     const seen = phone.replica.find(entity, draft.id) ?? base;
     try {
-      witness.saved(phone, entity, await phone.replica.save(entity, draft, base), seen);
+      witness.saved(phone, entity, await phone.save(entity, draft, base), seen);
     } catch (error) {
       if (!(error instanceof StorageError)) throw error;
       await phone.restart();
@@ -92,7 +92,7 @@ export async function createWorld(server: TestServer & { advance?; standIn? }) {
   async function discard(phone: TestPhone, recordId: string) {
     const { id, payload } = phone.state.pending.get(recordId);
     if (payload.deleted) witness.discardedDeletions.add(recordId);
-    await phone.replica.discard(recordId).catch(() => phone.restart());
+    await phone.discard(recordId).catch(() => phone.restart());
     if (phone.state.pending.get(recordId)?.id !== id) witness.discarded(phone, recordId);
   }
 

@@ -14,15 +14,15 @@ export async function crew() {
 
   const log = server.standIn.logOf(admin.user);
   const checkIn = (on = phone, fields = {}) =>
-    on.replica.save('shift', { ...shiftDraft(registers, on.userId, on.now()), ...fields });
+    on.save('shift', { ...shiftDraft(registers, on.userId, on.now()), ...fields });
   const addLoad = (shift, fields = {}, on = phone) =>
-    on.replica.save('load', { ...loadDraft(registers, shift, on.now()), ...fields });
+    on.save('load', { ...loadDraft(registers, shift, on.now()), ...fields });
 
   /** The foreman changes the server's version, a second later. */
   async function officeEdits(entity: 'shift' | 'load', id: string, fields: object) {
     server.advance(1000);
     const base = log.records[entity].get(id);
-    await foreman.replica.save(entity, { ...base, ...fields }, base);
+    await foreman.save(entity, { ...base, ...fields }, base);
     await foreman.sync();
   }
 

@@ -29,6 +29,8 @@ const ROUTES = {
   '/me': (backend: CoreBackend) => backend.getAccount(),
   '/registers': (backend: CoreBackend) => backend.getRegisters(),
   '/changes': (backend: CoreBackend, { params }) => backend.getChanges(params),
+  '/shifts': (backend: CoreBackend, { params }) => backend.searchShifts(params),
+  '/loads': (backend: CoreBackend, { params }) => backend.searchLoads(params),
   '/points': (backend: CoreBackend, { data }) => backend.sendPoints(JSON.parse(data).points),
   '/sync': async (backend: CoreBackend, { data }) => ({
     results: await backend.sync(JSON.parse(data).writes),

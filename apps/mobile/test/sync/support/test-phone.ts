@@ -3,6 +3,7 @@ import axios, { type AxiosAdapter } from 'axios';
 import { createHttpBackend } from '@/backend/http-backend';
 import { runSyncPass } from '@/features/sync/sync-pass';
 import { openReplica, type Replica } from '@/store/replica';
+import { discardWriteOf, dismissNoticeOf, storeSaves } from '@/store/saves';
 import { nextId } from './drafts';
 import { MemoryDisk, type DiskHandle } from './memory-disk';
 import type { TestServer } from './servers';
@@ -58,6 +59,21 @@ export class TestPhone {
     const owner = { serverUrl: this.server.url, companyId: this.session.company?.id, userId: this.userId };
     this.replica = await openReplica({ storage: this.storage, now: this.now, newId: nextId }, owner);
   }
+
+  /** Adds the record, or saves the fields in which it differs from `shown` or else the device's version. */
+  async save(entity, record, shown = this.replica.find(entity, record.id)) {
+    const save = shown ? { entity, shown, changes: record } : { entity, draft: record };
+    return (await this.saveAll([save]))[0];
+  }
+
+  /** Edits the device's version, as a form that shows it would. */
+  edit(entity, id: string, changes: object) {
+    return this.save(entity, { id, ...changes });
+  }
+
+  saveAll = (saves) => storeSaves(this.replica, saves);
+  discard = (recordId: string) => discardWriteOf(this.replica, recordId);
+  dismissNotice = (recordId: string) => dismissNoticeOf(this.replica, recordId);
 
   async sync(intercept = passThrough) {
     const { replica, backend } = this;
