@@ -13,11 +13,11 @@ const OPTIONS = { help: { type: 'boolean', short: 'h' }, version: { type: 'boole
 
 async function withDatabase<T>(
   work: (db: Database, settings: Settings) => Promise<T>,
-  { mustExist = false } = {},
+  { isBulkWork = false } = {},
 ): Promise<T> {
   const settings = readSettings(process.env);
   const onError = (error: unknown): void => console.error(`Database: ${messageOf(error)}`);
-  const connection = await openDatabase(settings, { mustExist, onError });
+  const connection = await openDatabase(settings, { isBulkWork, onError });
   return work(connection.db, settings).finally(() => connection.close());
 }
 
@@ -39,20 +39,19 @@ async function run(args: string[]): Promise<void> {
   if (!file) throw new Error(`Name the file: earthworks-log ${command} FILE`);
 
   if (command === 'backup') {
-    return withDatabase(
-      async (db, settings) =>
-        console.info(
-          `Backed up ${await writeBackup(db, file)} rows from ${databaseName(settings)} to ${file}.`,
-        ),
-      { mustExist: true },
-    );
+    const settings = readSettings(process.env);
+    const rows = await writeBackup(settings, file);
+    return console.info(`Backed up ${rows} rows from ${databaseName(settings)} to ${file}.`);
   }
   const header = await checkBackup(file);
-  await withDatabase(async (db, settings) => {
-    const { rows, moment } = await restoreBackup(db, file, header);
-    console.info(`Restored ${rows} rows from ${file} into ${databaseName(settings)}.`);
-    console.info(`The records are as they were at ${moment}.`);
-  });
+  await withDatabase(
+    async (db, settings) => {
+      const { rows, moment } = await restoreBackup(db, file, header);
+      console.info(`Restored ${rows} rows from ${file} into ${databaseName(settings)}.`);
+      console.info(`The records are as they were at ${moment}.`);
+    },
+    { isBulkWork: true },
+  );
 }
 
 try {

@@ -2,7 +2,7 @@ export const USAGE = `Earthworks Log: sites, loads and working hours for earthmo
 
 Usage:
   earthworks-log               Serve the app at / and the API at /api
-  earthworks-log backup FILE   Write every record to a new FILE
+  earthworks-log backup FILE   Write every record to a new FILE; the server may be running
   earthworks-log restore FILE  Read FILE into an empty database
   earthworks-log --help
   earthworks-log --version
@@ -14,6 +14,8 @@ Settings, from the environment:
   DATABASE_URL    Use this PostgreSQL server: postgres://user:password@host/database
   SMTP_URL        Mail server: smtps://user:password@host. Without it, sign-in codes are printed
   MAIL_FROM       Sender of the mail; needed with SMTP_URL
+  PUBLIC_URL      Address that mail links to: https://log.example.com
+  NEW_COMPANIES   off refuses any company after the first (on)
   TRUST_PROXY     Addresses or ranges of reverse proxies whose X-Forwarded-For is believed
   SIGNING_SECRET  Use this secret, not the one generated in DATA_DIR
   CORS_ORIGINS    Other origins whose pages may call the API (none)

@@ -1,16 +1,28 @@
-import { createWriteStream, existsSync } from 'node:fs';
-import { access, constants, rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { createWriteStream, existsSync, rmSync } from 'node:fs';
+import { mkdtemp, rename } from 'node:fs/promises';
+import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { getTableName, sql } from 'drizzle-orm';
 import { flushToDisk } from '../data-folder';
-import { queryRows, type Database } from '../db/database';
-import { lastMigration } from '../db/migrations';
+import { queryRow, queryRows, type Database } from '../db/database';
+import { readMigrations } from '../db/migrations';
+import { openSnapshot } from '../db/open-database';
+import type { Settings } from '../settings';
 import { BACKED_UP_TABLES, FORMAT, type Header } from './format';
 
-async function writeSnapshot(tx: Database, file: string): Promise<number> {
-  const header: Header = { ...FORMAT, migration: lastMigration(), madeAt: new Date().toISOString() };
+async function migrationOf(tx: Database): Promise<number> {
+  const { applied } = await queryRow<{ applied: number }>(
+    tx,
+    sql`select count(*)::int as applied from drizzle.__drizzle_migrations`,
+  );
+  if (applied > readMigrations().length)
+    throw new Error('The database belongs to a newer Earthworks Log. Update this one first.');
+  return applied - 1;
+}
+
+async function writeRows(tx: Database, file: string, takenAt: Date): Promise<number> {
+  const header: Header = { ...FORMAT, migration: await migrationOf(tx), madeAt: takenAt.toISOString() };
   let totalRows = 0;
   async function* lines(): AsyncGenerator<string> {
     yield `${JSON.stringify(header)}\n`;
@@ -34,22 +46,29 @@ async function writeSnapshot(tx: Database, file: string): Promise<number> {
   return totalRows;
 }
 
-/** Writes one consistent snapshot, and gives its number of rows. `file` appears only once it is whole. */
-export async function writeBackup(db: Database, file: string): Promise<number> {
-  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
-  await access(dirname(file), constants.W_OK).catch(() =>
-    Promise.reject(new Error(`Cannot write ${file}: its folder is missing or read-only.`)),
+/** A private folder beside `file`. It may hold a whole database, so it goes however the process ends. */
+async function createScratchDir(file: string): Promise<string> {
+  const folder = await mkdtemp(`${file}.partial-`).catch(() =>
+    Promise.reject(new Error(`Cannot write ${file}: its folder is missing, full or read-only.`)),
   );
-  const draft = `${file}.${process.pid}.partial`;
-  try {
-    const rows = await db.transaction((tx) => writeSnapshot(tx, draft), {
+  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(1));
+  return folder;
+}
+
+/** Writes one consistent snapshot, and gives its number of rows. `file` appears only once it is whole. */
+export async function writeBackup(settings: Settings, file: string): Promise<number> {
+  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  const scratchDir = await createScratchDir(file);
+  const draft = join(scratchDir, 'backup');
+  const snapshot = await openSnapshot(settings, scratchDir);
+  const rows = await snapshot.db
+    .transaction((tx) => writeRows(tx, draft, snapshot.takenAt), {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
-    });
-    await flushToDisk(draft);
-    await rename(draft, file);
-    return rows;
-  } finally {
-    await rm(draft, { force: true });
-  }
+    })
+    .finally(() => snapshot.close());
+  await flushToDisk(draft);
+  await rename(draft, file);
+  return rows;
 }

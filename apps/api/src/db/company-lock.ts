@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { queryRow, type Database } from './database';
 import { companies, feedMarks } from './schema';
+import { watchWrite } from './write-watch';
 
 type LockedCompany = Pick<
   typeof companies.$inferSelect,
@@ -27,5 +28,5 @@ export function withCompanyLock<T>(
     )
     select id, edit_window_days as "editWindowDays", tracking_policy as "trackingPolicy",
       last_change::float8 as "lastChange" from locked`;
-  return db.transaction(async (tx) => work(tx, await queryRow<LockedCompany>(tx, lock)));
+  return watchWrite(db.transaction(async (tx) => work(tx, await queryRow<LockedCompany>(tx, lock))));
 }

@@ -11,9 +11,14 @@ export interface Connection {
   close(): Promise<void>;
 }
 
+export interface Snapshot extends Connection {
+  /** Every commit before this moment is in it. */
+  takenAt: Date;
+}
+
 export interface OpenOptions {
-  /** Refuse to set up a new database. */
-  mustExist?: boolean;
+  /** A statement may take far longer than one of a request. */
+  isBulkWork?: boolean;
   /** Told of a failure outside any request. */
   onError: (error: unknown) => void;
 }

@@ -1,12 +1,13 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import manifest from '../../package.json';
 import { queryRow } from '../../src/db/database';
 import { openEmbedded } from '../../src/db/embedded';
 import { UPKEEP_INTERVAL_MS } from '../../src/db/embedded-upkeep';
-import { lockFolder } from '../../src/db/folder-lock';
+import { lockFolder, visitHolder } from '../../src/db/folder-lock';
 import { times } from '../support/client';
 import { newStorage, runCommand, scratchFolder, spawnServer } from '../support/harness';
 
@@ -61,6 +62,25 @@ it('checkpoints, and vacuums what has changed, on a schedule', async () => {
   await expect.poll(state, { timeout: 20_000 }).toEqual({ checkpointed: true, rows: 100 });
 });
 
+it('makes no checkpoint while a backup copies its files', async () => {
+  holdSchedule();
+  const { DATA_DIR } = await newStorage();
+  const db = await open(DATA_DIR);
+  await db.execute(addRows(1, 10));
+  const lastCheckpoint = () => queryRow(db, sql`select redo_lsn::text from pg_control_checkpoint()`);
+  const before = await lastCheckpoint();
+  const afterAnInterval = async () => {
+    vi.advanceTimersByTime(UPKEEP_INTERVAL_MS);
+    await sleep(300);
+    return lastCheckpoint();
+  };
+
+  const leave = await visitHolder(DATA_DIR);
+  expect(await afterAnInterval()).toEqual(before);
+  leave();
+  await expect.poll(afterAnInterval, { timeout: 20_000 }).not.toEqual(before);
+});
+
 it('also vacuums what grew before the last restart', async () => {
   const { DATA_DIR } = await newStorage();
   const earlier = await openEmbedded(DATA_DIR, { onError: console.error });
@@ -110,10 +130,10 @@ describe('the data folder', () => {
       (each) => each.status === 'fulfilled',
     );
     expect(held.length).toBeLessThanOrEqual(1);
-    await held[0]?.value();
+    await held[0]?.value.release();
 
-    const unlock = await lockFolder(folder);
+    const lock = await lockFolder(folder);
     await expect(lockFolder(folder)).rejects.toThrow('is in use');
-    await unlock();
+    await lock.release();
   });
 });

@@ -1,5 +1,5 @@
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { getTableName, sql } from 'drizzle-orm';
 import { expect, inject, it } from 'vitest';
@@ -96,45 +96,47 @@ it('lets phones and integrations with a newer cursor miss nothing', async () => 
   expect((await clientOf(server, key).readAll('/integration/loads', reader.cursor)).restarted).toBe(false);
 });
 
-if (isEmbedded) {
-  it('asks for the server to be stopped first', async () => {
-    const storage = await newStorage();
-    await spawnServer(storage);
-    const file = newFile();
-    expect(await runCommand(['backup', file], storage)).toMatchObject({
-      code: 1,
-      stderr: expect.stringContaining('Stop that server first'),
-    });
-    expect(existsSync(file)).toBe(false);
-  });
-} else {
-  it('is one consistent snapshot while the server takes writes', async () => {
-    const storage = await newStorage();
-    const { admin, shift, load } = await createCompany(await spawnServer(storage));
-    const file = newFile();
-    let isDone = false;
-    const backup = runCommand(['backup', file], storage).finally(() => (isDone = true));
-    while (!isDone) {
-      const day = shift(admin, { endAt: ago(0) });
-      await admin.save([write('shift', day), ...times(9, () => write('load', load(day)))]);
-    }
-    expect((await backup).code).toBe(0);
+it('is one consistent snapshot while the server takes writes', async () => {
+  const storage = await newStorage();
+  const { admin, shift, load } = await createCompany(await spawnServer(storage));
+  const file = newFile();
+  const savedAt: string[] = [];
+  let isDone = false;
+  const backup = runCommand(['backup', file], storage).finally(() => (isDone = true));
+  while (!isDone) {
+    const day = shift(admin, { endAt: ago(0) });
+    await admin.save([write('shift', day), ...times(9, () => write('load', load(day)))]);
+    savedAt.push(ago(0));
+  }
+  expect((await backup).code).toBe(0);
 
-    const pages = gunzipSync(readFileSync(file))
-      .toString()
-      .trim()
-      .split('\n')
-      .map((line) => JSON.parse(line));
-    const rowsOf = (name: string) => pages.filter(({ table }) => table === name).flatMap(({ rows }) => rows);
-    const shifts = rowsOf('shifts').length;
-    expect(shifts).toBeGreaterThan(0);
-    expect([rowsOf('loads').length, rowsOf('write_log').length, rowsOf('companies')[0].last_change]).toEqual([
-      9 * shifts,
-      10 * shifts + 3,
-      10 * shifts + 3,
-    ]);
-  });
-}
+  const pages = gunzipSync(readFileSync(file))
+    .toString()
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  const rowsOf = (name: string) => pages.filter(({ table }) => table === name).flatMap(({ rows }) => rows);
+  const shifts = rowsOf('shifts').length;
+  expect(shifts).toBeGreaterThan(0);
+  expect([rowsOf('loads').length, rowsOf('write_log').length, rowsOf('companies')[0].last_change]).toEqual([
+    9 * shifts,
+    10 * shifts + 3,
+    10 * shifts + 3,
+  ]);
+  expect(readdirSync(dirname(file))).toEqual([basename(file)]);
+
+  const { madeAt } = pages[0];
+  expect(shifts).toBeGreaterThanOrEqual(savedAt.filter((at) => at < madeAt).length);
+  expect((await runCommand(['restore', file], await newStorage())).stdout).toContain(
+    `as they were at ${madeAt}.`,
+  );
+});
+
+it('says how far the records of a backup from 0.1.0 reach', async () => {
+  expect((await runCommand(['restore', FIXTURE], await newStorage())).stdout).toMatch(
+    /as they were at 2027-01-06T07:39:\S+Z, the backup's last write/,
+  );
+});
 
 it('refuses to restore over data, and undoes a restore that fails part-way', async () => {
   const storage = await newStorage();

@@ -24,6 +24,8 @@ export interface ServerProcess {
   codeFor(email: string): Promise<string>;
   /** Shuts down cleanly, and gives the exit code. */
   stop(): Promise<number | null>;
+  /** Waits for it to end by itself. */
+  ended(): Promise<{ code: number | null; stderr: string }>;
   /** SIGKILL. */
   kill(): Promise<void>;
 }
@@ -80,7 +82,7 @@ export async function startServer(options: ServerOptions = {}): Promise<ServerPr
     child.on('error', reject);
     void exited.then((code) => reject(new Error(`The server exited with code ${code}: ${errors}`)));
   });
-  child.stderr.off('data', collectError).on('data', (text: Buffer) => process.stderr.write(text));
+  child.stderr.on('data', (text: Buffer) => process.stderr.write(text));
 
   return {
     url,
@@ -99,6 +101,7 @@ export async function startServer(options: ServerOptions = {}): Promise<ServerPr
       child.kill('SIGTERM');
       return exited;
     },
+    ended: async () => ({ code: await exited, stderr: errors }),
     async kill() {
       child.kill('SIGKILL');
       await exited;
