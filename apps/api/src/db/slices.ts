@@ -54,7 +54,10 @@ async function endOfSlice(db: Database, range: EntryRange, from?: string): Promi
 
 /** Conditions on the entry's time that together cover the range, oldest first, with a pause after each. */
 export async function* timeSlices(db: Database, range: EntryRange): AsyncGenerator<SQL> {
-  if (!isEmbedded(db)) return yield sql`true`;
+  if (!isEmbedded(db)) {
+    yield sql`true`;
+    return;
+  }
   for (let { from } = range; ;) {
     const end = await endOfSlice(db, range, from);
     yield between(range, from, end ?? range.until);
