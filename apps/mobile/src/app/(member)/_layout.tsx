@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fill } from '@/components/ui';
 import { MainNavigation } from '@/features/shell/main-navigation';
-import { useForgottenShift } from '@/features/shifts/open-shift';
+import { useMustCheckOut } from '@/features/shifts/forgotten-shift';
+import { noteTouch } from '@/features/time/clock';
 import { useMember } from '@/store/session';
 import { useIsWide } from '@/theme';
 
@@ -16,19 +17,26 @@ const PAGES = [
   'load/new',
   'load/[id]',
   'shift/[id]',
+  'missed-shift',
   'queue',
 ];
 
 // A page opened from its address still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
+/** Sees every touch first, and leaves it to the control under it. */
+function watchTouch(): boolean {
+  noteTouch();
+  return false;
+}
+
 export default function MemberLayout(): ReactElement {
   const { user } = useMember();
   const isWide = useIsWide();
-  const mustCheckOut = useForgottenShift() !== undefined;
+  const mustCheckOut = useMustCheckOut();
 
   return (
-    <View style={{ flex: 1, flexDirection: 'row' }}>
+    <View style={{ flex: 1, flexDirection: 'row' }} onStartShouldSetResponderCapture={watchTouch}>
       {isWide && !mustCheckOut && <MainNavigation rail />}
       <Fill>
         <Stack screenOptions={{ headerShown: false }}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchSiteScreen } from '@/features/shifts/switch-site-screen';
+import { SwitchScreen } from '@/features/shifts/switch-screen';
 import { WithOpenShift } from '@/features/shifts/with-open-shift';
 
-export default function SwitchSiteRoute(): ReactElement {
+export default function SwitchRoute(): ReactElement {
   const { t } = useTranslation();
-  return <WithOpenShift title={t('shift.switchSite')} page={SwitchSiteScreen} />;
+  return <WithOpenShift title={t('shift.switch')} page={SwitchScreen} />;
 }

@@ -1,26 +1,47 @@
 import {
   dayOf,
-  entryTime,
   isoWeekOf,
-  totalHours,
+  spanOf,
+  stretchOf,
   totalsByUnit,
   weekRangeOf,
   type Load,
   type Shift,
   type Total,
 } from '@earthworks/shared';
+import { countedShifts, hoursOf, type CountedShift } from '@/features/shifts/counted-shifts';
 import { newestFirst } from '@/store/records-view';
+
+export interface DaySummary {
+  day: string;
+  hours: number;
+  /** Where the day's open shift has one, the start of its stretch. */
+  runningSince: string | null;
+  siteIds: string[];
+  loadCount: number;
+  totals: Total[];
+  hasOverlap: boolean;
+  isExpanded: boolean;
+}
 
 export type HistoryItem = { key: string } & (
   | { kind: 'week'; day: string; hours: number | null }
-  | { kind: 'day'; day: string; hours: number; loadCount: number; totals: Total[] }
-  | { kind: 'shift'; shift: Shift }
+  | ({ kind: 'day' } & DaySummary)
+  | { kind: 'shift'; shift: CountedShift }
   | { kind: 'load'; load: Load }
 );
 
 export interface Entries {
   shifts: readonly Shift[];
   loads: readonly Load[];
+}
+
+interface View {
+  /** The entries are complete from this day on. */
+  firstDay: string;
+  expandedDays: readonly string[];
+  zone: string;
+  now: number;
 }
 
 function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string, T[]> {
@@ -34,12 +55,10 @@ function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string
   return groups;
 }
 
-/** Weeks, their days, and each day's shifts and loads, newest first. `entries` is complete from `firstDay` on. */
-export function historyItems({ shifts, loads }: Entries, firstDay: string, zone: string): HistoryItem[] {
-  const byDay = <T extends Shift | Load>(entries: readonly T[]): Map<string, T[]> =>
-    groupBy([...entries].sort(newestFirst), (entry) => dayOf(entryTime(entry), zone));
-  const shiftsByDay = byDay(shifts);
-  const loadsByDay = byDay(loads);
+/** Weeks and their days, newest first, with the shifts and loads of the days that are expanded. */
+export function historyItems({ shifts, loads }: Entries, { firstDay, expandedDays, zone, now }: View): HistoryItem[] {
+  const shiftsByDay = groupBy(countedShifts(shifts, now).sort(newestFirst), ({ startAt }) => dayOf(startAt, zone));
+  const loadsByDay = groupBy([...loads].sort(newestFirst), ({ at }) => dayOf(at, zone));
   const days = [...new Set([...shiftsByDay.keys(), ...loadsByDay.keys()])]
     .filter((day) => day >= firstDay)
     .sort()
@@ -48,15 +67,22 @@ export function historyItems({ shifts, loads }: Entries, firstDay: string, zone:
   function dayItems(day: string): HistoryItem[] {
     const dayShifts = shiftsByDay.get(day) ?? [];
     const dayLoads = loadsByDay.get(day) ?? [];
+    const open = dayShifts.find(({ endAt }) => endAt === null);
+    const summary: HistoryItem = {
+      kind: 'day',
+      key: day,
+      day,
+      hours: hoursOf(dayShifts),
+      runningSince: open ? (spanOf(stretchOf(shifts, open.id)) ?? open).startAt : null,
+      siteIds: [...new Set([...dayShifts, ...dayLoads].map(({ siteId }) => siteId))],
+      loadCount: dayLoads.length,
+      totals: totalsByUnit(dayLoads),
+      hasOverlap: dayShifts.some(({ overlapping }) => overlapping),
+      isExpanded: expandedDays.includes(day),
+    };
+    if (!summary.isExpanded) return [summary];
     return [
-      {
-        kind: 'day',
-        key: day,
-        day,
-        hours: totalHours(dayShifts),
-        loadCount: dayLoads.length,
-        totals: totalsByUnit(dayLoads),
-      },
+      summary,
       ...dayShifts.map((shift): HistoryItem => ({ kind: 'shift', key: shift.id, shift })),
       ...dayLoads.map((load): HistoryItem => ({ kind: 'load', key: load.id, load })),
     ];
@@ -64,8 +90,7 @@ export function historyItems({ shifts, loads }: Entries, firstDay: string, zone:
 
   return [...groupBy(days, (day) => weekRangeOf(day).from)].flatMap(([monday, weekDays]): HistoryItem[] => {
     // Part of a week's hours would pass for all of them.
-    const hours =
-      monday < firstDay ? null : totalHours(weekDays.flatMap((day) => shiftsByDay.get(day) ?? []));
+    const hours = monday < firstDay ? null : hoursOf(weekDays.flatMap((day) => shiftsByDay.get(day) ?? []));
     return [{ kind: 'week', key: isoWeekOf(monday), day: monday, hours }, ...weekDays.flatMap(dayItems)];
   });
 }

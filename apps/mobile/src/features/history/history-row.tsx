@@ -1,18 +1,22 @@
 import { isoWeekOf } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Inline, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Column, Text } from '@/components/ui';
 import { useWording } from '@/features/wording/use-wording';
 import { LoadRow } from '@/features/loads/load-row';
 import { ShiftRow } from '@/features/shifts/shift-row';
-import { dotted, useFormat } from '@/i18n/format';
-import { space, themedStyles } from '@/theme';
+import { space } from '@/theme';
+import { DayRow } from './day-row';
 import type { HistoryItem } from './history-items';
 
-export function HistoryRow({ item }: { item: HistoryItem }): ReactElement {
+interface Props {
+  item: HistoryItem;
+  onToggle: (day: string) => void;
+}
+
+export function HistoryRow({ item, onToggle }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const format = useFormat();
   const wording = useWording();
 
   switch (item.kind) {
@@ -30,23 +34,10 @@ export function HistoryRow({ item }: { item: HistoryItem }): ReactElement {
         </Column>
       );
     case 'day':
-      return (
-        <Column gap="xs" testID="history-day" style={styles.day}>
-          <Inline spread>
-            <Text variant="amount" role="heading" aria-level={3}>
-              {format.day(item.day)}
-            </Text>
-            <Text variant="amount">{wording.hours(item.hours)}</Text>
-          </Inline>
-          <Text tone="secondary">
-            {dotted(t('common.loads', { count: item.loadCount }), wording.totals(item.totals))}
-          </Text>
-        </Column>
-      );
+      return <DayRow summary={item} onPress={() => onToggle(item.day)} />;
   }
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   week: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md },
-  day: { paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: palette.pressed },
-}));
+});

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,16 @@ import { useHistory } from './use-history';
 function HistoryList(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { items, firstDay, showEarlier, isFetching, error } = useHistory();
+  const { items, firstDay, toggleDay, showEarlier, isFetching, error } = useHistory();
   return (
     <List
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
-      renderItem={({ item }) => <HistoryRow item={item} />}
+      renderItem={({ item }) => <HistoryRow item={item} onToggle={toggleDay} />}
+      header={
+        <Button kind="secondary" size="small" icon="add" label={t('shift.addMissed')} onPress={() => router.push('/missed-shift')} />
+      }
       footer={
         <>
           {items.length === 0 && (

@@ -7,8 +7,9 @@ import {
   type Shift,
 } from '@earthworks/shared';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { allPages } from '@/features/queries/all-pages';
-import { useToday } from '@/features/time/clock';
+import { useClock, useToday } from '@/features/time/clock';
 import { useRecords, type PendingWrite } from '@/store/records';
 import { backend, useMember } from '@/store/session';
 import { historyItems, type Entries, type HistoryItem } from './history-items';
@@ -41,6 +42,7 @@ function merged<T extends Shift | Load>(
 export interface History {
   items: HistoryItem[];
   firstDay: string;
+  toggleDay: (day: string) => void;
   showEarlier: () => void;
   isFetching: boolean;
   error: Error | null;
@@ -50,6 +52,8 @@ export function useHistory(): History {
   const { user, company } = useMember();
   const today = useToday();
   const { shifts, loads, pending } = useRecords((state) => state);
+  const now = useClock((clock) => clock.now);
+  const [expandedDays, setExpandedDays] = useState<readonly string[]>([]);
   const firstDayHeld = addDays(today, 1 - DEVICE_HISTORY_DAYS);
   const to = addDays(firstDayHeld, -1);
 
@@ -81,7 +85,9 @@ export function useHistory(): History {
     ),
   };
   return {
-    items: historyItems(entries, firstDay, company.timeZone),
+    items: historyItems(entries, { firstDay, expandedDays, zone: company.timeZone, now }),
+    toggleDay: (day) =>
+      setExpandedDays((days) => (days.includes(day) ? days.filter((other) => other !== day) : [...days, day])),
     firstDay,
     showEarlier: () => void query.fetchNextPage(),
     isFetching: query.isFetching,

@@ -1,14 +1,20 @@
+import { startOffered, type DayChange, type NewShift } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, goBack, Screen, signal, Text, Toggle } from '@/components/ui';
+import { Banner, Button, ErrorBanner, Screen, signal, Text, Toggle, useLeaveGuard } from '@/components/ui';
 import { firstActiveId, onlyActiveId, pickableOptions } from '@/features/pickers/register-options';
 import { useAction } from '@/features/actions/use-action';
+import { useClock } from '@/features/time/clock';
+import { ClockOffer } from '@/features/time/clock-notice';
 import { useWording } from '@/features/wording/use-wording';
-import { useRecords } from '@/store/records';
+import { newId, useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
+import { withTrackingSettled } from './new-shift';
 import { useOpenShift } from './open-shift';
-import { checkIn } from './shift-actions';
+import { Shortenings } from './plan-parts';
 import { SiteList } from './site-list';
+import { useOwnTimesheet } from './timesheet';
+import { usePlanner } from './use-planner';
 import { VehicleAndTime, type OpeningChoices } from './vehicle-and-time';
 
 const MATERIALS_NAMED = 5;
@@ -36,6 +42,10 @@ export function CheckInScreen(): ReactElement {
   const lastShift = useRecords((state) => state.shifts[0]);
   const lastLoad = useRecords((state) => state.loads[0]);
   const isAlreadyOpen = useOpenShift() !== undefined && !action.isRunning;
+  const sheet = useOwnTimesheet();
+  const planner = usePlanner(sheet);
+  const now = useClock((clock) => clock.now);
+  const [id] = useState(newId);
   const [changes, setChanges] = useState<Partial<OpeningChoices & { wantsTracking: boolean }>>({});
 
   const lastVehicleIds = [lastShift?.vehicleId, lastLoad?.vehicleId];
@@ -46,15 +56,22 @@ export function CheckInScreen(): ReactElement {
     wantsTracking: lastShift?.tracking ?? false,
     ...changes,
   };
-  const { siteId } = choices;
-  const overlaps = choices.startAt && lastShift?.endAt && choices.startAt < lastShift.endAt;
+  const { siteId, vehicleId, startAt } = choices;
+  const leave = useLeaveGuard(startAt !== null);
   const change = (next: typeof changes): void => setChanges({ ...changes, ...next });
+  const checkIn = (shift: NewShift, at: number): DayChange => ({
+    kind: 'checkIn',
+    shift,
+    startAt: startAt ?? startOffered(sheet.shifts, at),
+  });
+  const shift = siteId ? { id, siteId, vehicleId, tracking: choices.wantsTracking } : null;
+  const plan = shift && !action.isRunning ? planner.plan(checkIn(shift, now)) : null;
 
   async function confirm(): Promise<void> {
-    if (siteId === null) return;
-    await checkIn({ ...choices, siteId });
+    const pressedAt = Date.now();
+    if (!shift || !(await planner.save(checkIn(await withTrackingSettled(shift), pressedAt)))) return;
     signal('saved', t('shift.checkedIn'));
-    goBack();
+    leave();
   }
 
   return (
@@ -63,22 +80,21 @@ export function CheckInScreen(): ReactElement {
       scroll={false}
       footer={
         <>
-          <ErrorBanner error={isAlreadyOpen ? t('shift.alreadyOpen') : action.error} />
+          <ErrorBanner error={action.error ?? (isAlreadyOpen ? t('shift.alreadyOpen') : plan?.error)} />
           <Button
             label={
               siteId ? t('shift.checkInAt', { site: wording.name('site', siteId) }) : t('shift.chooseSite')
             }
-            disabled={siteId === null || isAlreadyOpen}
+            disabled={siteId === null || isAlreadyOpen || Boolean(plan?.error)}
             onPress={() => action.run(confirm)}
           />
         </>
       }
     >
-      <SiteList value={siteId} onChange={(id) => change({ siteId: id })} footer={<MaterialsAtHand />}>
+      <SiteList value={siteId} onChange={(chosen) => change({ siteId: chosen })} footer={<MaterialsAtHand />}>
         <VehicleAndTime choices={choices} onChange={change} timeLabel={t('shift.start')} />
-        {overlaps && (
-          <Banner tone="warning" text={t('shift.overlapsLast', { span: wording.span(lastShift) })} />
-        )}
+        <ClockOffer value={startAt} onAccept={(instant) => change({ startAt: instant })} />
+        <Shortenings plan={plan} />
         {trackingPolicy === 'optional' && (
           <Toggle
             label={t('tracking.toggle')}

@@ -1,55 +1,93 @@
-import { dayOf, hasRole, type Shift } from '@earthworks/shared';
+import {
+  dayOf,
+  hasRole,
+  movedByDays,
+  spanOf,
+  stretchSpanOf,
+  type DayChange,
+  type Shift,
+} from '@earthworks/shared';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DateTimeField, Screen, signal, useLeaveGuard } from '@/components/ui';
-import { useClock } from '@/features/time/clock';
+import { Banner, Button, Screen, signal, useLeaveGuard } from '@/components/ui';
+import { useAction } from '@/features/actions/use-action';
 import { EntryActions } from '@/features/entries/entry-actions';
 import { EntryStatus } from '@/features/entries/entry-status';
-import { RegisterField } from '@/features/pickers/register-field';
-import { useAction } from '@/features/actions/use-action';
 import { useEditRights } from '@/features/entries/use-edit-rights';
-import { useFormat } from '@/i18n/format';
-import { useRecords, type Local } from '@/store/records';
+import { ShiftLoads } from '@/features/loads/shift-loads';
+import { useWording } from '@/features/wording/use-wording';
+import { duration, useFormat } from '@/i18n/format';
+import type { Local } from '@/store/records';
 import { useMember } from '@/store/session';
-import { correctShift } from './correct-shift';
-import { deleteShift } from './shift-actions';
-import { checkTimes, movedToDay, timesDraftOf, type TimesDraft } from './shift-times';
+import { deleteShift } from './delete-shift';
+import { OverlapNotice } from './overlap-notice';
+import { PlacingFields, type Placing } from './placing-fields';
+import { PlannedHours } from './plan-parts';
 import { ShiftTimesFields } from './shift-times-fields';
+import { useTimesheet } from './timesheet';
+import { usePlanner, type ShownPlan } from './use-planner';
+import { useTimesDraft } from './use-times-draft';
+
+/** The shift's share of its stretch, and with neighbours the whole that was rounded. */
+function ShiftHours({ shift, plan }: { shift: Shift; plan: ShownPlan | null }): ReactElement {
+  const { t } = useTranslation();
+  const wording = useWording();
+  const worked = plan?.counted.get(shift.id);
+  const span = plan && plan.stretch.length > 1 && spanOf(plan.stretch);
+  const note =
+    span && worked && plan.worked
+      ? t('shift.partOfStretch', {
+          time: duration(worked.minutes),
+          span: wording.span({ ...shift, ...span }),
+          hours: wording.hours(plan.worked.hours),
+        })
+      : undefined;
+  return <PlannedHours worked={worked} note={note} />;
+}
 
 export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const action = useAction();
   const { user, company } = useMember();
-  const now = useClock((clock) => clock.now);
-  const isRefused = useRecords(({ pending }) => Boolean(pending.get(shift.id)?.refusal));
-  const { isLocked, mayMoveTo } = useEditRights(shift);
-  const [changes, setChanges] = useState<Partial<TimesDraft & Pick<Shift, 'siteId' | 'vehicleId'>>>({});
-  const hasChanges = Object.keys(changes).length > 0;
-  const leave = useLeaveGuard(hasChanges);
+  const zone = company.timeZone;
+  const { isLocked } = useEditRights(shift);
+  const draft = useTimesDraft(shift);
+  const [placing, setPlacing] = useState<Placing>({});
+  const [movedDays, setMovedDays] = useState(0);
+  const leave = useLeaveGuard(draft.hasChanges || Object.keys(placing).length > 0);
 
-  const draft = { ...timesDraftOf(shift), siteId: shift.siteId, vehicleId: shift.vehicleId, ...changes };
-  const change = (next: typeof changes): void => setChanges({ ...changes, ...next });
-  const tooOld = isLocked || mayMoveTo(draft.startAt) ? null : t('entry.movedTooFar');
+  const [storedDay, day] = [dayOf(shift.startAt, zone), dayOf(draft.startAt, zone)];
+  const { sheet, isLoading, isPartial } = useTimesheet(shift.userId, [storedDay, day], shift);
+  const planner = usePlanner(sheet);
+  const change: DayChange = { kind: 'edit', shiftId: shift.id, edits: { ...draft.edits, ...placing }, movedDays };
+  const plan = isLoading || draft.isBreakUnreadable ? null : planner.plan(change);
+  const moved = (instant: string): string => movedByDays(instant, movedDays, zone);
+  const stretch = movedDays
+    ? { startAt: moved(shift.startAt), endAt: moved(shift.endAt ?? shift.startAt) }
+    : stretchSpanOf(sheet.shifts, shift);
+
+  function move(days: number): void {
+    draft.moveByDays(days);
+    setMovedDays(movedDays + days);
+  }
 
   async function save(): Promise<void> {
-    if (!hasChanges && !isRefused) return leave();
-    const { times } = checkTimes(draft, now);
-    if (!times || tooOld) return signal('failed');
-    if (!(await correctShift(shift, { ...times, siteId: draft.siteId, vehicleId: draft.vehicleId }))) return;
+    if (!plan) return signal('failed');
+    if (!(await planner.save(change))) return;
     signal('saved', t('shift.saved'));
     leave();
   }
 
   async function remove(): Promise<void> {
-    if (await deleteShift(shift)) leave();
+    if (await deleteShift(planner, shift)) leave();
   }
 
   return (
     <Screen
       title={t('entities.shift')}
-      subtitle={format.day(dayOf(shift.startAt, company.timeZone))}
+      subtitle={format.day(storedDay)}
       action={
         hasRole(user.role, 'foreman') && (
           <Button
@@ -62,32 +100,22 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
         )
       }
       footer={
-        <EntryActions action={action} problem={tooOld} isLocked={isLocked} save={save} remove={remove} />
+        <EntryActions action={action} isLocked={isLocked || isLoading} save={save} remove={remove} />
       }
     >
       <EntryStatus entry={shift} />
-      <ShiftTimesFields draft={draft} onChange={change} disabled={isLocked} />
-      <DateTimeField
-        mode="date"
-        label={t('entry.day')}
-        value={dayOf(draft.startAt, company.timeZone)}
-        error={tooOld}
+      {isPartial && <Banner tone="warning" text={t('shift.othersUnknown')} />}
+      <OverlapNotice sheet={sheet} shifts={[shift]} />
+      <ShiftHours shift={shift} plan={plan} />
+      <ShiftTimesFields draft={draft} plan={plan} stretch={stretch} day={storedDay} disabled={isLocked} />
+      <PlacingFields
+        {...{ siteId: shift.siteId, vehicleId: shift.vehicleId, ...placing }}
+        day={day}
         disabled={isLocked}
-        onChange={(day) => change(movedToDay(draft, day, company.timeZone))}
+        onMove={move}
+        onChange={(next) => setPlacing({ ...placing, ...next })}
       />
-      <RegisterField
-        entity="site"
-        value={draft.siteId}
-        disabled={isLocked}
-        onChange={(siteId) => change({ siteId })}
-      />
-      <RegisterField
-        entity="vehicle"
-        value={draft.vehicleId}
-        disabled={isLocked}
-        onChange={(vehicleId) => change({ vehicleId })}
-        onClear={() => change({ vehicleId: null })}
-      />
+      <ShiftLoads shift={shift} />
     </Screen>
   );
 }

@@ -14,10 +14,9 @@ interface Props {
   choices: OpeningChoices;
   onChange: (changes: Partial<OpeningChoices>) => void;
   timeLabel: string;
-  timeError?: string;
 }
 
-export function VehicleAndTime({ choices, onChange, timeLabel, timeError }: Props): ReactElement {
+export function VehicleAndTime({ choices, onChange, timeLabel }: Props): ReactElement {
   return (
     <Inline wrap top gap="md">
       <Fill min={130}>
@@ -32,7 +31,6 @@ export function VehicleAndTime({ choices, onChange, timeLabel, timeError }: Prop
         <RecentTimeField
           label={timeLabel}
           value={choices.startAt}
-          error={timeError}
           onChange={(startAt) => onChange({ startAt })}
         />
       </Fill>

@@ -1,33 +1,43 @@
 import { dayOf, MINUTE_MS } from '@earthworks/shared';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { watchForeground } from '@/store/foreground';
 import { useMember } from '@/store/session';
 
 interface Clock {
   /** Moves on each whole minute. */
   now: number;
-  /** When the app was started or last came to the foreground. */
+  /** When this visit began: the app was started, or came back from the background. */
   openedAt: number;
+  touchedAt: number;
 }
 
-export const useClock = create<Clock>(() => ({ now: Date.now(), openedAt: Date.now() }));
+const atThisMoment = (): Clock => ({ now: Date.now(), openedAt: Date.now(), touchedAt: Date.now() });
+
+export const useClock = create<Clock>(atThisMoment);
+
+export const beginVisit = (): void => useClock.setState(atThisMoment());
+
+export const noteTouch = (): void => useClock.setState({ touchedAt: Date.now() });
+
+/** Catches up with a device clock that has been set since the last whole minute. */
+export const refreshClock = (): void => useClock.setState({ now: Date.now() });
 
 export function startClock(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function tick(): void {
     clearTimeout(timer);
-    useClock.setState({ now: Date.now() });
+    refreshClock();
     timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
   }
   function open(): void {
-    useClock.setState({ openedAt: Date.now() });
+    beginVisit();
     tick();
   }
   open();
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && open());
+  const stopWatching = watchForeground((isInFront) => isInFront && open());
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    stopWatching();
   };
 }
 
@@ -36,3 +46,6 @@ export function useToday(): string {
   const { timeZone } = useMember().company;
   return useClock(({ now }) => dayOf(now, timeZone));
 }
+
+export const useMinutesSince = (instant: string): number =>
+  useClock(({ now }) => Math.max(0, Math.floor((now - Date.parse(instant)) / MINUTE_MS)));

@@ -1,10 +1,11 @@
-import { dayOf, hasRole, REGISTER_ENTITIES, totalHours } from '@earthworks/shared';
+import { hasRole, REGISTER_ENTITIES, type Shift } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Fill, Inline, Section, Stat, Text } from '@/components/ui';
-import { useToday } from '@/features/time/clock';
+import { useClock } from '@/features/time/clock';
 import { EmptyRegister } from '@/features/pickers/empty-register';
 import { isActive, REGISTER_KEYS } from '@/features/pickers/register-options';
+import { countedShifts, hoursOf } from '@/features/shifts/counted-shifts';
 import { ShiftRow } from '@/features/shifts/shift-row';
 import { useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
@@ -33,14 +34,19 @@ function SetUp(): ReactElement | null {
   );
 }
 
-export function OffShiftPanel({ loadCount }: { loadCount: number }): ReactElement {
+interface Props {
+  /** Whole stretches, newest first. */
+  shifts: readonly Shift[];
+  loadCount: number;
+}
+
+export function OffShiftPanel({ shifts, loadCount }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { company } = useMember();
-  const today = useToday();
-  const shifts = useRecords((state) => state.shifts);
-  const done = shifts.filter((shift) => dayOf(shift.startAt, company.timeZone) === today);
-  const hours = totalHours(done);
+  const now = useClock((clock) => clock.now);
+  const done = countedShifts(shifts, now);
+  const hours = hoursOf(done);
 
   return (
     <>

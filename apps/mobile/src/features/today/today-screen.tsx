@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '@/components/ui';
 import { useToday } from '@/features/time/clock';
+import { ClockNotice } from '@/features/time/clock-notice';
 import { useOpenShift } from '@/features/shifts/open-shift';
 import { SyncBanner } from '@/features/sync/sync-banner';
 import { useFormat } from '@/i18n/format';
@@ -33,6 +34,7 @@ export function TodayScreen(): ReactElement {
       }
     >
       <SyncBanner />
+      <ClockNotice />
       <DayContent day={today} shift={shift} />
     </Screen>
   );

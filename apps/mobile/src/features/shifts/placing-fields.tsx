@@ -1,0 +1,46 @@
+import { DAY_MS, type Shift } from '@earthworks/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '@/components/ui';
+import { RegisterField } from '@/features/pickers/register-field';
+
+export type Placing = Partial<Pick<Shift, 'siteId' | 'vehicleId'>>;
+
+interface Props extends Placing {
+  day: string;
+  onMove: (days: number) => void;
+  onChange: (changes: Placing) => void;
+  siteError?: string | null;
+  disabled?: boolean;
+}
+
+/** A shift's day, site and vehicle. */
+export function PlacingFields(props: Props): ReactElement {
+  const { day, siteId = null, vehicleId = null, onMove, onChange, siteError, disabled } = props;
+  const { t } = useTranslation();
+  return (
+    <>
+      <DateTimeField
+        mode="date"
+        label={t('entry.day')}
+        value={day}
+        disabled={disabled}
+        onChange={(chosen) => onMove((Date.parse(chosen) - Date.parse(day)) / DAY_MS)}
+      />
+      <RegisterField
+        entity="site"
+        value={siteId}
+        error={siteError}
+        disabled={disabled}
+        onChange={(id) => onChange({ siteId: id })}
+      />
+      <RegisterField
+        entity="vehicle"
+        value={vehicleId}
+        disabled={disabled}
+        onChange={(id) => onChange({ vehicleId: id })}
+        onClear={() => onChange({ vehicleId: null })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  mayEditAt,
+  planDay,
+  stretchOf,
+  type DayChange,
+  type DayPlan,
+  type Save,
+  type Shift,
+  type Timesheet,
+} from '@earthworks/shared';
+import { useTranslation } from 'react-i18next';
+import { ask, confirm, signal } from '@/components/ui';
+import { saveAll, useRecords } from '@/store/records';
+import { useMember } from '@/store/session';
+import { spareFromQuestion } from './forgotten-shift';
+import { withLoadsOf } from './timesheet';
+import { useShiftWording } from './use-shift-wording';
+
+export interface ShownPlan extends DayPlan {
+  /** Why it cannot be saved, in the user's language. */
+  error: string | null;
+}
+
+export interface Planner {
+  plan: (change: DayChange) => ShownPlan;
+  /** Asks about the shifts and loads concerned, and stores the plan whole. False when nothing was saved. */
+  save: (change: DayChange) => Promise<boolean>;
+}
+
+const editedShifts = (saves: readonly Save[]): { shown: Shift; changes: Partial<Shift> }[] =>
+  saves.flatMap((save) => (save.entity === 'shift' && 'shown' in save ? [save] : []));
+
+export function usePlanner(sheet: Timesheet): Planner {
+  const { t } = useTranslation();
+  const wording = useShiftWording();
+  const { user, company } = useMember();
+  const pending = useRecords((state) => state.pending);
+  const rights = { role: user.role, editWindowDays: company.editWindowDays, now: sheet.now };
+
+  // The server takes a new record and a check-out however late they come.
+  const mayEdit = (id: string, time: string): boolean =>
+    mayEditAt(time, rights) || pending.get(id)?.isNew === true;
+  const isBeforeCheckOut = (id: string): boolean =>
+    stretchOf(sheet.shifts, id).some(({ endAt }) => endAt === null);
+
+  function plan(change: DayChange): ShownPlan {
+    const planned = planDay(sheet, change);
+    if (planned.problem) return { ...planned, error: wording.problem(planned.problem) };
+    const isTooOld =
+      (change.kind === 'addMissed' && !mayEditAt(change.startAt, rights)) ||
+      editedShifts(planned.saves).some(({ shown: { id, startAt }, changes }) =>
+        mayEdit(id, startAt) ? !mayEdit(id, changes.startAt ?? startAt) : !isBeforeCheckOut(id),
+      );
+    return { ...planned, error: isTooOld ? t('shift.outsideWindow', { count: rights.editWindowDays }) : null };
+  }
+
+  async function agreesToShorten({ shortened }: DayPlan): Promise<boolean> {
+    if (shortened.length === 0) return true;
+    return confirm({
+      title: t('shift.shortenTitle', { count: shortened.length }),
+      message: shortened.map(wording.shortening).join('\n'),
+      confirmLabel: t('shift.shortenAndSave'),
+    });
+  }
+
+  /** Null when the user backs out. */
+  async function loadsToBring(moves: Save[]): Promise<Save[] | null> {
+    if (moves.length === 0) return [];
+    return ask({
+      title: t('shift.moveLoadsTitle', { count: moves.length }),
+      message: wording.loadMoves(moves),
+      answers: [
+        { value: moves, label: t('shift.moveLoads') },
+        { value: [], label: t('shift.leaveLoads'), kind: 'secondary' },
+      ],
+    });
+  }
+
+  async function save(change: DayChange): Promise<boolean> {
+    const shown = plan(change);
+    if (shown.error) {
+      signal('failed', shown.error);
+      return false;
+    }
+    if (!(await agreesToShorten(shown))) return false;
+
+    const isNamed = ({ id }: Shift): boolean => change.kind === 'join' && [change.shiftId, change.otherId].includes(id);
+    const edited = editedShifts(shown.saves).map((edit) => edit.shown);
+    const concerned = change.kind === 'delete' ? [] : [...new Set([...edited, ...sheet.shifts.filter(isNamed)])];
+    const full = planDay(await withLoadsOf(sheet, concerned), change);
+    const isOpenToUser = (each: Save): boolean =>
+      each.entity !== 'load' || !('shown' in each) || mayEdit(each.shown.id, each.shown.at);
+    const moves = await loadsToBring(full.loadMoves.filter(isOpenToUser));
+    if (moves === null) return false;
+
+    // A refused shift that the plan leaves as it is must be sent again, now that its way may be clear.
+    const retries = full.stretch
+      .filter(({ id }) => pending.get(id)?.refusal && !editedShifts(full.saves).some((e) => e.shown.id === id))
+      .map((shift): Save => ({ entity: 'shift', shown: shift, changes: {} }));
+    spareFromQuestion(full.stretch, sheet);
+    await saveAll([...full.saves.filter(isOpenToUser), ...retries, ...moves]);
+    return true;
+  }
+
+  return { plan, save };
+}

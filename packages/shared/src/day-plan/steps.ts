@@ -1,0 +1,92 @@
+// What each change does to a person's shifts. Every step returns the shift that the change is about.
+import { shiftTimesProblem } from '../hours';
+import type { Shift } from '../schemas/records';
+import { stretchOf } from '../stretches';
+import type { DayChange } from './changes';
+import { join } from './join';
+import type { Sketch } from './sketch';
+import { breakOf } from './spans';
+
+type Change<Kind> = Extract<DayChange, { kind: Kind }>;
+
+function checkIn(sketch: Sketch, { shift, startAt }: Change<'checkIn'>): Shift {
+  if (sketch.shifts.some(({ endAt }) => endAt === null)) sketch.refuse({ code: 'already_open' });
+  const opened = sketch.add(shift, { startAt, endAt: null, breakMinutes: 0 });
+  sketch.makeRoomFor(opened);
+  return opened;
+}
+
+function endStretch(sketch: Sketch, open: Shift, endAt: string, change: Change<'switch' | 'checkOut'>): void {
+  const stretch = stretchOf(sketch.shifts, open.id);
+  const [first = open] = stretch;
+  const { startAt = first.startAt, breakMinutes = breakOf(stretch) } = change;
+  if (endAt <= startAt) sketch.refuse({ code: 'end_before_start' });
+  sketch.giveWay(open, first === open ? { startAt, endAt } : { endAt });
+  if (first !== open && startAt !== first.startAt) {
+    sketch.giveWay(first, { startAt });
+    sketch.makeRoomFor(first);
+  }
+  sketch.makeRoomFor(open);
+  sketch.spreadBreak(stretch, breakMinutes);
+}
+
+function switchShift(sketch: Sketch, open: Shift, change: Change<'switch'>): Shift {
+  const { at, next } = change;
+  // No time has been worked at the first site, so it was a slip and not a shift.
+  if (at === open.startAt) return sketch.set(open, { siteId: next.siteId, vehicleId: next.vehicleId });
+  endStretch(sketch, open, at, change);
+  const opened = sketch.add(next, { startAt: at, endAt: null, breakMinutes: 0 });
+  sketch.makeRoomFor(opened);
+  return opened;
+}
+
+function refuseOwnTimes(sketch: Sketch, { startAt, endAt, breakMinutes }: Shift): void {
+  const code = endAt && shiftTimesProblem({ startAt, endAt, breakMinutes });
+  if (code) sketch.refuse({ code });
+}
+
+function edit(sketch: Sketch, shift: Shift, { edits, movedDays }: Change<'edit'>): Shift {
+  const others = movedDays ? [] : sketch.shifts.filter(({ id }) => id !== shift.id);
+  const edited = sketch.set(shift, edits);
+  const { startAt, endAt } = edited;
+  refuseOwnTimes(sketch, edited);
+  if (startAt === shift.startAt && endAt === shift.endAt) return edited;
+
+  const previous = others.find((other) => other.endAt === shift.startAt);
+  const next = others.find((other) => other.startAt === shift.endAt);
+  if (previous && startAt !== shift.startAt) sketch.giveWay(previous, { endAt: startAt });
+  if (next && endAt && endAt !== shift.endAt) sketch.giveWay(next, { startAt: endAt });
+  sketch.makeRoomFor(edited);
+  return edited;
+}
+
+function addMissed(sketch: Sketch, { shift, startAt, endAt, breakMinutes }: Change<'addMissed'>): Shift {
+  const added = sketch.add(shift, { startAt, endAt, breakMinutes });
+  refuseOwnTimes(sketch, added);
+  sketch.makeRoomFor(added);
+  return added;
+}
+
+/** Undefined when the shift has been deleted, or closed, since the form was opened. */
+export function applyChange(sketch: Sketch, change: DayChange): Shift | undefined {
+  if (change.kind === 'checkIn') return checkIn(sketch, change);
+  if (change.kind === 'addMissed') return addMissed(sketch, change);
+  const shift = sketch.before.get(change.shiftId);
+  if (!shift) return undefined;
+  switch (change.kind) {
+    case 'edit':
+      return edit(sketch, shift, change);
+    case 'delete':
+      return sketch.set(shift, { deleted: true });
+    case 'join': {
+      const other = sketch.before.get(change.otherId);
+      return other && join(sketch, shift, other);
+    }
+    case 'switch':
+      return shift.endAt === null ? switchShift(sketch, shift, change) : undefined;
+    case 'checkOut':
+      if (shift.endAt !== null) return undefined;
+      endStretch(sketch, shift, change.endAt, change);
+      return shift;
+  }
+}
