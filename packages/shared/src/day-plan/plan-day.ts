@@ -44,8 +44,8 @@ function timesProblem(sketch: Sketch, stretch: readonly Shift[]): PlanProblem | 
 
 /** The server judges each write alone, so corrections go before the check-out, and that before the next check-in. */
 function shiftSaves(sketch: Sketch, change: DayChange): Save[] {
-  const turn = ({ id, state }: Shift): number =>
-    state === 'open' ? 2 : Number(sketch.before.get(id)?.state === 'open');
+  const turn = ({ id, state, deleted }: Shift): number =>
+    state === 'open' && !deleted ? 2 : Number(sketch.before.get(id)?.state === 'open');
   return sketch.touched
     .sort((a, b) => turn(a) - turn(b))
     .flatMap(({ updatedAt: _, ...draft }): Save[] => {

@@ -1,6 +1,7 @@
+import { matchesSearch } from '@earthworks/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, matchesSearch, Row, SearchField, SectionLabel } from '@/components/ui';
+import { EmptyState, List, Row, SearchField, SectionLabel } from '@/components/ui';
 import { EmptyRegister } from '@/features/pickers/empty-register';
 import { pickableOptions } from '@/features/pickers/register-options';
 import { useRecords } from '@/store/records';
@@ -8,22 +9,18 @@ import { useRecords } from '@/store/records';
 interface Props {
   value: string | null;
   onChange: (siteId: string) => void;
-  /** The site being left. */
-  exceptId?: string;
   /** The rest of the form, above the list. */
   children: ReactNode;
   footer?: ReactNode;
 }
 
 /** The sites to check in at, the worker's recent ones first. */
-export function SiteList({ value, onChange, exceptId, children, footer }: Props): ReactElement {
+export function SiteList({ value, onChange, children, footer }: Props): ReactElement {
   const { t } = useTranslation();
   const sites = useRecords((state) => state.sites);
   const shifts = useRecords((state) => state.shifts);
   const [query, setQuery] = useState('');
-  const options = pickableOptions(sites, { recentIds: shifts.map((shift) => shift.siteId) }).filter(
-    (option) => option.value !== exceptId,
-  );
+  const options = pickableOptions(sites, { recentIds: shifts.map((shift) => shift.siteId) });
   const found = options.filter(({ label, detail }) => matchesSearch(query, label, detail));
 
   return (

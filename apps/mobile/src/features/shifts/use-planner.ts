@@ -1,5 +1,6 @@
 import {
   mayEditAt,
+  overlapsOf,
   planDay,
   stretchOf,
   type DayChange,
@@ -93,9 +94,10 @@ export function usePlanner(sheet: Timesheet): Planner {
     const moves = await loadsToBring(full.loadMoves.filter(isOpenToUser));
     if (moves === null) return false;
 
-    // A refused shift that the plan leaves as it is must be sent again, now that its way may be clear.
+    // A refused shift that the plan leaves as it is must be sent again, once its way is clear.
     const retries = full.stretch
       .filter(({ id }) => pending.get(id)?.refusal && !editedShifts(full.saves).some((e) => e.shown.id === id))
+      .filter((shift) => overlapsOf(full.stretch, shift, sheet.now).length === 0)
       .map((shift): Save => ({ entity: 'shift', shown: shift, changes: {} }));
     spareFromQuestion(full.stretch, sheet);
     await saveAll([...full.saves.filter(isOpenToUser), ...retries, ...moves]);

@@ -12,5 +12,5 @@ export const useClockOffset = (): number =>
 /** The offset while there is signal. Without, the clock may have been set right since it was measured. */
 export function useTrueOffset(): number {
   const offset = useClockOffset();
-  return useSyncStatus(({ isOffline }) => isOffline) ? 0 : offset;
+  return useSyncStatus(({ failure }) => failure === null) ? offset : 0;
 }
