@@ -56,7 +56,8 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
   const draft = useTimesDraft(shift);
   const [placing, setPlacing] = useState<Placing>({});
   const [movedDays, setMovedDays] = useState(0);
-  const leave = useLeaveGuard(draft.hasChanges || Object.keys(placing).length > 0);
+  const hasChanges = draft.hasChanges || Object.keys(placing).length > 0;
+  const leave = useLeaveGuard(hasChanges);
 
   const [storedDay, day] = [dayOf(shift.startAt, zone), dayOf(draft.startAt, zone)];
   const { sheet, isLoading, isPartial } = useTimesheet(shift.userId, [storedDay, day], shift);
@@ -105,7 +106,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
     >
       <EntryStatus entry={shift} />
       {isPartial && <Banner tone="warning" text={t('shift.othersUnknown')} />}
-      <OverlapNotice sheet={sheet} shifts={[shift]} />
+      <OverlapNotice sheet={sheet} shifts={[shift]} onSettled={hasChanges ? undefined : leave} />
       <ShiftHours shift={shift} plan={plan} />
       <ShiftTimesFields draft={draft} plan={plan} stretch={stretch} day={storedDay} disabled={isLocked} />
       <PlacingFields

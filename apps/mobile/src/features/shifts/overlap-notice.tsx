@@ -10,9 +10,10 @@ interface Props {
   sheet: Timesheet;
   /** The shifts on the screen. */
   shifts: readonly Shift[];
+  onSettled?: () => void;
 }
 
-function Notice({ sheet, shift, twin }: { sheet: Timesheet; shift: Shift; twin: Shift }): ReactElement {
+function Notice({ sheet, shift, twin, onSettled }: Omit<Props, 'shifts'> & { shift: Shift; twin: Shift }): ReactElement {
   const { t } = useTranslation();
   const wording = useShiftWording();
   const action = useAction();
@@ -23,7 +24,7 @@ function Notice({ sheet, shift, twin }: { sheet: Timesheet; shift: Shift; twin: 
         testID="overlap-notice"
         tone="warning"
         text={t('shift.overlapNotice', { first: wording.shift(shift), second: wording.shift(twin) })}
-        onPress={() => action.run(() => settle(shift))}
+        onPress={() => action.run(async () => (await settle(shift)) && onSettled?.())}
       />
       <ErrorBanner error={action.error} />
     </>
@@ -31,10 +32,10 @@ function Notice({ sheet, shift, twin }: { sheet: Timesheet; shift: Shift; twin: 
 }
 
 /** Names the first overlap that these shifts have, and offers the ways out of it. */
-export function OverlapNotice({ sheet, shifts }: Props): ReactElement | null {
+export function OverlapNotice({ sheet, shifts, onSettled }: Props): ReactElement | null {
   for (const shift of shifts) {
     const [twin] = overlapsOf(sheet.shifts, shift, sheet.now);
-    if (twin) return <Notice sheet={sheet} shift={shift} twin={twin} />;
+    if (twin) return <Notice sheet={sheet} shift={shift} twin={twin} onSettled={onSettled} />;
   }
   return null;
 }
