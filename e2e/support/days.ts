@@ -15,5 +15,8 @@ export async function returnToAppAt(page: Page, instant: string): Promise<void> 
 /** The hours that the server holds for a person. Null while a shift is open. */
 export async function storedHours({ api, id }: Member): Promise<number | null> {
   const { shifts } = await api.shifts({ userId: id });
-  return shifts.reduce<number | null>((sum, { hours }) => (sum === null || hours === null ? null : sum + hours), 0);
+  return shifts.reduce<number | null>(
+    (sum, { hours }) => (sum === null || hours === null ? null : sum + hours),
+    0,
+  );
 }

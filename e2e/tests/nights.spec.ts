@@ -1,18 +1,36 @@
 // Work across midnight, and check-outs that were forgotten.
-import { addLoad, button, checkIn, choice, enterCode, field, heading, part, signIn, tab } from '../support/app';
+import {
+  addLoad,
+  button,
+  checkIn,
+  choice,
+  enterCode,
+  field,
+  heading,
+  part,
+  signIn,
+  tab,
+} from '../support/app';
 import { at, returnToAppAt, storedHours } from '../support/days';
 import { expect, test } from '../support/fixtures';
 import { sheet } from '../support/office';
 
 const QUESTION = 'Forgot to check out?';
 
-test('carrying on at 00:07 changes neither the hours nor what Today shows', async ({ page, server, company }) => {
+test('carrying on at 00:07 changes neither the hours nor what Today shows', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await company.addLoads(worker, await company.addShift(worker, { startAt: at('22:00') }), [{}, {}]);
   await page.clock.setFixedTime(at('00:07', 1));
   await page.goto('/');
   await enterCode(page, server, worker.email);
-  await expect(button(page, /^(Still working|Finished at)/)).toHaveText([/Still working · 2.00/, /Finished at 22:01/]);
+  await expect(button(page, /^(Still working|Finished at)/)).toHaveText([
+    /Still working · 2.00/,
+    /Finished at 22:01/,
+  ]);
   await button(page, /^Still working/).click();
   await expect(part(page, 'load-row')).toHaveCount(2);
   await expect(part(page, 'started')).toHaveText('22:00');
@@ -25,7 +43,11 @@ test('carrying on at 00:07 changes neither the hours nor what Today shows', asyn
   await expect.poll(() => storedHours(worker)).toBe(7.75);
 });
 
-test('each answer shows its own hours, and a typed end is not dropped unasked', async ({ page, server, company }) => {
+test('each answer shows its own hours, and a typed end is not dropped unasked', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await company.addShift(worker, { startAt: at('15:00') });
   await page.clock.setFixedTime(at('06:45', 1));
@@ -33,7 +55,10 @@ test('each answer shows its own hours, and a typed end is not dropped unasked', 
   await enterCode(page, server, worker.email);
   await expect(field(page, 'End')).toHaveValue('');
   await field(page, 'End').fill('17:00');
-  await expect(button(page, /^(Still working|Finished at)/)).toHaveText([/17:00 · 2.00/, /Still working · 15.75/]);
+  await expect(button(page, /^(Still working|Finished at)/)).toHaveText([
+    /17:00 · 2.00/,
+    /Still working · 15.75/,
+  ]);
   await button(page, /^Still working/).click();
   await expect(sheet(page)).toContainText('Drop the end you entered, 17:00?');
   await button(page, 'Cancel').click();
@@ -58,7 +83,11 @@ test('16 hours after the stretch began, still working is no answer', async ({ pa
     .toMatchObject({ startAt: at('15:00'), endAt: at('17:00') });
 });
 
-test('an open shift’s start of 00:30, corrected to 23:30, is last night’s', async ({ page, server, company }) => {
+test('an open shift’s start of 00:30, corrected to 23:30, is last night’s', async ({
+  page,
+  server,
+  company,
+}) => {
   await page.clock.setFixedTime(at('00:30'));
   await signIn(page, server, (await company.invite('worker')).email);
   await checkIn(page);
@@ -87,7 +116,11 @@ test('a load at 00:05, corrected to 23:55, is ten minutes earlier', async ({ pag
   await expect.poll(async () => (await worker.api.loads()).loads).toMatchObject([{ at: at('23:55') }]);
 });
 
-test('a Today left on overnight keeps its loads, and asks after 3 untouched hours', async ({ page, server, company }) => {
+test('a Today left on overnight keeps its loads, and asks after 3 untouched hours', async ({
+  page,
+  server,
+  company,
+}) => {
   await page.clock.install({ time: at('22:00') });
   await signIn(page, server, (await company.invite('worker')).email);
   await checkIn(page);

@@ -6,11 +6,7 @@ import { expect, test } from '../support/fixtures';
 
 test.beforeEach(({ page }) => page.clock.setFixedTime(at('07:00')));
 
-test('Switch closes one shift and opens the next in the same minute', async ({
-  page,
-  server,
-  company,
-}) => {
+test('Switch closes one shift and opens the next in the same minute', async ({ page, server, company }) => {
   const worker = await company.addMember('worker');
   await signIn(page, server, worker.email);
   await checkIn(page);

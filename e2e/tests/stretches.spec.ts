@@ -7,7 +7,11 @@ import { openOffice, sheet } from '../support/office';
 
 test.beforeEach(({ page }) => page.clock.setFixedTime(at('06:00')));
 
-test('seven switches are rounded once, and take a break longer than the last shift', async ({ page, server, company }) => {
+test('seven switches are rounded once, and take a break longer than the last shift', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await company.addShift(worker, { startAt: at('06:00') });
   await company.addSite({ name: 'Quarry' });
@@ -33,7 +37,11 @@ test('seven switches are rounded once, and take a break longer than the last shi
   await expect.poll(() => storedHours(worker)).toBe(4.25);
 });
 
-test('Check out after a switch shows and corrects the start of the day', async ({ page, server, company }) => {
+test('Check out after a switch shows and corrects the start of the day', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await company.addShift(worker, { startAt: at('07:20'), endAt: at('12:00') });
   await company.addShift(worker, { startAt: at('12:00') });
@@ -51,7 +59,11 @@ test('Check out after a switch shows and corrects the start of the day', async (
   await expect.poll(() => storedHours(worker)).toBe(8);
 });
 
-test('a back-dated switch of site and vehicle brings the later loads along', async ({ page, server, company }) => {
+test('a back-dated switch of site and vehicle brings the later loads along', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   const quarry = await company.addSite({ name: 'Quarry' });
   const truck = await company.addVehicle({ registration: 'XYZ-789' });
@@ -73,12 +85,17 @@ test('a back-dated switch of site and vehicle brings the later loads along', asy
     .toMatchObject([{ at: at('12:50') }, { at: at('12:20') }]);
 });
 
-test('History opens a day, keeps its place, and moves the time between two shifts in both', async ({ page, server, company }) => {
+test('History opens a day, keeps its place, and moves the time between two shifts in both', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await company.addShift(worker, { startAt: at('07:00', -1), endAt: at('11:53', -1) });
   await company.addShift(worker, { startAt: at('11:53', -1), endAt: at('15:40', -1) });
   await company.addShift(worker, { startAt: at('04:18') });
-  for (let day = -20; day < -1; day++) await company.addShift(worker, { startAt: at('07:00', day), endAt: at('08:00', day) });
+  for (let day = -20; day < -1; day++)
+    await company.addShift(worker, { startAt: at('07:00', day), endAt: at('08:00', day) });
   await signIn(page, server, worker.email);
   await tab(page, 'History').click();
   await expect(part(page, 'history-day').filter({ hasText: 'On shift 1:42' })).toBeVisible();
@@ -117,14 +134,20 @@ test('checking in before the last end offers to end that shift then', async ({ p
   await signIn(page, server, worker.email);
   await button(page, 'Check in').click();
   await button(page, /^Check in at/).click();
-  await expect(sheet(page)).toContainText('07:00–16:00 (North Road Culvert), which would be shortened to 07:00–15:00');
+  await expect(sheet(page)).toContainText(
+    '07:00–16:00 (North Road Culvert), which would be shortened to 07:00–15:00',
+  );
   await button(page, 'Shorten and save').click();
   await expect
     .poll(async () => (await worker.api.shifts()).shifts)
     .toMatchObject([{ startAt: at('15:00'), state: 'open' }, { endAt: at('15:00') }]);
 });
 
-test('a start that was typed for the wrong half of the day can be put right', async ({ page, server, company }) => {
+test('a start that was typed for the wrong half of the day can be put right', async ({
+  page,
+  server,
+  company,
+}) => {
   await page.clock.setFixedTime(at('09:30'));
   await signIn(page, server, (await company.invite('worker')).email);
   await button(page, 'Check in').click();
@@ -135,7 +158,12 @@ test('a start that was typed for the wrong half of the day can be put right', as
   await expect(part(page, 'shift-hours')).toHaveText('2.50 h');
 });
 
-test('a missed day is added from History, offline, but not beyond the edit window', async ({ page, context, server, company }) => {
+test('a missed day is added from History, offline, but not beyond the edit window', async ({
+  page,
+  context,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await signIn(page, server, worker.email);
   await context.setOffline(true);
@@ -158,7 +186,11 @@ test('a missed day is added from History, offline, but not beyond the edit windo
     .toMatchObject([{ startAt: at('07:00', -1), endAt: at('15:40', -1), state: 'closed' }]);
 });
 
-test('a foreman adds a missed shift for anyone, on any day, around their other shifts', async ({ page, server, company }) => {
+test('a foreman adds a missed shift for anyone, on any day, around their other shifts', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await company.addShift(worker, { startAt: at('14:00', -60), endAt: at('18:00', -60) });
   await signIn(page, server, (await company.invite('foreman')).email);

@@ -54,7 +54,9 @@ test.describe('this device checked in offline at 07:05, and another at 07:00', (
   test('a check-out on the other device does not let the refused shift open', async ({ page }) => {
     const [open] = await shiftsOf(worker);
     const { hours: _hours, minutes: _minutes, ...shift } = open!;
-    await worker.api.write('shift', [{ ...shift, state: 'closed', endAt: at('11:30'), updatedAt: toInstant(Date.now()) }]);
+    await worker.api.write('shift', [
+      { ...shift, state: 'closed', endAt: at('11:30'), updatedAt: toInstant(Date.now()) },
+    ]);
     await returnToAppAt(page, at('11:40'));
     await expect(part(page, 'overlap-notice')).toContainText('07:00–11:30');
     await part(page, 'overlap-notice').click();
@@ -67,7 +69,11 @@ test.describe('this device checked in offline at 07:05, and another at 07:00', (
   });
 });
 
-test('overlaps that arrive count once, are marked for the worker, and can be joined', async ({ page, server, company }) => {
+test('overlaps that arrive count once, are marked for the worker, and can be joined', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   await company.addShift(worker, { startAt: at('07:00'), endAt: at('11:30') });
   await company.addShift(worker, { startAt: at('07:05'), endAt: at('11:30') });
@@ -84,7 +90,11 @@ test('overlaps that arrive count once, are marked for the worker, and can be joi
   await expect.poll(() => shiftsOf(worker)).toMatchObject([{ hours: 4.5, overlapping: false }]);
 });
 
-test('a clock that is 2 h slow is pointed out, and the right time is one tap away', async ({ page, server, company }) => {
+test('a clock that is 2 h slow is pointed out, and the right time is one tap away', async ({
+  page,
+  server,
+  company,
+}) => {
   const worker = await company.addMember('worker');
   const began = Date.now();
   await page.clock.install({ time: began - 2 * HOUR_MS });
@@ -103,7 +113,12 @@ test('a clock that is 2 h slow is pointed out, and the right time is one tap awa
   await expect(part(page, 'clock-notice')).toHaveCount(0);
 });
 
-test('with no signal, a clock earlier than the last sync is pointed out', async ({ page, context, server, company }) => {
+test('with no signal, a clock earlier than the last sync is pointed out', async ({
+  page,
+  context,
+  server,
+  company,
+}) => {
   await signIn(page, server, (await company.invite('worker')).email);
   await tab(page, 'Profile').click();
   await expect(page.getByText(/^Last synced/)).toBeVisible();

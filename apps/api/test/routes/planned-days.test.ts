@@ -1,7 +1,11 @@
 import { addDays, countHours, dayOf } from '@earthworks/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { hoursByTheMinute, playDays, randomDays } from '../../../../packages/shared/test/day-plan/random-days';
+import {
+  hoursByTheMinute,
+  playDays,
+  randomDays,
+} from '../../../../packages/shared/test/day-plan/random-days';
 import { clientOf, createCompany, newRecord, write } from '../support/client';
 import { parseCsv } from '../support/csv';
 import { serveHere } from '../support/harness';
@@ -37,7 +41,9 @@ it('gives the phone’s hours in the search, the summary, the CSV and the feed, 
 
     const onPhone = countHours(shifts);
     const figures = (rows) =>
-      new Map(rows.filter(({ hours }) => hours !== null).map(({ id, hours, minutes }) => [id, { hours, minutes }]));
+      new Map(
+        rows.filter(({ hours }) => hours !== null).map(({ id, hours, minutes }) => [id, { hours, minutes }]),
+      );
     expect(figures((await admin.readAll('/shifts')).items)).toEqual(onPhone);
     expect(figures([...fed.values()])).toEqual(onPhone);
 
@@ -47,7 +53,9 @@ it('gives the phone’s hours in the search, the summary, the CSV and the feed, 
     for (const mode of ['hours', 'contract']) {
       expect(sum((await admin.get(`${summary}&mode=${mode}`)).rows.map(({ hours }) => hours))).toBe(total);
     }
-    expect(sum(parseCsv(await admin.get(`${summary}&format=csv`)).map(({ Hours }) => Number(Hours)))).toBe(total);
+    expect(sum(parseCsv(await admin.get(`${summary}&format=csv`)).map(({ Hours }) => Number(Hours)))).toBe(
+      total,
+    );
   });
   await fc.assert(property, { seed: 20260316, numRuns: 12, endOnFailure: true });
 }, 120_000);

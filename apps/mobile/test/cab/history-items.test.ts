@@ -10,7 +10,12 @@ const shift = (startAt, minutes) => ({
   breakMinutes: 0,
 });
 const load = (at, quantity, unit = 't') => ({ id: `${at} ${unit}`, at, quantity, unit });
-const view = (firstDay, expandedDays = []) => ({ firstDay, expandedDays, zone: ZONE, now: Date.parse('2026-03-19T09:00Z') });
+const view = (firstDay, expandedDays = []) => ({
+  firstDay,
+  expandedDays,
+  zone: ZONE,
+  now: Date.parse('2026-03-19T09:00Z'),
+});
 const ofKind = (items, kind) => items.filter((item) => item.kind === kind);
 
 test('a week adds its rounded shifts, and an open one adds nothing', () => {
@@ -30,7 +35,10 @@ test('a night shift stays on the day of its start, and its loads on their own da
     load('2026-03-22T22:30:00.000Z', 0.2),
     load('2026-03-22T22:40:00.000Z', 12, 'm3'),
   ];
-  const items = historyItems({ shifts: [shift('2026-03-22T20:00:00.000Z', 480)], loads }, view('2026-03-01', ['2026-03-22', '2026-03-23']));
+  const items = historyItems(
+    { shifts: [shift('2026-03-22T20:00:00.000Z', 480)], loads },
+    view('2026-03-01', ['2026-03-22', '2026-03-23']),
+  );
   expect(items.map(({ kind }) => kind)).toEqual([
     'week',
     'day',

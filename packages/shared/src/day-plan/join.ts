@@ -10,7 +10,9 @@ const wentOnAfter = (sketch: Sketch, open: Shift, closed: Shift): boolean =>
 
 /** How much speaks for keeping a shift: first its place in a run of switches, then a check-out that holds. */
 function weightOf(sketch: Sketch, shift: Shift, twin: Shift): number {
-  const isInRun = sketch.shifts.some(({ startAt, endAt }) => endAt === shift.startAt || startAt === shift.endAt);
+  const isInRun = sketch.shifts.some(
+    ({ startAt, endAt }) => endAt === shift.startAt || startAt === shift.endAt,
+  );
   const isStale = shift.endAt === null && twin.endAt !== null && !wentOnAfter(sketch, shift, twin);
   const isOutlived = shift.endAt !== null && twin.endAt === null && wentOnAfter(sketch, twin, shift);
   return (isInRun ? 2 : 0) + (isStale || isOutlived ? 0 : 1);

@@ -10,7 +10,8 @@ const HOURS_IN_LONG_DAY = 10;
 /** Now, or the next minute after a shift that was both opened and closed in this one. */
 export function startOffered(shifts: readonly Shift[], now: number): string {
   let start = floorToMinute(now);
-  const takesMinute = ({ startAt, endAt }: Shift): boolean => startAt === start && endAt === addMinutes(start, 1);
+  const takesMinute = ({ startAt, endAt }: Shift): boolean =>
+    startAt === start && endAt === addMinutes(start, 1);
   while (shifts.some(takesMinute)) start = addMinutes(start, 1);
   return start;
 }
@@ -46,4 +47,5 @@ export function stillWorkingOdds(
 
 /** Only a short shift with no loads can have been a slip of the finger. */
 export const mayBeMistake = (open: Shift, endAt: string, loads: readonly Load[]): boolean =>
-  minutesBetween(open.startAt, endAt) <= SHORT_SHIFT_MINUTES && !loads.some(({ shiftId }) => shiftId === open.id);
+  minutesBetween(open.startAt, endAt) <= SHORT_SHIFT_MINUTES &&
+  !loads.some(({ shiftId }) => shiftId === open.id);

@@ -72,7 +72,8 @@ export class Sketch {
       this.shortenedIds.add(other.id);
       if (other.startAt < startAt) this.giveWay(other, { endAt: startAt });
       // Pushing a second open shift past this check-out would leave its owner checked in.
-      else if (endAt === null || (wasOpen && other.endAt === null)) this.refuse({ code: 'covers_shift', other });
+      else if (endAt === null || (wasOpen && other.endAt === null))
+        this.refuse({ code: 'covers_shift', other });
       else this.giveWay(other, { startAt: endAt });
     }
   }

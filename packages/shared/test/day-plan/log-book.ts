@@ -9,7 +9,12 @@ export function at(reading) {
   return instantsAt({ day: `2026-${day}`, time }, ZONE)[0];
 }
 
-export const newShift = (siteId = 'road', vehicleId = 'abc') => ({ id: randomUUID(), siteId, vehicleId, tracking: false });
+export const newShift = (siteId = 'road', vehicleId = 'abc') => ({
+  id: randomUUID(),
+  siteId,
+  vehicleId,
+  tracking: false,
+});
 
 /** One person's records, changed only by storing what a plan says. */
 export class LogBook {
@@ -48,7 +53,16 @@ export class LogBook {
 
   log(shift, time, fields = {}) {
     const { id: shiftId, siteId, vehicleId, userId } = shift;
-    const load = { id: randomUUID(), shiftId, siteId, vehicleId, userId, otherSiteId: null, at: time, ...fields };
+    const load = {
+      id: randomUUID(),
+      shiftId,
+      siteId,
+      vehicleId,
+      userId,
+      otherSiteId: null,
+      at: time,
+      ...fields,
+    };
     this.records.load.set(load.id, load);
     return load;
   }

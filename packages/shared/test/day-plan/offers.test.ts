@@ -1,5 +1,13 @@
 import { expect, test } from 'vitest';
-import { endOffered, endSuggested, isOutsideShift, mayBeMistake, shiftCovering, startOffered, stillWorkingOdds } from '../../src';
+import {
+  endOffered,
+  endSuggested,
+  isOutsideShift,
+  mayBeMistake,
+  shiftCovering,
+  startOffered,
+  stillWorkingOdds,
+} from '../../src';
 import { at } from './log-book';
 
 const ms = (reading) => Date.parse(at(reading));
@@ -46,5 +54,9 @@ test('a load in the minute of checking out is inside its shift, and at a switch 
   expect(isOutsideShift('2026-03-16T13:40:30.000Z', day)).toBe(false);
   expect(isOutsideShift(at('15:41'), day)).toBe(true);
   const shifts = [day, { id: 'next', startAt: at('15:40'), endAt: null }];
-  expect(['06:59', '15:39', '15:40'].map((time) => shiftCovering(shifts, at(time))?.id)).toEqual([undefined, 'open', 'next']);
+  expect(['06:59', '15:39', '15:40'].map((time) => shiftCovering(shifts, at(time))?.id)).toEqual([
+    undefined,
+    'open',
+    'next',
+  ]);
 });

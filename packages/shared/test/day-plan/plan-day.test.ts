@@ -13,7 +13,12 @@ function working(first, ...switches) {
   }
   return book;
 }
-const checkOut = (book, end, more = {}) => ({ kind: 'checkOut', shiftId: book.open.id, endAt: at(end), ...more });
+const checkOut = (book, end, more = {}) => ({
+  kind: 'checkOut',
+  shiftId: book.open.id,
+  endAt: at(end),
+  ...more,
+});
 const edit = (shift, edits, more = {}) => ({ kind: 'edit', shiftId: shift.id, edits, ...more });
 const join = (a, b) => ({ kind: 'join', shiftId: a.id, otherId: b.id });
 const hours = (book) => book.shifts.map(({ id }) => countHours(book.shifts).get(id)?.hours);
@@ -68,7 +73,10 @@ describe('checking out', () => {
 
   test('the 16 h limit is on the elapsed time of the stretch', () => {
     const book = working('10-24 15:00', '10-24 23:00');
-    expect(book.plan(checkOut(book, '10-25 07:00'))).toMatchObject({ problem: { code: 'shift_too_long' }, saves: [] });
+    expect(book.plan(checkOut(book, '10-25 07:00'))).toMatchObject({
+      problem: { code: 'shift_too_long' },
+      saves: [],
+    });
     expect(book.plan(checkOut(book, '10-25 06:00')).worked.hours).toBe(16);
   });
 
@@ -111,14 +119,19 @@ describe('overlaps', () => {
     const { shortened } = book.save({ kind: 'checkIn', shift: newShift(), startAt: at('15:00') });
     expect(shortened).toMatchObject([{ before: { endAt: at('16:00') }, after: { endAt: at('15:00') } }]);
     expect(book.spans).toEqual(['07:00–15:00', '15:00–']);
-    expect(book.plan({ kind: 'checkIn', shift: newShift(), startAt: at('15:00') }).problem.code).toBe('already_open');
+    expect(book.plan({ kind: 'checkIn', shift: newShift(), startAt: at('15:00') }).problem.code).toBe(
+      'already_open',
+    );
   });
 
   test('the time between two touching shifts moves in both, unasked', () => {
     const book = new LogBook();
     const first = book.put(at('07:00'), at('11:53'));
     const second = book.put(at('11:53'), at('15:40'));
-    expect(book.plan(edit(first, { endAt: at('15:40') })).problem).toEqual({ code: 'covers_shift', other: second });
+    expect(book.plan(edit(first, { endAt: at('15:40') })).problem).toEqual({
+      code: 'covers_shift',
+      other: second,
+    });
     expect(book.save(edit(first, { endAt: at('13:30') })).shortened).toEqual([]);
     expect(book.spans).toEqual(['07:00–13:30', '13:30–15:40']);
     book.save(edit(second, { startAt: at('09:00') }));
@@ -137,7 +150,13 @@ describe('overlaps', () => {
     const book = new LogBook();
     book.put(at('05:00'), at('08:00'));
     book.put(at('14:00'), at('18:00'));
-    const missed = { kind: 'addMissed', shift: newShift(), startAt: at('07:00'), endAt: at('15:00'), breakMinutes: 0 };
+    const missed = {
+      kind: 'addMissed',
+      shift: newShift(),
+      startAt: at('07:00'),
+      endAt: at('15:00'),
+      breakMinutes: 0,
+    };
     expect(book.plan({ ...missed, endAt: at('18:00') }).problem.code).toBe('covers_shift');
     expect(book.save(missed).shortened).toHaveLength(2);
     expect(book.spans).toEqual(['05:00–07:00', '07:00–15:00', '15:00–18:00']);
@@ -172,7 +191,10 @@ describe('joining', () => {
   });
 
   test('a check-out holds, unless loads were logged after it', () => {
-    for (const [lastLoad, span] of [['11:00', '07:00–11:30'], ['12:00', '07:00–']]) {
+    for (const [lastLoad, span] of [
+      ['11:00', '07:00–11:30'],
+      ['12:00', '07:00–'],
+    ]) {
       const book = new LogBook();
       const open = book.put(at('07:05'), null);
       book.log(open, at(lastLoad));
@@ -223,7 +245,13 @@ describe('loads follow their shift', () => {
     const shift = book.put(at('03-28 07:00'), at('03-28 12:00'));
     book.put(at('03-28 12:00'), at('03-28 15:00'));
     book.log(shift, at('03-28 09:00'));
-    book.save(edit(shift, { startAt: at('03-29 07:00'), endAt: at('03-29 12:00'), vehicleId: 'xyz' }, { movedDays: 1 }));
+    book.save(
+      edit(
+        shift,
+        { startAt: at('03-29 07:00'), endAt: at('03-29 12:00'), vehicleId: 'xyz' },
+        { movedDays: 1 },
+      ),
+    );
     expect(book.spans).toEqual(['12:00–15:00', '07:00–12:00']);
     expect(book.loads).toMatchObject([{ at: at('03-29 09:00'), vehicleId: 'xyz' }]);
   });

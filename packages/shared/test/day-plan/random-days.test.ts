@@ -27,7 +27,10 @@ test('the hours shown are those stored: each minute once, and rounded once a str
 }, 60_000);
 
 test('rounding each shift alone, as release 0.1.0 did, fails that test', () => {
-  const { failed, errorInstance } = fc.check(paysTheTimeWorked(eachShiftAlone), { ...RUNS, endOnFailure: true });
+  const { failed, errorInstance } = fc.check(paysTheTimeWorked(eachShiftAlone), {
+    ...RUNS,
+    endOnFailure: true,
+  });
   expect([failed, errorInstance.name]).toEqual([true, 'AssertionError']);
 });
 
@@ -52,5 +55,13 @@ test('no plan makes an overlap, an invalid shift or a second open one, and a joi
     }
   });
   fc.assert(property, RUNS);
-  expect([...played].sort()).toEqual(['addMissed', 'checkIn', 'checkOut', 'delete', 'edit', 'join', 'switch']);
+  expect([...played].sort()).toEqual([
+    'addMissed',
+    'checkIn',
+    'checkOut',
+    'delete',
+    'edit',
+    'join',
+    'switch',
+  ]);
 }, 60_000);

@@ -4,7 +4,21 @@ import { addMinutes, endOffered, floorToMinute, MINUTE_MS, movedByDays, startOff
 import { LogBook, newShift } from './log-book';
 
 const step = fc.record({
-  kind: fc.constantFrom('work', 'work', 'work', 'work', 'end', 'end', 'load', 'correct', 'missed', 'twin', 'join', 'move', 'delete'),
+  kind: fc.constantFrom(
+    'work',
+    'work',
+    'work',
+    'work',
+    'end',
+    'end',
+    'load',
+    'correct',
+    'missed',
+    'twin',
+    'join',
+    'move',
+    'delete',
+  ),
   wait: fc.oneof({ arbitrary: fc.nat(200), weight: 6 }, fc.nat(3), fc.nat(900)),
   back: fc.oneof(fc.constant(0), fc.integer({ min: -30, max: 90 })),
   breakMinutes: fc.option(fc.nat(60), { nil: undefined, freq: 2 }),
@@ -41,7 +55,10 @@ export function hoursByTheMinute(shifts) {
   for (const shift of closed.sort((a, b) => `${a.startAt}${a.id}`.localeCompare(`${b.startAt}${b.id}`))) {
     const minutes = [...minutesIn([shift])];
     if (!taken.has(minutes[0]) && !taken.has(minutes[0] - 1)) runs.push(0);
-    runs[runs.length - 1] += Math.max(0, minutes.filter((minute) => !taken.has(minute)).length - shift.breakMinutes);
+    runs[runs.length - 1] += Math.max(
+      0,
+      minutes.filter((minute) => !taken.has(minute)).length - shift.breakMinutes,
+    );
     for (const minute of minutes) taken.add(minute);
   }
   return runs.reduce((sum, minutes) => sum + Math.floor((minutes + 7.5) / 15) / 4, 0);
@@ -57,14 +74,26 @@ function changeFor(book, { kind, back, breakMinutes, pick }, places) {
 
   if (kind === 'missed') {
     const startAt = addMinutes(time, -200 - 7 * pick);
-    return { kind: 'addMissed', shift: next, startAt, endAt: addMinutes(startAt, 61 + pick), breakMinutes: 0, ...breakEdit };
+    return {
+      kind: 'addMissed',
+      shift: next,
+      startAt,
+      endAt: addMinutes(startAt, 61 + pick),
+      breakMinutes: 0,
+      ...breakEdit,
+    };
   }
   if (!shift || (!open && ['work', 'load'].includes(kind))) {
     return { kind: 'checkIn', shift: next, startAt: back ? time : startOffered(shifts, book.now) };
   }
   if (kind === 'work') return { kind: 'switch', shiftId: open.id, at: time, next };
   if (kind === 'end' && open) {
-    return { kind: 'checkOut', shiftId: open.id, endAt: endOffered(open.startAt, Date.parse(time)), ...breakEdit };
+    return {
+      kind: 'checkOut',
+      shiftId: open.id,
+      endAt: endOffered(open.startAt, Date.parse(time)),
+      ...breakEdit,
+    };
   }
   if (kind === 'load') return void book.log(open, floorToMinute(book.now));
   if (kind === 'delete') return { kind, shiftId: shift.id };
@@ -79,11 +108,17 @@ function changeFor(book, { kind, back, breakMinutes, pick }, places) {
     return kind === 'join' ? join : undefined;
   }
   if (kind === 'move' && shift.endAt) {
-    const [startAt, endAt] = [shift.startAt, shift.endAt].map((instant) => movedByDays(instant, -1, book.zone));
+    const [startAt, endAt] = [shift.startAt, shift.endAt].map((instant) =>
+      movedByDays(instant, -1, book.zone),
+    );
     return { kind: 'edit', shiftId: shift.id, edits: { startAt, endAt }, movedDays: -1 };
   }
   const field = shift.endAt && pick % 2 ? 'endAt' : 'startAt';
-  return { kind: 'edit', shiftId: shift.id, edits: { [field]: addMinutes(shift[field], back), siteId: next.siteId } };
+  return {
+    kind: 'edit',
+    shiftId: shift.id,
+    edits: { [field]: addMinutes(shift[field], back), siteId: next.siteId },
+  };
 }
 
 /** Yields after each step, with the plan that was stored, if any, and the shifts as they were before it. */

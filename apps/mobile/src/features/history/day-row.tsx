@@ -28,9 +28,15 @@ export function DayRow({ summary, onPress }: { summary: DaySummary; onPress: () 
       <Fill>
         <Inline wrap spread>
           <Text variant="amount">{format.day(day)}</Text>
-          {runningSince ? <RunningTime since={runningSince} /> : <Text variant="amount">{wording.hours(hours)}</Text>}
+          {runningSince ? (
+            <RunningTime since={runningSince} />
+          ) : (
+            <Text variant="amount">{wording.hours(hours)}</Text>
+          )}
         </Inline>
-        <Text tone="secondary">{dotted(t('common.loads', { count: loadCount }), wording.totals(totals))}</Text>
+        <Text tone="secondary">
+          {dotted(t('common.loads', { count: loadCount }), wording.totals(totals))}
+        </Text>
         <Text variant="caption" tone="secondary">
           {dotted(...siteIds.map((id) => wording.name('site', id)))}
         </Text>

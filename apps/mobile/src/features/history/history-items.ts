@@ -56,8 +56,13 @@ function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string
 }
 
 /** Weeks and their days, newest first, with the shifts and loads of the days that are expanded. */
-export function historyItems({ shifts, loads }: Entries, { firstDay, expandedDays, zone, now }: View): HistoryItem[] {
-  const shiftsByDay = groupBy(countedShifts(shifts, now).sort(newestFirst), ({ startAt }) => dayOf(startAt, zone));
+export function historyItems(
+  { shifts, loads }: Entries,
+  { firstDay, expandedDays, zone, now }: View,
+): HistoryItem[] {
+  const shiftsByDay = groupBy(countedShifts(shifts, now).sort(newestFirst), ({ startAt }) =>
+    dayOf(startAt, zone),
+  );
   const loadsByDay = groupBy([...loads].sort(newestFirst), ({ at }) => dayOf(at, zone));
   const days = [...new Set([...shiftsByDay.keys(), ...loadsByDay.keys()])]
     .filter((day) => day >= firstDay)

@@ -19,7 +19,13 @@ function HistoryList(): ReactElement {
       getItemType={(item) => item.kind}
       renderItem={({ item }) => <HistoryRow item={item} onToggle={toggleDay} />}
       header={
-        <Button kind="secondary" size="small" icon="add" label={t('shift.addMissed')} onPress={() => router.push('/missed-shift')} />
+        <Button
+          kind="secondary"
+          size="small"
+          icon="add"
+          label={t('shift.addMissed')}
+          onPress={() => router.push('/missed-shift')}
+        />
       }
       footer={
         <>

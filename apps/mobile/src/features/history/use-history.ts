@@ -87,7 +87,9 @@ export function useHistory(): History {
   return {
     items: historyItems(entries, { firstDay, expandedDays, zone: company.timeZone, now }),
     toggleDay: (day) =>
-      setExpandedDays((days) => (days.includes(day) ? days.filter((other) => other !== day) : [...days, day])),
+      setExpandedDays((days) =>
+        days.includes(day) ? days.filter((other) => other !== day) : [...days, day],
+      ),
     firstDay,
     showEarlier: () => void query.fetchNextPage(),
     isFetching: query.isFetching,

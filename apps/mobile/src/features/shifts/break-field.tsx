@@ -16,7 +16,11 @@ interface Props {
 export function BreakField({ draft, plan, disabled }: Props): ReactElement {
   const { t } = useTranslation();
   const label = t('shift.breakMinutes');
-  const control = { value: draft.breakText, onChange: (breakText: string) => draft.enter({ breakText }), disabled };
+  const control = {
+    value: draft.breakText,
+    onChange: (breakText: string) => draft.enter({ breakText }),
+    disabled,
+  };
   const tooLong = plan?.problem?.code === 'break_too_long' ? plan.error : null;
   const error = draft.isBreakUnreadable ? t('shift.breakInvalid', { max: MAX_BREAK_MINUTES }) : tooLong;
   return (

@@ -9,7 +9,9 @@ export function countedShifts(shifts: readonly Shift[], now: number): CountedShi
   const open = shifts.filter(({ endAt }) => endAt === null);
   const overlapping = new Set(
     stretchesOf(shifts).flatMap((stretch) =>
-      stretch.filter((shift) => overlapsOf(shift.endAt ? [...stretch, ...open] : shifts, shift, now).length > 0),
+      stretch.filter(
+        (shift) => overlapsOf(shift.endAt ? [...stretch, ...open] : shifts, shift, now).length > 0,
+      ),
     ),
   );
   return shifts.map((shift) => ({

@@ -62,7 +62,12 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
   const [storedDay, day] = [dayOf(shift.startAt, zone), dayOf(draft.startAt, zone)];
   const { sheet, isLoading, isPartial } = useTimesheet(shift.userId, [storedDay, day], shift);
   const planner = usePlanner(sheet);
-  const change: DayChange = { kind: 'edit', shiftId: shift.id, edits: { ...draft.edits, ...placing }, movedDays };
+  const change: DayChange = {
+    kind: 'edit',
+    shiftId: shift.id,
+    edits: { ...draft.edits, ...placing },
+    movedDays,
+  };
   const plan = isLoading || draft.isBreakUnreadable ? null : planner.plan(change);
   const moved = (instant: string): string => movedByDays(instant, movedDays, zone);
   const stretch = movedDays
@@ -100,9 +105,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
           />
         )
       }
-      footer={
-        <EntryActions action={action} isLocked={isLocked || isLoading} save={save} remove={remove} />
-      }
+      footer={<EntryActions action={action} isLocked={isLocked || isLoading} save={save} remove={remove} />}
     >
       <EntryStatus entry={shift} />
       {isPartial && <Banner tone="warning" text={t('shift.othersUnknown')} />}

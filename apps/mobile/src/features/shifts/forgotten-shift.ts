@@ -1,5 +1,13 @@
 // When "Forgot to check out?" is asked: on a new visit to the app, and never in the middle of a load or a form.
-import { addDays, dayOf, HOUR_MS, isOpenShift, startOfDay, type Shift, type Timesheet } from '@earthworks/shared';
+import {
+  addDays,
+  dayOf,
+  HOUR_MS,
+  isOpenShift,
+  startOfDay,
+  type Shift,
+  type Timesheet,
+} from '@earthworks/shared';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { useIsFormOpen } from '@/components/ui/open-forms';
@@ -30,7 +38,9 @@ export function useForgottenShift(): Shift | undefined {
   const sparedId = useSpared(({ shiftId, visit }) => (visit === openedAt ? shiftId : null));
   const today = dayOf(openedAt, timeZone);
   return useRecords(({ shifts }) =>
-    shifts.find((shift) => isOpenShift(shift) && shift.id !== sparedId && dayOf(shift.startAt, timeZone) < today),
+    shifts.find(
+      (shift) => isOpenShift(shift) && shift.id !== sparedId && dayOf(shift.startAt, timeZone) < today,
+    ),
   );
 }
 
@@ -38,7 +48,9 @@ export function useForgottenShift(): Shift | undefined {
 function useVisitAfterIdleNight(): void {
   const { timeZone } = useMember().company;
   const startAt = useOpenShift()?.startAt;
-  const midnight = startAt ? Date.parse(startOfDay(addDays(dayOf(startAt, timeZone), 1), timeZone)) : Infinity;
+  const midnight = startAt
+    ? Date.parse(startOfDay(addDays(dayOf(startAt, timeZone), 1), timeZone))
+    : Infinity;
   const isIdle = useClock(({ now, touchedAt }) => now - Math.max(touchedAt, midnight) >= IDLE_MS);
   useEffect(() => {
     if (isIdle) beginVisit();

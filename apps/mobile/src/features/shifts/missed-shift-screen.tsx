@@ -89,12 +89,20 @@ export function MissedShiftScreen({ isForTeam }: { isForTeam: boolean }): ReactE
       footer={
         <>
           <ErrorBanner error={action.error} />
-          <Button label={t('common.save')} busy={action.isRunning || isLoading} onPress={() => action.run(save)} />
+          <Button
+            label={t('common.save')}
+            busy={action.isRunning || isLoading}
+            onPress={() => action.run(save)}
+          />
         </>
       }
     >
       {isForTeam && (
-        <PersonField value={userId} onChange={setUserId} error={wasTried && !userId ? t('shift.choosePerson') : null} />
+        <PersonField
+          value={userId}
+          onChange={setUserId}
+          error={wasTried && !userId ? t('shift.choosePerson') : null}
+        />
       )}
       {isPartial && <Banner tone="warning" text={t('shift.othersUnknown')} />}
       <PlacingFields

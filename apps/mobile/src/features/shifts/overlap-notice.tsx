@@ -13,7 +13,12 @@ interface Props {
   onSettled?: () => void;
 }
 
-function Notice({ sheet, shift, twin, onSettled }: Omit<Props, 'shifts'> & { shift: Shift; twin: Shift }): ReactElement {
+function Notice({
+  sheet,
+  shift,
+  twin,
+  onSettled,
+}: Omit<Props, 'shifts'> & { shift: Shift; twin: Shift }): ReactElement {
   const { t } = useTranslation();
   const wording = useShiftWording();
   const action = useAction();

@@ -27,7 +27,10 @@ export function StretchSummary({ stretch, counted, loads }: Props): ReactElement
               key={shift.id}
               testID="stretch-site"
               title={wording.name('site', shift.siteId)}
-              detail={dotted(wording.span(shift), shift.vehicleId && wording.name('vehicle', shift.vehicleId))}
+              detail={dotted(
+                wording.span(shift),
+                shift.vehicleId && wording.name('vehicle', shift.vehicleId),
+              )}
               value={worked && wording.hours(worked.hours)}
             />
           );

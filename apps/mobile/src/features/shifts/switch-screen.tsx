@@ -36,7 +36,13 @@ export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
 
   const at = choices.startAt ?? (minute > shift.startAt ? minute : shift.startAt);
   const isCorrection = at === shift.startAt;
-  const switchTo = (next: NewShift): DayChange => ({ kind: 'switch', shiftId: shift.id, at, next, ...draft.edits });
+  const switchTo = (next: NewShift): DayChange => ({
+    kind: 'switch',
+    shiftId: shift.id,
+    at,
+    next,
+    ...draft.edits,
+  });
   const next = { id, siteId: siteId ?? shift.siteId, vehicleId, tracking: shift.tracking };
   const plan = action.isRunning ? null : planner.plan(switchTo(next));
   const target = dotted(
@@ -59,7 +65,9 @@ export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
       scroll={false}
       footer={
         <>
-          <ErrorBanner error={action.error ?? (plan?.problem?.code === 'break_too_long' ? null : plan?.error)} />
+          <ErrorBanner
+            error={action.error ?? (plan?.problem?.code === 'break_too_long' ? null : plan?.error)}
+          />
           <Button
             label={target ? t('shift.switchTo', { target }) : t('shift.chooseSwitch')}
             disabled={!target || Boolean(plan?.error) || (!isCorrection && draft.isBreakUnreadable)}
@@ -71,7 +79,11 @@ export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
       <SiteList value={siteId} onChange={(chosen) => change({ siteId: chosen })}>
         <VehicleAndTime choices={choices} onChange={change} timeLabel={t('shift.switchAt')} />
         <Shortenings plan={plan} />
-        {isCorrection ? <Banner text={t('shift.switchCorrects')} /> : <BreakField draft={draft} plan={plan} />}
+        {isCorrection ? (
+          <Banner text={t('shift.switchCorrects')} />
+        ) : (
+          <BreakField draft={draft} plan={plan} />
+        )}
       </SiteList>
     </Screen>
   );

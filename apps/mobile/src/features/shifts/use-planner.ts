@@ -52,7 +52,10 @@ export function usePlanner(sheet: Timesheet): Planner {
       editedShifts(planned.saves).some(({ shown: { id, startAt }, changes }) =>
         mayEdit(id, startAt) ? !mayEdit(id, changes.startAt ?? startAt) : !isBeforeCheckOut(id),
       );
-    return { ...planned, error: isTooOld ? t('shift.outsideWindow', { count: rights.editWindowDays }) : null };
+    return {
+      ...planned,
+      error: isTooOld ? t('shift.outsideWindow', { count: rights.editWindowDays }) : null,
+    };
   }
 
   async function agreesToShorten({ shortened }: DayPlan): Promise<boolean> {
@@ -85,9 +88,11 @@ export function usePlanner(sheet: Timesheet): Planner {
     }
     if (!(await agreesToShorten(shown))) return false;
 
-    const isNamed = ({ id }: Shift): boolean => change.kind === 'join' && [change.shiftId, change.otherId].includes(id);
+    const isNamed = ({ id }: Shift): boolean =>
+      change.kind === 'join' && [change.shiftId, change.otherId].includes(id);
     const edited = editedShifts(shown.saves).map((edit) => edit.shown);
-    const concerned = change.kind === 'delete' ? [] : [...new Set([...edited, ...sheet.shifts.filter(isNamed)])];
+    const concerned =
+      change.kind === 'delete' ? [] : [...new Set([...edited, ...sheet.shifts.filter(isNamed)])];
     const full = planDay(await withLoadsOf(sheet, concerned), change);
     const isOpenToUser = (each: Save): boolean =>
       each.entity !== 'load' || !('shown' in each) || mayEdit(each.shown.id, each.shown.at);
@@ -96,7 +101,9 @@ export function usePlanner(sheet: Timesheet): Planner {
 
     // A refused shift that the plan leaves as it is must be sent again, once its way is clear.
     const retries = full.stretch
-      .filter(({ id }) => pending.get(id)?.refusal && !editedShifts(full.saves).some((e) => e.shown.id === id))
+      .filter(
+        ({ id }) => pending.get(id)?.refusal && !editedShifts(full.saves).some((e) => e.shown.id === id),
+      )
       .filter((shift) => overlapsOf(full.stretch, shift, sheet.now).length === 0)
       .map((shift): Save => ({ entity: 'shift', shown: shift, changes: {} }));
     spareFromQuestion(full.stretch, sheet);

@@ -44,7 +44,8 @@ export function useSettleOverlap(given?: Timesheet): (shift: Shift) => Promise<b
       message: [
         shiftWording.shift(earlier),
         shiftWording.shift(later),
-        joinError ?? t('shift.joinedAs', { result: dotted(span && wording.span({ ...kept, ...span }), hours) }),
+        joinError ??
+          t('shift.joinedAs', { result: dotted(span && wording.span({ ...kept, ...span }), hours) }),
       ].join('\n'),
       answers: [
         ...(joinError ? [] : [{ value: join, label: t('shift.join') }]),

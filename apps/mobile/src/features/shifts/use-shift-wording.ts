@@ -47,7 +47,8 @@ export function useShiftWording(): ShiftWording {
   return {
     shift,
     problem,
-    shortening: ({ before, after }) => t('shift.shortening', { shift: shift(before), span: wording.span(after) }),
+    shortening: ({ before, after }) =>
+      t('shift.shortening', { shift: shift(before), span: wording.span(after) }),
     loadMoves,
   };
 }

@@ -14,7 +14,9 @@ export function ClockNotice(): ReactElement | null {
   const { t } = useTranslation();
   const offset = useClockOffset();
   const lastSyncedAt = useSyncStatus((status) => status.lastSyncedAt);
-  const isSetBack = useClock(({ now }) => lastSyncedAt !== null && Date.parse(lastSyncedAt) - now > CLOCK_TOLERANCE_MS);
+  const isSetBack = useClock(
+    ({ now }) => lastSyncedAt !== null && Date.parse(lastSyncedAt) - now > CLOCK_TOLERANCE_MS,
+  );
   if (offset === 0 && !isSetBack) return null;
   const time = duration(Math.round(Math.abs(offset) / MINUTE_MS));
   const text = offset === 0 ? t('clock.setBack') : t(offset > 0 ? 'clock.slow' : 'clock.fast', { time });

@@ -37,7 +37,12 @@ export function ShiftPanel({ shift, loadCount }: { shift: Shift; loadCount: numb
             {isTracking && <Badge tone="accent" icon="navigate" text={t('tracking.badge')} />}
           </Inline>
         </Fill>
-        <Button kind="secondary" size="pill" label={t('shift.switch')} onPress={() => router.push('/switch-site')} />
+        <Button
+          kind="secondary"
+          size="pill"
+          label={t('shift.switch')}
+          onPress={() => router.push('/switch-site')}
+        />
       </Inline>
       <Inline wrap top>
         <Fill min="auto">

@@ -11,7 +11,12 @@ export function shiftsShown<T extends Shift>(shifts: readonly T[], day: string, 
 }
 
 /** The day's loads, and those that these shifts have on other days. */
-export function loadsShown(loads: readonly Load[], shifts: readonly Shift[], day: string, zone: string): Load[] {
+export function loadsShown(
+  loads: readonly Load[],
+  shifts: readonly Shift[],
+  day: string,
+  zone: string,
+): Load[] {
   const { start, end } = rangeBounds({ from: day, to: day }, zone);
   const shiftIds = new Set(shifts.map(({ id }) => id));
   return loads.filter(({ at, shiftId }) => (at >= start && at < end) || shiftIds.has(shiftId));

@@ -71,7 +71,8 @@ export const shifts = {
     gone: 'This shift has been changed elsewhere. Go back and open it again.',
     outsideWindow_one: 'This reaches back more than {{count}} day. Only a foreman can save it.',
     outsideWindow_other: 'This reaches back more than {{count}} days. Only a foreman can save it.',
-    othersUnknown: 'The other shifts of these days could not be fetched, so the hours and overlaps shown may be incomplete.',
+    othersUnknown:
+      'The other shifts of these days could not be fetched, so the hours and overlaps shown may be incomplete.',
     overlapping: 'Overlapping',
     overlapNotice: '{{first}} overlaps {{second}}. Join them or end one.',
     overlapTitle: 'Two shifts at the same time',

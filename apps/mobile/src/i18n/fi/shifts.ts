@@ -72,7 +72,8 @@ export const shifts = {
     gone: 'Vuoroa on muutettu muualla. Palaa takaisin ja avaa se uudelleen.',
     outsideWindow_one: 'Tämä ulottuu yli {{count}} päivän taakse. Vain työnjohtaja voi tallentaa sen.',
     outsideWindow_other: 'Tämä ulottuu yli {{count}} päivän taakse. Vain työnjohtaja voi tallentaa sen.',
-    othersUnknown: 'Näiden päivien muita vuoroja ei saatu haettua, joten tunnit ja päällekkäisyydet voivat näkyä puutteellisina.',
+    othersUnknown:
+      'Näiden päivien muita vuoroja ei saatu haettua, joten tunnit ja päällekkäisyydet voivat näkyä puutteellisina.',
     overlapping: 'Päällekkäinen',
     overlapNotice: '{{first}} ja {{second}} ovat päällekkäin. Yhdistä ne tai päätä toinen.',
     overlapTitle: 'Kaksi vuoroa samaan aikaan',
@@ -90,7 +91,8 @@ export const shifts = {
   clock: {
     slow: 'Laitteen kello jätättää {{time}} h. Aseta se oikeaan aikaan ja tarkista aikasi.',
     fast: 'Laitteen kello edistää {{time}} h. Aseta se oikeaan aikaan ja tarkista aikasi.',
-    setBack: 'Laitteen kello on edellistä synkronointia jäljessä. Aseta se oikeaan aikaan ja tarkista aikasi.',
+    setBack:
+      'Laitteen kello on edellistä synkronointia jäljessä. Aseta se oikeaan aikaan ja tarkista aikasi.',
     useRightTime: 'Käytä oikeaa aikaa, {{time}}',
   },
   history: {
