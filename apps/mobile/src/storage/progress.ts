@@ -1,5 +1,5 @@
 import { decode, encode } from './format';
-import type { KeyValueStore } from './key-value';
+import type { KeyReader, KeyValueStore } from './key-value';
 import type { OwnerKeys } from './keys';
 
 export interface Progress {
@@ -9,19 +9,22 @@ export interface Progress {
   lastSyncedAt: string | null;
 }
 
-export async function readProgress(storage: KeyValueStore, keys: OwnerKeys): Promise<Progress> {
-  const [text] = await storage.read([keys.progress]);
-  return { cursor: null, hasRegisters: false, lastSyncedAt: null, ...decode<Partial<Progress>>(text) };
+const NO_PROGRESS: Progress = { cursor: null, hasRegisters: false, lastSyncedAt: null };
+
+export async function readProgress(stored: KeyReader, keys: OwnerKeys): Promise<Progress> {
+  const [text] = await stored.read([keys.progress]);
+  return { ...NO_PROGRESS, ...decode<Partial<Progress>>(text) };
 }
 
-export function updateProgress(
+export async function updateProgress(
   storage: KeyValueStore,
   keys: OwnerKeys,
   patch: Partial<Progress>,
 ): Promise<Progress> {
-  return storage.exclusive(async () => {
-    const progress = { ...(await readProgress(storage, keys)), ...patch };
-    await storage.write([[keys.progress, encode(progress)]]);
-    return progress;
+  let progress = NO_PROGRESS;
+  await storage.transact(async (stored) => {
+    progress = { ...(await readProgress(stored, keys)), ...patch };
+    return [[keys.progress, encode(progress)]];
   });
+  return progress;
 }

@@ -1,11 +1,17 @@
+import { endOldSession } from './browser/local-storage';
 import { deviceStorage } from './device-storage';
 import { TOKEN_KEY } from './keys';
 
 // Browsers have no secure store.
 
-export const readSecret = async (): Promise<string | null> =>
-  (await deviceStorage.read([TOKEN_KEY]))[0] ?? null;
+export const readSecret = async (key = TOKEN_KEY): Promise<string | null> =>
+  (await deviceStorage.read([key]))[0] ?? null;
 
-export const writeSecret = (text: string): Promise<void> => deviceStorage.write([[TOKEN_KEY, text]]);
+async function replaceSecret(key: string, text: string | null): Promise<void> {
+  await deviceStorage.write([[key, text]]);
+  if (key === TOKEN_KEY) endOldSession();
+}
 
-export const removeSecret = (): Promise<void> => deviceStorage.remove([TOKEN_KEY]);
+export const writeSecret = (text: string, key = TOKEN_KEY): Promise<void> => replaceSecret(key, text);
+
+export const removeSecret = (key = TOKEN_KEY): Promise<void> => replaceSecret(key, null);

@@ -1,105 +1,159 @@
-import { decodeSlot, type Slot } from './slot';
-import { StorageError } from './errors';
+import { ignoreStorageError } from './errors';
 import { encode } from './format';
-import type { KeyValueStore } from './key-value';
+import {
+  createMutex,
+  readKeyed,
+  removalOf,
+  type KeyReader,
+  type KeyValueStore,
+  type KeyWrite,
+} from './key-value';
 import type { OwnerKeys } from './keys';
-import { createWriteGuard } from './write-guard';
+import type { Slot } from './slot';
+import { createSlotMirror, type ChangedSlots, type Pack, type SlotMirror } from './slot-mirror';
 
-/** Returns the slot to store, the same one to leave it, or undefined to remove it. */
+export type { ChangedSlots } from './slot-mirror';
+
+/** Returns the slot to store, the same one to leave it, or undefined to remove it. It may be run again. */
 type SlotChange = (slot: Slot | undefined) => Slot | undefined;
 export type SlotUpdate = readonly [recordId: string, change: SlotChange];
-export type ChangedSlots = ReadonlyMap<string, Slot | undefined>;
 
+/** One owner's slots, in storage and mirrored in memory. The mirror follows only once storage has a change. */
 export interface SlotTable {
-  slots: ReadonlyMap<string, Slot>;
-  /** `slots` follows only once storage has the change. */
-  update: (updates: readonly SlotUpdate[]) => Promise<void>;
-  /** Updates that were asked for earlier still finish. Later ones fail. */
+  mirror: SlotMirror;
+  /** As the store's own, for plans that use the functions below. */
+  transact: (plan: (stored: KeyReader) => Promise<readonly KeyWrite[]>) => Promise<void>;
+  sweep: (plan: (stored: KeyReader) => Promise<readonly string[]>) => Promise<void>;
+  /** Brings these slots and the packs up to date in the mirror, since another tab may have been there first. */
+  refresh: (stored: KeyReader, ids: Iterable<string>) => Promise<void>;
+  /** The writes that make the updates. */
+  plan: (stored: KeyReader, updates: readonly SlotUpdate[]) => Promise<KeyWrite[]>;
+  /** The writes that replace the packs which hold any of these ids with packs that do not. */
+  unpack: (ids: ReadonlySet<string>) => KeyWrite[];
+  /** Reads the packs, which opening leaves for later. */
+  loadHistory: () => Promise<void>;
   close: () => void;
 }
 
-/** One owner's slots, in storage and mirrored in memory. */
+// Between two reads, the screen can be drawn and a save can go through.
+const PACKS_PER_READ = 12;
+
 export async function openSlotTable(
   storage: KeyValueStore,
   keys: OwnerKeys,
   newId: () => string,
   onChange: (changed: ChangedSlots) => void,
 ): Promise<SlotTable> {
-  const slots = new Map<string, Slot>();
-  const texts = new Map<string, string>();
-  const guard = createWriteGuard();
-  let isClosed = false;
+  const mirror = createSlotMirror(keys, onChange);
+  const inTurn = createMutex();
+  let hasHistory = false;
 
   const keyOf = (id: string): string => keys.slots + id;
-  const idOf = (key: string): string => key.slice(keys.slots.length);
 
-  function mirror(latest: Iterable<readonly [id: string, text: string | null]>): void {
-    const changed = new Map<string, Slot | undefined>();
-    for (const [id, text] of latest) {
-      if (text === (texts.get(id) ?? null)) continue;
-      const slot = decodeSlot(text);
-      if (text === null) texts.delete(id);
-      else texts.set(id, text);
-      if (slot) slots.set(id, slot);
-      else slots.delete(id);
-      changed.set(id, slot);
-    }
-    if (changed.size > 0) onChange(changed);
+  /** Newest first. */
+  async function changedPacks(stored: KeyReader, limit = Infinity): Promise<KeyWrite[]> {
+    const listed = new Set(await stored.keys(keys.packs));
+    const unread = [...listed].filter((key) => !mirror.packs.has(key)).slice(-limit);
+    const gone = [...mirror.packs.keys()].filter((key) => !listed.has(key));
+    return [...gone.map(removalOf), ...(unread.length > 0 ? await readKeyed(stored, unread) : [])];
   }
 
-  async function readTexts(ids: Iterable<string>): Promise<Map<string, string | null>> {
-    const unique = [...new Set(ids)];
-    const found = await storage.read(unique.map(keyOf));
-    return new Map(unique.map((id, index) => [id, found[index] ?? null]));
+  async function refresh(stored: KeyReader, ids: Iterable<string>): Promise<void> {
+    const found = await Promise.all([readKeyed(stored, [...new Set(ids)].map(keyOf)), changedPacks(stored)]);
+    mirror.take(found.flat());
+    hasHistory = true;
   }
 
-  async function reload(key: string | null): Promise<void> {
-    const ids = key ? [idOf(key)] : [...texts.keys(), ...(await storage.keys(keys.slots)).map(idOf)];
-    await apply(ids.filter(guard.guards).map((id) => [id, (slot) => slot]));
-    mirror(await readTexts(ids.filter((id) => !guard.guards(id))));
+  async function readLoose(): Promise<void> {
+    const found = await storage.readAll(keys.slots);
+    const before = [...mirror.looseTexts.keys()].map((id) => removalOf(keyOf(id)));
+    mirror.take([...new Map([...before, ...found])]);
   }
 
-  // Changes start from storage, not memory, since another tab may have been there first.
-  async function apply(updates: readonly SlotUpdate[]): Promise<void> {
-    const before = await readTexts(updates.map(([id]) => id));
-    const after = new Map(before);
-    const unreadable: [string, string][] = [];
-    const queuedHere = new Set<string>();
-    for (const [id, change] of updates) {
-      const text = after.get(id);
-      const slot = decodeSlot(text);
-      const repaired = guard.repaired(id, slot);
-      const next = change(repaired);
-      if (next?.write && next.write.id !== repaired?.write?.id) queuedHere.add(id);
+  function unpack(ids: ReadonlySet<string>): KeyWrite[] {
+    const packKeys = new Set([...ids].flatMap((id) => mirror.packKeyOf(id) ?? []));
+    return [...packKeys].flatMap((key) => {
+      const rest = Object.entries(mirror.packs.get(key)?.slots ?? {}).filter(([id]) => !ids.has(id));
+      if (rest.length === 0) return [removalOf(key)];
+      const pack: Pack = { slots: Object.fromEntries(rest) };
+      return [removalOf(key), [key.replace(/[^|]*$/, newId()), encode(pack)]];
+    });
+  }
+
+  async function plan(stored: KeyReader, updates: readonly SlotUpdate[]): Promise<KeyWrite[]> {
+    await refresh(
+      stored,
+      updates.map(([id]) => id),
+    );
+    const after = new Map<string, Slot | undefined>();
+    for (const [id, change] of updates)
+      after.set(id, change(after.has(id) ? after.get(id) : mirror.slots.get(id)));
+
+    const writes: KeyWrite[] = [];
+    const removed = new Set<string>();
+    for (const [id, next] of after) {
+      const slot = mirror.slots.get(id);
       if (next === slot) continue;
-      if (text && !slot) unreadable.push([`${keys.setAside}${id}|${newId()}`, text]);
-      after.set(id, next ? encode(next) : null);
+      const [text, oldText] = [next ? encode(next) : null, mirror.looseTexts.get(id)];
+      if (slot && text === encode(slot)) continue;
+      if (oldText && !mirror.loose.has(id)) writes.push([`${keys.setAside}${id}|${newId()}`, oldText]);
+      if (next || oldText) writes.push([keyOf(id), text]);
+      if (!next) removed.add(id);
     }
-
-    const changed = [...after].filter(([id, text]) => text !== before.get(id));
-    await storage.write(unreadable);
-    await storage.remove(changed.flatMap(([id, text]) => (text === null ? [keyOf(id)] : [])));
-    await storage.write(changed.flatMap(([id, text]) => (text === null ? [] : [[keyOf(id), text]])));
-    mirror(after);
-    for (const id of after.keys()) guard.note(id, slots.get(id), queuedHere.has(id));
+    return [...writes, ...unpack(removed)];
   }
 
+  const transact: SlotTable['transact'] = (makePlan) =>
+    inTurn(async () => {
+      let writes: readonly KeyWrite[] = [];
+      await storage.transact(async (stored) => (writes = await makePlan(stored)));
+      mirror.take(writes);
+    });
+
+  // Another tab reports its keys one by one. Those that come together are read together.
+  const changedElsewhere = new Set<string | null>();
+  async function catchUp(): Promise<void> {
+    const changed = [...changedElsewhere];
+    changedElsewhere.clear();
+    if (changed.includes(null)) await readLoose();
+    const ids = changed.flatMap((key) => (key?.startsWith(keys.slots) ? key.slice(keys.slots.length) : []));
+    await refresh(storage, ids);
+  }
   const stopWatching = storage.watch((key) => {
-    if (key !== null && !key.startsWith(keys.slots)) return;
+    if (key !== null && !key.startsWith(keys.slots) && !key.startsWith(keys.packs)) return;
     // A failed read is made good by the next update of that record.
-    storage.exclusive(() => reload(key)).catch(() => undefined);
+    if (changedElsewhere.size === 0) inTurn(catchUp).catch(ignoreStorageError);
+    changedElsewhere.add(key);
   });
-  await storage.exclusive(() => reload(null));
+  await inTurn(readLoose).catch((error: unknown) => {
+    stopWatching();
+    throw error;
+  });
 
   return {
-    slots,
-    async update(updates) {
-      if (isClosed) throw new StorageError('The records were closed at sign-out.');
-      if (updates.length > 0) await storage.exclusive(() => apply(updates));
+    mirror,
+    transact,
+    sweep: (makePlan) =>
+      inTurn(async () => {
+        let removed: readonly string[] = [];
+        try {
+          await storage.sweep(async (stored) => (removed = await makePlan(stored)));
+        } finally {
+          mirror.take(await readKeyed(storage, removed));
+        }
+      }),
+    refresh,
+    plan,
+    unpack,
+    async loadHistory() {
+      while (!hasHistory) {
+        await inTurn(async () => {
+          const changed = await changedPacks(storage, PACKS_PER_READ);
+          mirror.take(changed);
+          hasHistory ||= changed.length < PACKS_PER_READ;
+        });
+      }
     },
-    close() {
-      isClosed = true;
-      stopWatching();
-    },
+    close: stopWatching,
   };
 }

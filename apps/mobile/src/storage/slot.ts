@@ -49,7 +49,6 @@ export interface Slot {
   notice?: StoredNotice;
   /** Set on a shift that was checked in on this device. */
   startedHere?: true;
-  writeCount?: number;
 }
 
 export const editedFields = (write: QueuedWrite | undefined): string[] =>

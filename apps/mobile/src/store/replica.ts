@@ -1,19 +1,9 @@
 import type { Entity, Payloads } from '@earthworks/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { currentVersion, type Slot, type Local } from '@/storage/slot';
-import { openSlotTable, type SlotTable, type SlotUpdate } from '@/storage/slot-table';
-import type { KeyValueStore } from '@/storage/key-value';
-import { keysOf, type Owner } from '@/storage/keys';
-import { makingRoom } from '@/storage/make-room';
-import { openPointBuffer, type PointBuffer } from '@/storage/point-buffer';
-import { readProgress, updateProgress, type Progress } from '@/storage/progress';
+import type { Owner } from '@/storage/keys';
+import { openOwnedStorage, type Device, type OwnedStorage } from '@/storage/owned-storage';
+import { currentVersion, lastOwnChange, type Local, type Slot } from '@/storage/slot';
 import { createRecordsView, isOthers, NO_RECORDS, type RecordsState } from './records-view';
-
-export interface Device {
-  storage: KeyValueStore;
-  now: () => number;
-  newId: () => string;
-}
 
 export interface ReplicaStatus {
   lastSyncedAt: string | null;
@@ -32,80 +22,49 @@ export const NO_STATUS: ReplicaStatus = {
 };
 
 /** One user's records, queue and points on one device. */
-export interface Replica extends SlotTable, Omit<Device, 'storage'> {
+export interface Replica extends OwnedStorage, Omit<Device, 'storage'> {
   userId: string;
   records: StoreApi<RecordsState>;
   status: StoreApi<ReplicaStatus>;
-  points: PointBuffer;
-  isOpen: () => boolean;
   find: <E extends Entity>(entity: E, id: string) => Local<Payloads[E]> | undefined;
-  readProgress: () => Promise<Progress>;
-  updateProgress: (patch: Partial<Progress>) => Promise<void>;
-}
-
-function reportingFailures(storage: KeyValueStore, status: StoreApi<ReplicaStatus>): KeyValueStore {
-  return {
-    ...storage,
-    async write(pairs) {
-      if (pairs.length === 0) return;
-      let storageFull = true;
-      try {
-        await storage.write(pairs);
-        storageFull = false;
-      } finally {
-        if (storageFull !== status.getState().storageFull) status.setState({ storageFull });
-      }
-    },
-  };
 }
 
 export async function openReplica(device: Device, owner: Owner): Promise<Replica> {
-  const { now, newId } = device;
   const { userId } = owner;
-  const keys = keysOf(owner);
   const records = createStore(() => NO_RECORDS);
   const status = createStore(() => NO_STATUS);
-  const storage = reportingFailures(makingRoom(device.storage, keys), status);
   const view = createRecordsView(userId);
-  let isOpen = true;
 
-  const showProgress = ({ lastSyncedAt, hasRegisters }: Progress): void =>
-    status.setState({ lastSyncedAt, hasSyncedOnce: hasRegisters });
-
-  const [table, points] = await Promise.all([
-    openSlotTable(storage, keys, newId, (changed) => records.setState(view(changed))),
-    openPointBuffer(storage, keys, (waitingPoints) => status.setState({ waitingPoints })),
-    readProgress(storage, keys).then(showProgress),
-  ]);
-
-  /** Another person's record stays only while there is something to send or to tell. */
-  function ifWanted(slot: Slot | undefined): Slot | undefined {
-    const isDone = slot?.confirmed && !slot.write && !slot.notice && isOthers(slot.confirmed, userId);
-    return isDone ? undefined : slot;
+  function showStatus(patch: Partial<ReplicaStatus>): void {
+    const shown = status.getState();
+    const names = Object.keys(patch) as (keyof ReplicaStatus)[];
+    if (names.some((name) => patch[name] !== shown[name])) status.setState(patch);
   }
 
-  const update = (updates: readonly SlotUpdate[]): Promise<void> =>
-    table.update(updates.map(([id, change]) => [id, (slot) => ifWanted(change(slot))]));
+  const stored = await openOwnedStorage(device, owner, {
+    onSlots: (changed) => records.setState(view(changed)),
+    onProgress: ({ lastSyncedAt, hasRegisters }) => showStatus({ lastSyncedAt, hasSyncedOnce: hasRegisters }),
+    onPoints: (waitingPoints) => showStatus({ waitingPoints }),
+    onWrite: (storageFull) => showStatus({ storageFull }),
+  });
+
+  /** Another person's record stays while there is something to send or to tell, or a change that a restore could lose. */
+  function ifWanted(slot: Slot | undefined): Slot | undefined {
+    const isDone = slot?.confirmed && !slot.write && !slot.notice && isOthers(slot.confirmed, userId);
+    return isDone && lastOwnChange(slot, userId) === null ? undefined : slot;
+  }
 
   return {
+    ...stored,
     userId,
-    now,
-    newId,
+    now: device.now,
+    newId: device.newId,
     records,
     status,
-    points,
-    slots: table.slots,
-    update,
-    isOpen: () => isOpen,
-    close() {
-      isOpen = false;
-      table.close();
-    },
+    update: (updates) => stored.update(updates.map(([id, change]) => [id, (slot) => ifWanted(change(slot))])),
     find<E extends Entity>(entity: E, id: string) {
-      const slot = table.slots.get(id);
+      const slot = stored.slots.get(id);
       return slot?.entity === entity ? (currentVersion(slot) as Local<Payloads[E]>) : undefined;
     },
-    readProgress: () => readProgress(storage, keys),
-    updateProgress: async (patch) => showProgress(await updateProgress(storage, keys, patch)),
   };
 }

@@ -1,8 +1,6 @@
 import { MAX_BUFFERED_POINTS, metresBetween } from '@earthworks/shared';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { trackShift } from '@/features/tracking/tracker';
-import { encode } from '@/storage/format';
-import { keysOf } from '@/storage/keys';
 import { crew } from '../sync/support/crew';
 import { checkedOut, nextId, pointAt } from '../sync/support/drafts';
 import { FAULTS } from '../sync/support/faults';
@@ -87,11 +85,7 @@ describe('the point buffer', () => {
     const points = Array.from({ length: MAX_BUFFERED_POINTS + 1 }, (_, second) =>
       pointAt(shift.id, server.now() + second * 1000),
     );
-    const prefix = keysOf({ serverUrl: server.url, userId: phone.userId }).points;
-    // Adding them one by one would list the keys 5,000 times.
-    for (const point of points.slice(0, -1))
-      phone.disk.texts.set(`${prefix}${point.at}|${point.id.slice(0, 8)}`, encode(point));
-    await phone.replica.points.add(points.at(-1));
+    for (const point of points) await phone.replica.points.add(point);
 
     const kept = await phone.replica.points.list();
     expect(phone.replica.status.getState().waitingPoints).toBe(3751);
@@ -101,6 +95,30 @@ describe('the point buffer', () => {
     await phone.sync();
     expect(phone.requests.filter(({ url }) => url === '/points')).toHaveLength(4);
     expect([log.points.size, phone.replica.status.getState().waitingPoints]).toEqual([3751, 0]);
+  });
+
+  it('writes points in batches: every 30, or after two minutes', async () => {
+    const { server, phone, checkIn } = await crew();
+    const shift = await checkIn(phone, { tracking: true });
+    const writesBefore = phone.disk.writeCount;
+    for (const second of [...Array(60).keys(), 120, 180, 240]) {
+      await phone.replica.points.add(pointAt(shift.id, server.now() + second * 1000));
+    }
+    expect(phone.disk.writeCount - writesBefore).toBe(3);
+    phone.storage.dieAfter(0);
+    await phone.restart();
+    expect(phone.replica.status.getState().waitingPoints).toBe(63);
+  });
+
+  it('sends the points that a full device could not store', async () => {
+    const { server, phone, office, checkIn, log } = await crew();
+    await office.updateCompany({ trackingPolicy: 'required' });
+    const shift = await checkIn(phone, { tracking: true });
+    await phone.sync();
+    phone.disk.capacity = phone.disk.size();
+    await phone.replica.points.add(pointAt(shift.id, server.now()));
+    await phone.sync();
+    expect([log.points.size, phone.replica.status.getState().waitingPoints]).toEqual([1, 0]);
   });
 
   it('holds points until the server has their shift, and until it has answered for them', async () => {

@@ -63,6 +63,15 @@ it.each([
   expect(world.platform.positionListeners.size).toBe(0);
 });
 
+it('stores the latest points when the app goes to the background', async () => {
+  const { standIn, platform, fixAt, relaunch } = await checkedIn();
+  standIn.isUnreachable = true;
+  await fixAt(60.17);
+  platform.appListeners.forEach((tell) => tell('background'));
+  await wait(1);
+  expect((await relaunch()).useSyncStatus.getState().waitingPoints).toBe(1);
+});
+
 it('resumes when the app reopens, but not on the same user’s other device', async () => {
   const { relaunch, standIn, driver, shift } = await checkedIn();
   expect((await relaunch()).useTracking.getState().active).toBe(true);

@@ -1,23 +1,37 @@
-import { DAY_MS, DEVICE_HISTORY_DAYS, entryTime, isOpenShift, toInstant } from '@earthworks/shared';
-import type { Slot } from '@/storage/slot';
+import { DAY_MS, DEVICE_HISTORY_DAYS, HOUR_MS, toInstant } from '@earthworks/shared';
+import { ignoreStorageError } from '@/storage/errors';
+import { historyAmong, syncedTime } from '@/storage/history';
+import { lastOwnChange, type Slot } from '@/storage/slot';
 import type { Replica } from '@/store/replica';
 
-/** Forgets shifts and loads that are old, safe on the server and of no more use here. */
-export function pruneHistory(replica: Replica): Promise<void> {
+function cutoffOf({ slots, now }: Replica): string {
   // The server's stamps never lie ahead, so a clock that is months fast cannot empty the history.
   let latestStamp = toInstant(0);
-  for (const { confirmed } of replica.slots.values()) {
+  for (const { confirmed } of slots.values()) {
     if (confirmed && confirmed.updatedAt > latestStamp) latestStamp = confirmed.updatedAt;
   }
-  const cutoff = toInstant(Math.min(replica.now(), Date.parse(latestStamp)) - DEVICE_HISTORY_DAYS * DAY_MS);
+  // By whole hours, so that a pack is not rewritten at every sync.
+  const hours = Math.floor(Math.min(now(), Date.parse(latestStamp)) / HOUR_MS);
+  return toInstant(hours * HOUR_MS - DEVICE_HISTORY_DAYS * DAY_MS);
+}
 
-  function isSpent({ confirmed, write, notice }: Slot): boolean {
-    if (write || notice || !confirmed || !('userId' in confirmed)) return false;
-    if (entryTime(confirmed) >= cutoff) return false;
-    const shift = 'shiftId' in confirmed ? replica.find('shift', confirmed.shiftId) : confirmed;
-    return !(shift && isOpenShift(shift));
-  }
+/** Reads in the whole history, and forgets the shifts and loads that are old, safe on the server and of no more use. */
+export async function pruneHistory(replica: Replica): Promise<void> {
+  await replica.loadHistory();
+  await replica.tidy();
 
-  const spent = [...replica.slots].filter(([, slot]) => isSpent(slot));
-  return replica.update(spent.map(([id]) => [id, (slot) => (slot && isSpent(slot) ? undefined : slot)]));
+  const cutoff = cutoffOf(replica);
+  const isOld = (slot: Slot): boolean =>
+    (syncedTime(slot) ?? cutoff) < cutoff && (lastOwnChange(slot, replica.userId) ?? '') < cutoff;
+  const old: (readonly [string, Slot])[] = [];
+  replica.slots.forEach((slot, id) => isOld(slot) && old.push([id, slot]));
+  if (old.length === 0) return;
+
+  const historyTime = historyAmong(replica.slots.values(), replica.userId);
+  const isSpent = (slot: Slot): boolean => isOld(slot) && historyTime(slot) !== undefined;
+  const spent = old.filter(([, slot]) => isSpent(slot));
+  // A device that takes no writes must still get to sending its queue.
+  await replica
+    .update(spent.map(([id]) => [id, (slot) => (slot && isSpent(slot) ? undefined : slot)]))
+    .catch(ignoreStorageError);
 }

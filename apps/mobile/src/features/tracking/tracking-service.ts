@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { ignoreStorageError } from '@/storage/errors';
 import { activeSession, type ActiveSession } from '@/store/active-session';
 import { isForeground, watchForeground } from '@/store/foreground';
 import { useRecords } from '@/store/records';
@@ -21,17 +22,22 @@ function shiftToTrack({ stored: { user, company }, replica }: ActiveSession): st
 }
 
 function track({ replica }: ActiveSession, shiftId: string): () => void {
-  return trackShift({
+  const stop = trackShift({
     shiftId,
     watchPosition,
     now: replica.now,
     newId: replica.newId,
     // The sync status reports a full device.
-    onPoint: (point) => void replica.points.add(point).catch(() => undefined),
+    onPoint: (point) => void replica.points.add(point).catch(ignoreStorageError),
     onActive(active) {
       if (active !== useTracking.getState().active) useTracking.setState({ active });
     },
   });
+  return () => {
+    stop();
+    // An app that has gone to the background may be killed without warning.
+    replica.points.flush().catch(ignoreStorageError);
+  };
 }
 
 /** Tracks whenever the session, the policy and the open shift allow it, until the returned function is called. */

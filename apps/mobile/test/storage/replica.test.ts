@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { WRITES_PER_BATCH } from '@/features/sync/push';
 import { StorageError } from '@/storage/errors';
 import { crew } from '../sync/support/crew';
-import { TestPhone } from '../sync/support/test-phone';
+import { once, TestPhone } from '../sync/support/test-phone';
 
 describe('a full device', () => {
   it('fails the save, says so, and loses nothing that was saved', async () => {
@@ -54,9 +54,9 @@ describe('a full device', () => {
 });
 
 describe.each([
-  ['damaged', '{"v":1,"entity":"load","wri'],
-  ['hollow', '{"v":1,"entity":"load"}'],
-  ['from a later release', '{"v":2,"kind":"load"}'],
+  ['damaged', '{"v":2,"entity":"load","wri'],
+  ['hollow', '{"v":2,"entity":"load"}'],
+  ['from a later release', '{"v":99,"kind":"load"}'],
 ])('an entry that is %s', (_, text) => {
   it('is passed over but kept, even when the server’s version takes its place', async () => {
     const { phone, syncedLoad, officeEdits } = await crew();
@@ -87,14 +87,19 @@ it('lets two tabs save at once, see each other’s records, and send them once',
   expect([log.records.load.size, phone.state.pending.size, tab.state.pending.size]).toEqual([4, 0, 0]);
 });
 
-it('puts back an edit that another tab, with a lagging view of storage, has overwritten', async () => {
-  const { phone, syncedLoad, log } = await crew();
+it('keeps an edit that one tab makes while the other stores the answer to the one before', async () => {
+  const { server, phone, syncedLoad, log } = await crew();
   const { load } = await syncedLoad();
-  const staleView = [...phone.disk.texts].filter(([key]) => key.endsWith(load.id));
-  await phone.save('load', { ...load, quantity: 20 });
-  await phone.disk.open().write(staleView);
+  const tab = await TestPhone.open(server, phone.session, phone.disk);
+  await phone.edit('load', load.id, { quantity: 19 });
   await phone.disk.settled();
-
+  await tab.sync(
+    once('/sync', async (_, forward) => {
+      const response = await forward();
+      void phone.edit('load', load.id, { quantity: 20 });
+      return response;
+    }),
+  );
   await phone.restart();
   await phone.sync();
   expect(log.records.load.get(load.id).quantity).toBe(20);

@@ -2,7 +2,7 @@ import { checkWrite } from '@earthworks/shared';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { NetworkError } from '@/backend/errors';
 import fixture from '../fixtures/device-storage-v1.json';
-import { createPlatform, launchApp } from './app-harness';
+import { createPlatform, launchApp } from '../store/app-harness';
 
 // The fixture is what a phone running the first release holds. Never regenerate it: add one beside it.
 it('opens the first release’s storage, and sends its queue', async () => {

@@ -1,0 +1,3 @@
+import { createBrowserStore } from './browser/browser-store';
+
+export const deviceStorage = createBrowserStore();
