@@ -2,6 +2,7 @@ import type { Account } from '@earthworks/shared';
 import { deviceStorage } from './device-storage';
 import { decode, encode } from './format';
 import { SESSION_KEY, type Owner } from './keys';
+import { dropOthersHistory, withRoom } from './make-room';
 import { readSecret, removeSecret, writeSecret } from './secret';
 
 export interface StoredSession extends Account {
@@ -25,9 +26,15 @@ export function writeAccount({ serverUrl, user, company, consentUnsent }: Stored
   return deviceStorage.write([[SESSION_KEY, encode({ serverUrl, user, company, consentUnsent })]]);
 }
 
-export async function writeSession(session: StoredSession): Promise<void> {
-  await writeSecret(encode({ serverUrl: session.serverUrl, userId: session.user.id, token: session.token }));
-  await writeAccount(session);
+/** Earlier users' history must not keep the next one from signing in. */
+export function writeSession(session: StoredSession): Promise<void> {
+  async function write(): Promise<void> {
+    await writeSecret(
+      encode({ serverUrl: session.serverUrl, userId: session.user.id, token: session.token }),
+    );
+    await writeAccount(session);
+  }
+  return withRoom(write, () => dropOthersHistory(deviceStorage));
 }
 
 /** Losing either half ends the session. */

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { WRITES_PER_BATCH } from '@/features/sync/push';
 import { StorageError } from '@/storage/errors';
+import { signedInDriver } from '../store/signed-in-driver';
 import { crew } from '../sync/support/crew';
 import { once, TestPhone } from '../sync/support/test-phone';
 
@@ -115,4 +116,19 @@ it('lets one tab finish sending what a foreman saved in another', async () => {
   await tab.sync();
   expect([foreman.state.pending.size, tab.state.pending.size]).toEqual([0, 0]);
   expect([log.records.load.get(load.id).quantity, foreman.state.notices]).toEqual([21, []]);
+});
+
+it('lets the next user sign in on a phone that the last one’s history has filled', async () => {
+  const { app, platform, registers, admin } = await signedInDriver();
+  await app.logLoad(registers, { state: 'closed', endAt: new Date(Date.now() + 60_000).toISOString() });
+  await app.syncNow();
+  await app.signOut();
+  const { disk } = platform;
+  const [fullSize, set] = [disk.size, disk.set.bind(disk)];
+  disk.set = (key, text) => {
+    if (disk.size >= fullSize && key === 'ew|session') throw new Error('database or disk is full');
+    return set(key, text);
+  };
+  await app.signInAs(admin.user.email);
+  expect(app.useSession.getState().status).toBe('signedIn');
 });
