@@ -35,6 +35,9 @@ describe.each([
     ['../store/x', '@earthworks/shared/testing', '@earthworks/api/testing'],
   ],
   [app('theme'), ['react-native-svg'], ['@/components/ui']],
+  ['apps/api/src/auth', ['../mail/x', '../db/x', '../settings'], ['../integration/x', '../company/x']],
+  ['apps/api/src/mail', ['../log'], ['../auth/x', '../../test/x']],
+  ['apps/api/src/reports/csv', ['../../sync/x'], ['../../integration/x']],
   [SHARED, ['zod', 'date-fns/getISOWeek', './hours'], ['react', 'drizzle-orm', 'node:fs', 'crypto']],
 ])('%s', (folder, allowed, barred) => {
   test('imports only what lies below it', async () => {

@@ -30,6 +30,16 @@ describe('a company', () => {
   });
 });
 
+it('is the only one on a server with NEW_COMPANIES=off, however two race to be first', async () => {
+  const closed = await serveHere({ NEW_COMPANIES: 'off' });
+  const people = [await signIn(closed), await signIn(closed)];
+  const replies = await Promise.all(people.map((each) => each.request('POST', '/companies', details)));
+  expect(replies.map(({ status, body }) => [status, body.error?.reason]).sort()).toEqual([
+    [200, undefined],
+    [403, 'new_companies_off'],
+  ]);
+});
+
 it('lets people change their name and consent, and nothing else of their own', async () => {
   const worker = await (await createCompany(server)).hire('worker');
   const { user } = await worker.patch('/me', {
@@ -70,9 +80,12 @@ describe('an invitation', () => {
     expect(await admin.refusal('DELETE', `/team/${user.id}`)).toBe('409 already_joined');
   });
 
-  it('is refused for an address in any company', async () => {
+  it('is refused only for an address that is on the team', async () => {
     const [ours, theirs] = [await createCompany(server), await createCompany(server)];
-    for (const { email } of [ours.admin, theirs.admin]) {
+    const deactivated = await ours.hire('worker');
+    await ours.admin.patch(`/team/${deactivated.id}`, { active: false });
+    await ours.admin.post('/team', { email: theirs.admin.email, role: 'worker' });
+    for (const { email } of [ours.admin, deactivated, theirs.admin]) {
       expect(await ours.admin.refusal('POST', '/team', { email, role: 'worker' })).toBe('409 email_taken');
     }
   });
@@ -120,5 +133,5 @@ it('shuts a deactivated person out, keeps their records, and lets them back in',
   expect((await admin.get(`/shifts?userId=${worker.id}`)).shifts).toHaveLength(1);
 
   await admin.patch(`/team/${worker.id}`, { active: true });
-  expect((await worker.get('/me')).user.active).toBe(true);
+  expect((await signIn(server, worker.email)).user).toEqual(worker.user);
 });

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@earthworks/shared';
+import { DAY_MS, emailSchema, MINUTE_MS } from '@earthworks/shared';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { authSessions, authVerifications } from '../../src/db/schema';
@@ -7,6 +7,7 @@ import { clientOf, signIn, times, uniqueEmail } from '../support/client';
 import { serveHere, travel } from '../support/harness';
 
 const server = await serveHere();
+const proxied = await server.alongside({ TRUST_PROXY: '127.0.0.1' });
 const anyone = clientOf(server);
 
 async function askForCode() {
@@ -28,7 +29,7 @@ describe('a code', () => {
     const { token, user, company } = await anyone.post('/auth/verify', typed);
     expect(company).toBeNull();
     expect(user).toMatchObject({ email: 'new.driver@example.com', displayName: 'new.driver', role: null });
-    expect(await clientOf(server, token).get('/me')).toEqual({ user, company: null });
+    expect(await clientOf(server, token).get('/me')).toEqual({ user, company: null, invitations: [] });
   });
 
   it('works once, even when sent twice at the same time', async () => {
@@ -44,7 +45,7 @@ describe('a code', () => {
 
   it.each([
     [4, 200],
-    [5, 401],
+    [5, 429],
   ])('after %i wrong tries answers %i', async (tries, status) => {
     const { email, code, wrong } = await askForCode();
     for (let count = 0; count < tries; count++) expect(await verify(email, wrong)).toBe(401);
@@ -60,12 +61,26 @@ describe('a code', () => {
     expect(await verify(email, code)).toBe(status);
   });
 
+  it('still works after a resend', async () => {
+    const { email, code } = await askForCode();
+    await anyone.post('/auth/code', { email });
+    expect([await verify(email, code), await verify(email, await server.codeFor(email))]).toEqual([200, 200]);
+  });
+
+  it.each(['kuski@mäkelä.example', 'a&b@example.com'])('signs %s in', async (typed) => {
+    const email = emailSchema.parse(typed);
+    await anyone.post('/auth/code', { email: typed });
+    expect((await anyone.post('/auth/verify', { email, code: await server.codeFor(email) })).user.email).toBe(
+      email,
+    );
+  });
+
   it('is stored under a keyed hash', async () => {
     const { email, code } = await askForCode();
     const stored = (await server.db.select().from(authVerifications)).find(({ identifier }) =>
       identifier.includes(email),
     );
-    expect(stored?.value).toMatch(/^[\da-f]{64}:0$/);
+    expect(stored?.value).toMatch(/^[\da-f]{64}$/);
     expect(stored?.value).not.toContain(createHash('sha256').update(code).digest('hex'));
 
     const otherSecret = clientOf(
@@ -125,14 +140,45 @@ describe('rate limits', () => {
     expect([await ask(anyone, email), await ask(anyone, email)]).toEqual([204, 429]);
   });
 
+  const from = (address: string, via = proxied) => clientOf(via, undefined, { 'x-forwarded-for': address });
+
+  it('block an address for everyone only after 25 mails in all', async () => {
+    const email = uniqueEmail('driver');
+    for (let client = 1; client <= 5; client++) {
+      const statuses = await Promise.all(times(7, () => ask(from(`198.51.100.${client}`), email)));
+      expect(statuses.sort()).toEqual([204, 204, 204, 204, 204, 429, 429]);
+    }
+    expect(await ask(from('198.51.100.6'), email)).toBe(429);
+  });
+
+  it.each([
+    [4, 200],
+    [5, 429],
+  ])('after wrong tries from %i other clients, answer the right code with %i', async (clients, status) => {
+    const { email, code, wrong } = await askForCode();
+    for (let client = 1; client <= clients; client++) {
+      const guess = () =>
+        from(`198.51.100.${client}`).request('POST', '/auth/verify', { email, code: wrong });
+      const replies = await Promise.all(times(7, guess));
+      expect(replies.map((reply) => reply.status).sort()).toEqual([401, 401, 401, 401, 401, 429, 429]);
+    }
+    expect(await verify(email, code)).toBe(status);
+  });
+
+  it('do not count a right code as a wrong try, nor start again with a new code', async () => {
+    const { email, code, wrong } = await askForCode();
+    for (let count = 0; count < 4; count++) await verify(email, wrong);
+    expect(await verify(email, code)).toBe(200);
+    await ask(anyone, email);
+    expect([await verify(email, wrong), await verify(email, wrong)]).toEqual([401, 429]);
+  });
+
   it('let 100 people behind one address sign in together', async () => {
     const people = await Promise.all(times(100, () => signIn(server)));
     expect(new Set(people.map(({ id }) => id)).size).toBe(100);
   });
 
   it('count per forwarded client, but only behind a trusted proxy', async () => {
-    const proxied = await server.alongside({ TRUST_PROXY: '127.0.0.1' });
-    const from = (address: string, via = proxied) => clientOf(via, undefined, { 'x-forwarded-for': address });
     const email = uniqueEmail('driver');
     for (let count = 0; count < 600; count++) await ask(from('192.0.2.1'), email);
 
