@@ -1,6 +1,6 @@
 // Days that are more than one plain shift: switches, corrections and missed days.
 import { addDays } from '@earthworks/shared';
-import { button, checkIn, choice, field, part, signIn, tab, text } from '../support/app';
+import { button, choice, field, part, signIn, tab, text } from '../support/app';
 import { at, DAY, returnToAppAt, storedHours } from '../support/days';
 import { expect, test } from '../support/fixtures';
 import { openOffice, sheet } from '../support/office';

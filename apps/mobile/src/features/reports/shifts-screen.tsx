@@ -1,7 +1,8 @@
 import { dayOf, type DayRange, type ShiftRow as FoundShift } from '@earthworks/shared';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, EmptyState, Screen } from '@/components/ui';
+import { Badge, Button, EmptyState, Screen } from '@/components/ui';
 import { ShiftRow } from '@/features/shifts/shift-row';
 import { backend, useMember } from '@/store/session';
 import { Filters, PersonPill, RegisterPill } from './filters';
@@ -49,10 +50,20 @@ export function ShiftsScreen({ initialRange }: { initialRange?: DayRange }): Rea
         renderRow={shiftRow}
         onEndReached={search.loadMore}
         header={
-          <Filters dates={dates}>
-            <RegisterPill entity="site" value={siteId} onChange={setSiteId} />
-            <PersonPill people={search.people} value={userId} onChange={setUserId} />
-          </Filters>
+          <>
+            {' '}
+            <Filters dates={dates}>
+              <RegisterPill entity="site" value={siteId} onChange={setSiteId} />
+              <PersonPill people={search.people} value={userId} onChange={setUserId} />
+            </Filters>
+            <Button
+              kind="secondary"
+              size="small"
+              icon="add"
+              label={t('shift.addMissed')}
+              onPress={() => router.push('/missed-shift?team=1')}
+            />
+          </>
         }
         footer={
           <>

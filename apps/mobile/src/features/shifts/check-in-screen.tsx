@@ -67,8 +67,7 @@ export function CheckInScreen(): ReactElement {
   const shift = siteId ? { id, siteId, vehicleId, tracking: choices.wantsTracking } : null;
   const plan = shift && !action.isRunning ? planner.plan(checkIn(shift, now)) : null;
 
-  async function confirm(): Promise<void> {
-    const pressedAt = Date.now();
+  async function confirm(pressedAt: number): Promise<void> {
     if (!shift || !(await planner.save(checkIn(await withTrackingSettled(shift), pressedAt)))) return;
     signal('saved', t('shift.checkedIn'));
     leave();
@@ -86,7 +85,7 @@ export function CheckInScreen(): ReactElement {
               siteId ? t('shift.checkInAt', { site: wording.name('site', siteId) }) : t('shift.chooseSite')
             }
             disabled={siteId === null || isAlreadyOpen || Boolean(plan?.error)}
-            onPress={() => action.run(confirm)}
+            onPress={() => action.run(() => confirm(Date.now()))}
           />
         </>
       }

@@ -1,41 +1,28 @@
-import { isDeleted, isOpenShift, type Save } from '@earthworks/shared';
+import { isDeleted, type Save } from '@earthworks/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ask, Button, confirm, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
+import { Button, confirm, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
 import { refusalText } from '@/features/actions/error-text';
 import { useAction } from '@/features/actions/use-action';
-import { dotted } from '@/i18n/format';
-import { discardWrite, findRecord, saveAll, useRecords, type PendingWrite } from '@/store/records';
+import { useSettleOverlap } from '@/features/shifts/use-settle-overlap';
+import { discardWrite, findRecord, saveAll, type PendingWrite } from '@/store/records';
 import { PendingBadge } from './pending-badge';
 import { RecordSummary } from './record-summary';
 import { VersionTable } from './version-table';
-import { useRecordText } from './use-record-text';
 
 export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
-  const textOf = useRecordText();
+  const settleOverlap = useSettleOverlap();
   const { entity, payload, refusal, confirmed, isNew } = write;
   // Nothing in the form can mend these: only a change of role or of the edit window can.
   const isBeyondUser =
     isDeleted(payload) || refusal?.code === 'forbidden' || refusal?.code === 'edit_window_closed';
 
-  async function chooseShiftToEnd(): Promise<void> {
-    const answers = useRecords
-      .getState()
-      .shifts.filter(isOpenShift)
-      .map((shift) => {
-        const text = textOf('shift', shift);
-        return { value: shift.id, kind: 'secondary' as const, label: dotted(text.title, text.detail) };
-      });
-    const id = answers.length > 1 ? await ask({ title: t('sync.whichShift'), answers }) : payload.id;
-    if (id) router.push(`/shift/${id}`);
-  }
-
   async function fix(): Promise<void> {
     if (isBeyondUser) await saveAll([{ entity, shown: payload, changes: {} } as Save]);
-    else if (refusal?.code === 'shift_already_open') await chooseShiftToEnd();
+    else if (entity === 'shift' && refusal?.code === 'shift_already_open') await settleOverlap(payload);
     else if (entity === 'load' || entity === 'shift') router.push(`/${entity}/${payload.id}`);
     else router.push(`/office/register/${entity}?id=${payload.id}`);
   }

@@ -51,7 +51,6 @@ export const sync = {
     refused: 'Refused',
     deleted: 'deleted',
     fix: 'Fix',
-    whichShift: 'Which shift gets an end time?',
     discard: 'Discard',
     discardTitle: 'Discard this?',
     discardConfirm: 'Discard it',

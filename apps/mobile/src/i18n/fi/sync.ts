@@ -52,7 +52,6 @@ export const sync = {
     refused: 'Hylätty',
     deleted: 'poistettu',
     fix: 'Korjaa',
-    whichShift: 'Kummalle vuorolle annetaan päättymisaika?',
     discard: 'Luovu',
     discardTitle: 'Luovutaanko tästä?',
     discardConfirm: 'Luovu siitä',
