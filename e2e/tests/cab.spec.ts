@@ -1,5 +1,4 @@
-import { addMinutes, DAY_MS, floorToMinute } from '@earthworks/shared';
-import type { Page } from '@playwright/test';
+import { addMinutes, DAY_MS, floorToMinute, UNITS } from '@earthworks/shared';
 import {
   addLoad,
   button,
@@ -13,28 +12,8 @@ import {
   tapTile,
   text,
 } from '../support/app';
-import type { SeededCompany } from '../support/company';
+import { pauseInTyping, returningWorker, tapsIn } from '../support/cab';
 import { expect, test } from '../support/fixtures';
-
-/** A worker who had one load at the first site yesterday. */
-async function returningWorker(company: SeededCompany) {
-  const worker = await company.addMember('worker');
-  const startAt = floorToMinute(Date.now() - 2 * DAY_MS);
-  const shift = await company.addShift(worker, { startAt, endAt: addMinutes(startAt, 480) });
-  await company.addLoads(worker, shift, [{}]);
-  return worker;
-}
-
-/** Counts the touches that the page receives while `act` runs. */
-async function tapsIn(page: Page, act: () => Promise<void>): Promise<number> {
-  const counter = await page.evaluateHandle(() => {
-    const seen = { taps: 0 };
-    addEventListener('pointerdown', () => seen.taps++, true);
-    return seen;
-  });
-  await act();
-  return counter.evaluate((seen) => seen.taps);
-}
 
 test('a day takes 2 taps to check in, 1 for a recent load, 2 to repeat and save, and 2 to check out', async ({
   page,
@@ -115,6 +94,7 @@ for (const viewport of [
     const shift = await company.addShift(worker);
     const loads = [10, 11, 12, 13, 14].map((quantity, index) => ({
       quantity,
+      unit: UNITS[index % UNITS.length],
       materialId: long.id,
       at: addMinutes(shift.startAt, index - 5),
     }));
@@ -126,6 +106,7 @@ for (const viewport of [
         tiles.map((tile) => [tile.textContent, tile.getBoundingClientRect().top]),
       );
     await expect(part(page, 'load-tile')).toHaveCount(4);
+    await part(page, 'load-tile').first().scrollIntoViewIfNeeded();
     const before = await layout();
     await tapTile(page);
     expect(await layout()).toEqual(before);
@@ -177,6 +158,7 @@ test('a half-filled form survives a sync and a restart, and Save stays above a k
   await choice(page, 'Clay').click();
   await expect(choice(page, 'm³')).toBeChecked();
 
+  await pauseInTyping(page);
   await page.reload();
   await expect(field(page, 'Quantity')).toHaveValue('12,');
   await expect(field(page, 'Note')).toHaveValue('Ticket 4471');

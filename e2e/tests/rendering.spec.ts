@@ -1,6 +1,7 @@
 import { addMinutes, DAY_MS, dayOf } from '@earthworks/shared';
 import type { Page } from '@playwright/test';
-import { part, signIn } from '../support/app';
+import { field, part, signIn } from '../support/app';
+import { midShift, tapKeys } from '../support/cab';
 import { companyTime, ZONE } from '../support/company';
 import { expect, test } from '../support/fixtures';
 
@@ -61,4 +62,17 @@ test('the clock redraws only itself, and a saved load redraws no earlier row', a
   const afterSave = await takeRendered();
   expect(afterSave).toContain('08:01');
   expect(afterSave).not.toContain('07:05');
+  expect(afterSave).not.toContain('New load');
+});
+
+test('a key redraws no other key, and nothing behind the keypad', async ({ page, server, company }) => {
+  const takeRendered = await watchRenders(page);
+  await midShift({ page, server, company }, [{ ticket: 'T-1' }]);
+  await part(page, 'load-tile').tap();
+  await tapKeys(page, '1');
+  expect(await takeRendered()).toContain('9');
+
+  await tapKeys(page, '8');
+  await expect(field(page, 'Quantity')).toHaveValue('18');
+  expect((await takeRendered()).filter((text) => !['Quantity', 'Ticket'].includes(text))).toEqual([]);
 });

@@ -49,7 +49,7 @@ function Choices<T>({
             style={[styles.choice, styles[look], selected && styles.selected]}
           >
             {/* One weight for both states, so that choosing moves nothing. */}
-            <Text variant="strong" tone={selected ? 'accent' : 'text'} style={styles.label}>
+            <Text variant="strong" style={styles.label}>
               {option.label}
             </Text>
           </Touchable>

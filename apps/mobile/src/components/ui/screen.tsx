@@ -97,6 +97,7 @@ const useStyles = themedStyles((palette) => ({
   body: { flex: 1 },
   content: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   footer: {
+    flexShrink: 1,
     gap: space.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.divider,

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
-import { usePalette } from '@/theme';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { space, usePalette } from '@/theme';
 import { useDefaultAction } from './default-action';
 import { Field, useInputStyles, type FieldProps } from './field';
+import { Text } from './text';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   /** Large digits, for the main number of a form. */
@@ -59,10 +60,22 @@ export function Input({
   );
 }
 
-export function TextField({ hint, ...props }: InputProps & FieldProps): ReactElement {
+interface TextFieldProps extends InputProps, FieldProps {
+  /** Stands in grey at the end of the cell. */
+  unit?: string;
+}
+
+export function TextField({ hint, unit, ...props }: TextFieldProps): ReactElement {
   return (
     <Field label={props.label} error={props.error} hint={hint}>
-      <Input {...props} />
+      <View>
+        <Input {...props} />
+        {unit !== undefined && (
+          <View style={unitStyle}>
+            <Text tone="secondary">{unit}</Text>
+          </View>
+        )}
+      </View>
     </Field>
   );
 }
@@ -84,3 +97,14 @@ export function SearchField({
     />
   );
 }
+
+const { unitStyle } = StyleSheet.create({
+  unitStyle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: space.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

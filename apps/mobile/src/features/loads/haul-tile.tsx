@@ -48,7 +48,7 @@ export const HaulTile = memo(function HaulTile({
         <Inline spread gap="xs">
           <Text variant="amount">
             {isWeighed ? `__\u00A0${t(`units.${haul.unit}`)}` : format.quantity(quantity, haul.unit)}
-            <Text tone="secondary">{` ${t(`directions.${haul.direction}`)}`}</Text>
+            <Text variant="caption" tone="secondary">{` ${t(`directions.${haul.direction}`)}`}</Text>
           </Text>
           {isWeighed && <Icon name="keypad" tone="accent" />}
         </Inline>

@@ -116,7 +116,8 @@ export function KeypadSheet({ shift, haul, onClose }: Props): ReactElement {
           <TextField
             figure
             autoFocus
-            label={t('load.quantityIn', { unit: t(`units.${haul.unit}`) })}
+            label={t('load.quantity')}
+            unit={t(`units.${haul.unit}`)}
             inputMode="none"
             chosen={entry.cell === 'quantity'}
             value={entry.quantity}

@@ -52,6 +52,6 @@ function Line({ load }: { load: Load }): ReactElement {
 export function SavedLine({ shiftId }: { shiftId: string }): ReactElement {
   const logged = useLastLogged(({ load, shownOn }) => (shownOn === shiftId ? load : null));
   // It may have been corrected or deleted since.
-  const load = useRecords(() => logged && (findRecord('load', logged.id) ?? logged));
+  const load = useRecords(() => logged && findRecord('load', logged.id));
   return <View aria-live="polite">{load && <Line load={load} />}</View>;
 }

@@ -8,6 +8,8 @@ import type { Places } from './tile-places';
 
 // With long names or large text the tiles scroll, and leave room for the day above them.
 const MAX_SHARE_OF_SCREEN = 0.3;
+/** What two rows need on the narrowest phone, where their names wrap. */
+const TWO_NARROW_ROWS = 204;
 
 type Props = TileActions & { shiftId: string; places: Places };
 
@@ -25,7 +27,7 @@ export function TileGrid({ places, ...tileProps }: Props): ReactElement | null {
   return (
     <ScrollView
       ref={scroller}
-      style={[styles.scroller, { maxHeight: height * MAX_SHARE_OF_SCREEN }]}
+      style={[styles.scroller, { maxHeight: Math.max(height * MAX_SHARE_OF_SCREEN, TWO_NARROW_ROWS) }]}
       contentContainerStyle={styles.rows}
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
     >
@@ -36,7 +38,7 @@ export function TileGrid({ places, ...tileProps }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 1 },
   rows: { gap: space.sm },
   row: { minHeight: touchSize.glove + space.md },
 });

@@ -27,7 +27,6 @@ export const loads = {
     weigh: 'Enter quantity: {{haul}}',
     otherQuantity: 'Another quantity: {{haul}}',
     haulArchived: 'Not saved. The site, vehicle or material has been archived. Use New load.',
-    quantityIn: 'Quantity ({{unit}})',
     useOffer: 'Use {{quantity}}',
     ticket: 'Ticket',
     ticketTitle: 'Same ticket again?',

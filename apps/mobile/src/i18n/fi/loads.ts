@@ -27,7 +27,6 @@ export const loads = {
     weigh: 'Anna määrä: {{haul}}',
     otherQuantity: 'Muu määrä: {{haul}}',
     haulArchived: 'Ei tallennettu. Työmaa, ajoneuvo tai materiaali on arkistoitu. Valitse Uusi kuorma.',
-    quantityIn: 'Määrä ({{unit}})',
     useOffer: 'Käytä määrää {{quantity}}',
     ticket: 'Tosite',
     ticketTitle: 'Sama tosite uudelleen?',

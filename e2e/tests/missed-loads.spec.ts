@@ -1,0 +1,93 @@
+import { button, choice, field, part, signIn, text } from '../support/app';
+import { midShift, pastTime, pauseInTapping, tapsIn } from '../support/cab';
+import { expect, test } from '../support/fixtures';
+
+test('a weighed load remembered after check-out takes 5 taps, with no signal', async ({
+  page,
+  context,
+  server,
+  company,
+}) => {
+  const loads = [18.42, 19.06, 17.88].map((quantity) => ({ quantity }));
+  const { worker, shift } = await midShift({ page, server, company }, loads, { endAt: pastTime('09:30') });
+  await expect(part(page, 'shift-row')).toBeVisible();
+  await context.setOffline(true);
+
+  const taps = await tapsIn(page, async () => {
+    await part(page, 'shift-row').tap();
+    await pauseInTapping(page);
+    await button(page, 'Add a missed load').tap();
+    await pauseInTapping(page);
+    await expect(field(page, 'Quantity')).toHaveValue('');
+    await field(page, 'Quantity').tap();
+    await page.keyboard.type('18.95');
+    await field(page, 'Time').tap();
+    await pauseInTapping(page);
+    await page.keyboard.type('840');
+    await button(page, 'Save · 08:40').tap();
+    await expect(part(page, 'saved-line')).toContainText('Saved 18.95 t');
+  });
+  expect(taps).toBe(5);
+  await button(page, 'Done').click();
+  await expect(part(page, 'shift-loads').getByTestId('load-row')).toHaveCount(4);
+
+  await context.setOffline(false);
+  await expect
+    .poll(async () => (await worker.api.loads()).loads[0])
+    .toMatchObject({ quantity: 18.95, at: pastTime('08:40'), shiftId: shift.id, enteredBy: null });
+});
+
+test('a foreman enters a driver’s paper slips in a row, and they say who entered them', async ({
+  page,
+  context,
+  server,
+  company,
+}) => {
+  const worker = await company.addMember('worker');
+  const shift = await company.addShift(worker, {
+    startAt: pastTime('07:00', -20),
+    endAt: pastTime('15:00', -20),
+  });
+  await signIn(page, server, (await company.invite('foreman')).email);
+  await page.goto(`/shift/${shift.id}`);
+  await button(page, 'Add a missed load').click();
+  await choice(page, 'Crushed rock 0–32').click();
+  await context.setOffline(true);
+
+  for (const [quantity, ticket, time] of [
+    ['18,42', 'T-1', '8.10'],
+    ['19,06', 'T-2', '9.20'],
+  ] as const) {
+    await field(page, 'Quantity').fill(quantity);
+    await field(page, 'Ticket').fill(ticket);
+    await field(page, 'Time').fill(time);
+    await button(page, /^Save/).click();
+    await expect(field(page, 'Ticket')).toHaveValue('');
+  }
+  await button(page, 'Done').click();
+  await expect(part(page, 'load-row')).toHaveText([/09:20.*T-2/, /08:10.*T-1/]);
+
+  await context.setOffline(false);
+  const entered = { userId: worker.id, shiftId: shift.id, enteredBy: { displayName: 'Foreman 1' } };
+  await expect
+    .poll(async () => (await worker.api.loads()).loads)
+    .toMatchObject([
+      { ...entered, quantity: 19.06, at: pastTime('09:20', -20) },
+      { ...entered, ticket: 'T-1' },
+    ]);
+  await expect(part(page, 'load-row')).toHaveCount(2);
+  await part(page, 'load-row').first().click();
+  await expect(text(page, /by Foreman 1/)).toBeVisible();
+});
+
+test('a worker adds no load to a shift outside the edit window', async ({ page, server, company }) => {
+  const old = { startAt: pastTime('07:00', -8), endAt: pastTime('15:00', -8) };
+  const { shift } = await midShift({ page, server, company }, [{}], old);
+  await page.goto(`/shift/${shift.id}`);
+  await expect(part(page, 'load-row')).toHaveCount(1);
+  await expect(button(page, 'Add a missed load')).toHaveCount(0);
+
+  await page.goto(`/load/new?shiftId=${shift.id}`);
+  await expect(text(page, /can only be changed by a foreman/)).toBeVisible();
+  await expect(button(page, /^Save/)).toBeDisabled();
+});
