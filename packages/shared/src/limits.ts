@@ -10,6 +10,8 @@ export const MAX_WRITES_PER_CALL = 500;
 export const MAX_REPLACED_WRITES = 20;
 export const MAX_EDITS_PER_WRITE = 20;
 export const MAX_POINTS_PER_CALL = 1000;
+/** More than one a second through the longest shift, which is a point every 50 m at 180 km/h. */
+export const MAX_POINTS_PER_SHIFT = 60_000;
 export const DEFAULT_PAGE_SIZE = 100;
 export const MAX_PAGE_SIZE = 1000;
 export const MAX_RANGE_YEARS = 10;

@@ -8,15 +8,17 @@ import {
   type ShiftRoute,
 } from '@earthworks/shared';
 import { Inject, Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Member } from '../auth/caller';
 import { withCompanyLock } from '../db/company-lock';
 import { DATABASE, type Database } from '../db/database';
 import { insertRows } from '../db/json-rows';
 import { readRecords } from '../db/record-tables';
 import { points } from '../db/schema';
+import { letRequestsIn } from '../db/take-turns';
 import { ApiError } from '../http/api-error';
 import { readEntry } from '../reports/entry-filter';
+import { fittingPoints, readPoints } from './stored-points';
 
 @Injectable()
 export class PointsService {
@@ -30,22 +32,18 @@ export class PointsService {
       const context = { senderId: user.id, trackingPolicy, now: Date.now() };
       const { kept, refusal } = decidePoints(sent, shiftsById, context);
       if (refusal) throw new ApiError(refusal.status, refusal.error);
-      const rows = kept.map((point) => ({ ...point, companyId }));
+      const rows = (await fittingPoints(tx, companyId, kept)).map((point) => ({ ...point, companyId }));
       await tx.execute(sql`${insertRows(points, rows)} on conflict do nothing`);
-      return { accepted: kept.length, dropped: sent.length - kept.length };
+      return { accepted: rows.length, dropped: sent.length - rows.length };
     });
   }
 
   async routeOf(member: Member, shiftId: string): Promise<ShiftRoute> {
     const { userId, startAt, endAt } = await readEntry(this.db, 'shift', member, shiftId);
-    const { id, lat, lon, accuracyM, at } = points;
-    const stored = await this.db
-      .select({ id, lat, lon, accuracyM, at })
-      .from(points)
-      .where(and(eq(points.shiftId, shiftId), eq(points.companyId, member.company.id)))
-      .orderBy(at, id);
+    const stored = await readPoints(this.db, member.company.id, shiftId);
+    await letRequestsIn();
     return {
-      points: stored.map((point) => ({ ...point, shiftId, userId })),
+      points: stored.map((point) => ({ ...point, userId })),
       distanceM: routeDistanceM(stored),
       minutesOnSite: Math.max(0, minutesBetween(startAt, endAt ?? toInstant(Date.now()))),
     };

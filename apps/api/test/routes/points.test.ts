@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, shouldSample, type Fix } from '@earthworks/shared';
+import { addMinutes, MAX_POINTS_PER_SHIFT, shouldSample, type Fix } from '@earthworks/shared';
 import { publicData } from '@earthworks/shared/testing';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { points } from '../../src/db/schema';
 import { createCompany, edited, write } from '../support/client';
@@ -44,6 +44,22 @@ it('stores a resent point once, and gives the route in time order', async () => 
     distanceM: 1001,
     minutesOnSite: 90,
   });
+});
+
+it('fills a shift up to its bound, still takes a resend, and gives the whole route in order', async () => {
+  const { open, point, send, route, stored } = await onShift({ endAt: addMinutes(START, 16 * 60) });
+  const first = point(0);
+  await send(first);
+  await server.db.execute(sql`insert into points (id, company_id, shift_id, lat, lon, accuracy_m, at)
+    select gen_random_uuid(), company_id, shift_id, lat, lon, accuracy_m, at + n * interval '0.9 s'
+    from points, generate_series(1, ${MAX_POINTS_PER_SHIFT - 3}::int) n where shift_id = ${open.id}`);
+
+  expect(await send(point(1), first, point(2), point(3))).toEqual({ accepted: 3, dropped: 1 });
+  expect(await send(first, point(4))).toEqual({ accepted: 1, dropped: 1 });
+  expect(await stored()).toBe(MAX_POINTS_PER_SHIFT);
+  const found: { id: string; at: string }[] = (await route()).points;
+  expect(new Set(found.map(({ id }) => id)).size).toBe(MAX_POINTS_PER_SHIFT);
+  expect(found.every(({ at }, index) => at >= (found[index - 1]?.at ?? at))).toBe(true);
 });
 
 it('drops points that are vague, at 0,0, outside the shift or of no known shift', async () => {
