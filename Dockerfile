@@ -1,10 +1,10 @@
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /source
 COPY . .
 RUN CI=true npm run build
 
 # The bundle holds all of its dependencies.
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 COPY --from=build /source/dist /opt/earthworks-log
 RUN ln -s /opt/earthworks-log/server/earthworks-log.mjs /usr/local/bin/earthworks-log \
   && install -d -o node -g node /data

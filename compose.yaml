@@ -3,6 +3,8 @@ services:
   server:
     build: .
     restart: unless-stopped
+    # Passes SIGTERM on to a server that is still starting.
+    init: true
     # Only this machine can reach it. Phones come through an HTTPS proxy in front.
     ports:
       - 127.0.0.1:3000:3000
@@ -14,7 +16,10 @@ services:
       MAIL_FROM: ${MAIL_FROM:-}
       SIGNING_SECRET: ${SIGNING_SECRET:-}
       CORS_ORIGINS: ${CORS_ORIGINS:-}
-      TRUST_PROXY: ${TRUST_PROXY:-}
+      PUBLIC_URL: ${PUBLIC_URL:-}
+      NEW_COMPANIES: ${NEW_COMPANIES:-}
+      # A proxy on this machine arrives from the network's gateway, not from 127.0.0.1.
+      TRUST_PROXY: ${TRUST_PROXY:-${NETWORK_RANGE:-172.30.57.0/24}}
     volumes:
       - server-data:/data
     depends_on:
@@ -34,6 +39,12 @@ services:
       test: [CMD, pg_isready, --host=127.0.0.1, --username=earthworks]
       interval: 5s
       retries: 12
+
+networks:
+  default:
+    ipam:
+      config:
+        - subnet: ${NETWORK_RANGE:-172.30.57.0/24}
 
 volumes:
   server-data:
