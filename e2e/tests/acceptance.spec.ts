@@ -170,6 +170,7 @@ test('acceptance 11: a load 8 days old is locked for its worker, and a foreman c
 
   await signIn(page, server, worker.email);
   await tab(page, 'History').click();
+  await part(page, 'history-day').click();
   await part(page, 'load-row').click();
   await expect(text(page, 'Entries older than 7 days can only be changed by a foreman.')).toBeVisible();
   await expect(button(page, 'Save')).toBeDisabled();

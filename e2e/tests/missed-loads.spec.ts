@@ -76,8 +76,7 @@ test('a foreman enters a driver’s paper slips in a row, and they say who enter
       { ...entered, ticket: 'T-1' },
     ]);
   await expect(part(page, 'load-row')).toHaveCount(2);
-  await part(page, 'load-row').first().click();
-  await expect(text(page, /by Foreman 1/)).toBeVisible();
+  await expect(part(page, 'load-row').first()).toContainText('Entered by Foreman 1');
 });
 
 test('a worker adds no load to a shift outside the edit window', async ({ page, server, company }) => {

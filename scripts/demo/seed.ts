@@ -23,7 +23,7 @@ export const SIGN_INS = {
 
 const DAYS_OF_WORK = 28;
 const TRACKED_DAYS = 7;
-const NOTES = ['Wet load', 'Weighbridge ticket in the cab', 'Waited at the gate'];
+const NOTES = ['Wet load', 'Tipped at the east end', 'Waited at the gate'];
 
 interface Worker {
   member: Member;
@@ -39,10 +39,13 @@ function loadsOf(shift: Shift, minutes: number, job: Job, step: number): Partial
   const gap = nth([34, 41, 29, 47], step);
   return Array.from({ length: Math.floor(minutes / gap) }, (_, trip) => {
     const haul = nth(job.hauls, trip);
-    const weighedExtra = haul.unit === 't' ? nth([0, 0, 0.5, 0, -1, 0, 0], step + trip) : 0;
+    const weighed = haul.unit === 't' && {
+      quantity: (haul.quantity * 100 + nth([-8, 56, -62, 44, 12, -30, 78], step + trip)) / 100,
+      ticket: `T-${50_100 + 20 * step + trip}`,
+    };
     return {
       ...haul,
-      quantity: haul.quantity + weighedExtra,
+      ...weighed,
       note: (step + trip) % 19 === 0 ? nth(NOTES, step) : '',
       at: addMinutes(shift.startAt, (trip + 1) * gap - nth([9, 3, 12, 6, 1], trip)),
     };

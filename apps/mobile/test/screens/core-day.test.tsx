@@ -63,6 +63,12 @@ test('the core day runs from sign-in to check-out, through a spell with no signa
   expect(notificationAsync.mock.calls).toEqual([['success']]);
   expect(await screen.findByTestId('material-total')).toHaveTextContent(/3\s×55.5\st/);
 
+  await press(/^Another quantity/);
+  for (const key of '19.55') await press(key);
+  await press('Erase');
+  await press('Save');
+  expect(await screen.findByTestId('material-total')).toHaveTextContent(/4\s×75\st/);
+
   await press('Check out');
   await pickTime('Start', '07:00');
   await pickTime('End', '15:40');
@@ -76,7 +82,7 @@ test('the core day runs from sign-in to check-out, through a spell with no signa
   standIn.isUnreachable = false;
   await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
   await waitFor(() => expect(screen.queryByTestId('sync-banner')).toBeNull());
-  expect([...records.load.values()].map((load) => load.quantity)).toEqual([18.5, 18.5, 18.5]);
+  expect([...records.load.values()].map((load) => load.quantity)).toEqual([18.5, 18.5, 18.5, 19.5]);
   expect([...records.shift.values()]).toMatchObject([
     { startAt: '2026-03-16T05:00:00.000Z', endAt: '2026-03-16T13:40:00.000Z', breakMinutes: 30 },
   ]);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_BREAK_MINUTES, TEXT_LIMITS } from '../limits';
+import { nameSchema } from '../typed/names';
 import {
   directionSchema,
   idSchema,
@@ -29,7 +30,7 @@ const entry = { ...versioned, userId: idSchema, siteId: idSchema, deleted: z.boo
 
 export const siteSchema = z.object({
   ...register,
-  name: textSchema(1, TEXT_LIMITS.siteName),
+  name: nameSchema(TEXT_LIMITS.siteName),
   customerName: optionalTextSchema(TEXT_LIMITS.customerName),
   address: optionalTextSchema(TEXT_LIMITS.address),
   lat: optional(latitudeSchema),
@@ -38,14 +39,14 @@ export const siteSchema = z.object({
 
 export const vehicleSchema = z.object({
   ...register,
-  registration: textSchema(1, TEXT_LIMITS.registration),
+  registration: nameSchema(TEXT_LIMITS.registration),
   label: optionalTextSchema(TEXT_LIMITS.vehicleLabel),
   type: z.enum(VEHICLE_TYPES),
 });
 
 export const materialSchema = z.object({
   ...register,
-  name: textSchema(1, TEXT_LIMITS.materialName),
+  name: nameSchema(TEXT_LIMITS.materialName),
   defaultUnit: unitSchema,
 });
 
@@ -116,9 +117,10 @@ const addedToEntry = { ...addedByServer, enteredBy: optional(editorSchema) };
 
 /** What the server holds and returns, by entity. */
 export const recordSchemas = {
-  site: siteSchema.extend(addedByServer),
-  vehicle: vehicleSchema.extend(addedByServer),
-  material: materialSchema.extend(addedByServer),
+  // Release 0.1.0 stored names that are only invisible characters, and they must stay readable.
+  site: siteSchema.extend({ ...addedByServer, name: textSchema(1, TEXT_LIMITS.siteName) }),
+  vehicle: vehicleSchema.extend({ ...addedByServer, registration: textSchema(1, TEXT_LIMITS.registration) }),
+  material: materialSchema.extend({ ...addedByServer, name: textSchema(1, TEXT_LIMITS.materialName) }),
   shift: shiftSchema.extend({
     ...addedToEntry,
     noTracking: z.boolean(),

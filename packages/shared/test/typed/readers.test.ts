@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { nameSchema, parseBreak, parseClockTime } from '../../src';
+import { nameSchema, parseBreak, parseClockTime, payloadSchemas, recordSchemas } from '../../src';
 
 test.each([
   [
@@ -48,3 +48,21 @@ test.each(['', '   ', '\u200B', '\u00A0\u200E\u2060', '\u3164', '\u2800', '\uFE0
 test.each(['Łódź', '7', '李', '🚚', 'می\u200Cخواهم'])('the name %j is kept as typed', (name) => {
   expect(nameSchema(80).parse(` ${name} `)).toBe(name);
 });
+
+test.each(['site', 'vehicle', 'material'])(
+  'an invisible name of a %s is refused, but read when stored',
+  (entity) => {
+    const id = '0b8c6f1e-5a57-4c0e-9d3b-2f6a1c7e4d90';
+    const names = { name: '\u200B', registration: '\u200B' };
+    const item = {
+      id,
+      companyId: id,
+      editedBy: null,
+      updatedAt: '2026-03-16T08:00:00Z',
+      type: 'truck',
+      defaultUnit: 't',
+    };
+    expect(payloadSchemas[entity].safeParse({ ...item, ...names }).error.issues).toHaveLength(1);
+    expect(recordSchemas[entity].safeParse({ ...item, ...names }).success).toBe(true);
+  },
+);

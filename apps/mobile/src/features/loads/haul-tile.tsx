@@ -8,6 +8,8 @@ import type { Haul, Tile } from './hauls';
 import { useDoubleTapGuard } from './use-double-tap-guard';
 import { useUnlikeShift } from './use-unlike-shift';
 
+export const TILE_HEIGHT = touchSize.glove + space.sm;
+
 export interface TileActions {
   onSave: (haul: Haul, quantity: number) => void;
   onWeigh: (haul: Haul) => void;
@@ -52,7 +54,9 @@ export const HaulTile = memo(function HaulTile({
           </Text>
           {isWeighed && <Icon name="keypad" tone="accent" />}
         </Inline>
-        <Text variant="caption">{dotted(`${material}${wording.otherEnd(haul)}`, unlikeShift)}</Text>
+        <Text variant="caption" style={styles.name}>
+          {dotted(`${material}${wording.otherEnd(haul)}`, unlikeShift)}
+        </Text>
       </Touchable>
       {!isWeighed && (
         <Touchable
@@ -73,10 +77,11 @@ const useStyles = themedStyles((palette) => ({
   main: {
     flex: 1,
     justifyContent: 'center',
-    minHeight: touchSize.glove + space.md,
+    minHeight: TILE_HEIGHT,
     paddingHorizontal: space.md - 2,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
     backgroundColor: palette.cell,
   },
+  name: { lineHeight: 17 },
   other: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.cell },
 }));

@@ -1,4 +1,4 @@
-import { rangeBounds, type Load } from '@earthworks/shared';
+import type { Load } from '@earthworks/shared';
 
 // Every list of loads here is newest first.
 
@@ -13,9 +13,3 @@ export const recentMaterialIds = (loads: readonly Load[]): string[] => [
 
 export const lastLoadOf = (loads: readonly Load[], materialId: string | null): Load | undefined =>
   recentOf(loads).find((load) => load.materialId === materialId);
-
-export function loadsOnDay(loads: readonly Load[], day: string, zone: string): Load[] {
-  const { start, end } = rangeBounds({ from: day, to: day }, zone);
-  const firstEarlier = loads.findIndex((load) => load.at < start);
-  return loads.slice(0, firstEarlier < 0 ? undefined : firstEarlier).filter((load) => load.at < end);
-}

@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Inline } from '@/components/ui';
-import { space, touchSize } from '@/theme';
-import { HaulTile, type TileActions } from './haul-tile';
+import { space } from '@/theme';
+import { HaulTile, TILE_HEIGHT, type TileActions } from './haul-tile';
 import { tileKey } from './hauls';
 import type { Places } from './tile-places';
 
@@ -40,5 +40,5 @@ export function TileGrid({ places, ...tileProps }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 1 },
   rows: { gap: space.sm },
-  row: { minHeight: touchSize.glove + space.md },
+  row: { minHeight: TILE_HEIGHT },
 });
