@@ -85,7 +85,7 @@ it('gives up on a mail server that stalls', async () => {
   const mailer = new Mailer(readSettings(MAIL), { info() {}, error: (line) => errors.push(line) });
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
   onTestFinished(() => void vi.useRealTimers());
-  const sending = mailer.sendCode('slow@example.com', '123456', 10);
+  const sending = mailer.sendCode('slow@example.com', '123456');
   while (stalled.length === 0) await new Promise(setImmediate);
   vi.advanceTimersByTime(MAIL_LIMIT_MS);
   expect(await sending).toBe(false);

@@ -1,6 +1,5 @@
 import { DAY_MS, MINUTE_MS, type ErrorDetail } from '@earthworks/shared';
 
-export const CODE_MINUTES = 10;
 export const TOKEN_DAYS = 90;
 
 export interface Rate {

@@ -1,12 +1,11 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@earthworks/shared';
+import { CODE_MINUTES, MINUTE_MS } from '@earthworks/shared';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { DATABASE, type Database } from '../db/database';
 import { authVerifications as codes } from '../db/schema';
 import { ApiError } from '../http/api-error';
 import { Mailer } from '../mail/mailer';
-import { CODE_MINUTES } from './limits';
 import { forgetLapsedHits, refund, spend } from './rate-limiter';
 import { SIGNING_SECRET } from './signing-secret';
 
@@ -36,7 +35,7 @@ export class SignInCodes {
     await db
       .insert(codes)
       .values({ id, identifier: email, value: this.hashOf(code), expiresAt, createdAt: now, updatedAt: now });
-    if (await this.mailer.sendCode(email, code, CODE_MINUTES)) return;
+    if (await this.mailer.sendCode(email, code)) return;
 
     await db.delete(codes).where(eq(codes.id, id));
     await refund(db, spent);

@@ -24,9 +24,9 @@ export class Mailer {
       : null;
   }
 
-  sendCode(email: string, code: string, minutes: number): Promise<boolean> {
+  sendCode(email: string, code: string): Promise<boolean> {
     if (!this.transport) this.log.info(`Sign-in code for ${email}: ${code}`);
-    return this.send(email, codeMessage(code, minutes));
+    return this.send(email, codeMessage(code));
   }
 
   sendInvitation(email: string, facts: InvitationFacts): Promise<boolean> {

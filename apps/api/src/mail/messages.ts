@@ -1,3 +1,5 @@
+import { CODE_MINUTES } from '@earthworks/shared';
+
 // The server does not know a reader's language, so each message holds both.
 
 export interface Message {
@@ -5,11 +7,11 @@ export interface Message {
   text: string;
 }
 
-export const codeMessage = (code: string, minutes: number): Message => ({
+export const codeMessage = (code: string): Message => ({
   subject: `Earthworks Log: ${code}`,
   text: [
-    `Your sign-in code is ${code}. It works for ${minutes} minutes. If you did not ask for it, ignore this message.`,
-    `Kirjautumiskoodisi on ${code}. Se on voimassa ${minutes} minuuttia. Jos et pyytänyt koodia, voit ohittaa tämän viestin.`,
+    `Your sign-in code is ${code}. It works for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this message.`,
+    `Kirjautumiskoodisi on ${code}. Se on voimassa ${CODE_MINUTES} minuuttia. Jos et pyytänyt koodia, voit ohittaa tämän viestin.`,
   ].join('\n\n'),
 });
 

@@ -1,11 +1,11 @@
-import type { Account } from '@earthworks/shared';
+import type { Account, Profile } from '@earthworks/shared';
 import { deviceStorage } from './device-storage';
 import { decode, encode } from './format';
 import { SESSION_KEY, type Owner } from './keys';
 import { dropOthersHistory, withRoom } from './make-room';
 import { readSecret, removeSecret, writeSecret } from './secret';
 
-export interface StoredSession extends Account {
+export interface StoredSession extends Account, Partial<Pick<Profile, 'invitations' | 'justJoined'>> {
   serverUrl: string;
   token: string;
   /** Tracking was accepted on this device, and the server has not heard yet. */
@@ -22,8 +22,8 @@ export async function readSession(): Promise<StoredSession | null> {
   return isSameOwner ? { ...account, token: credential.token } : null;
 }
 
-export function writeAccount({ serverUrl, user, company, consentUnsent }: StoredSession): Promise<void> {
-  return deviceStorage.write([[SESSION_KEY, encode({ serverUrl, user, company, consentUnsent })]]);
+export function writeAccount({ token, ...account }: StoredSession): Promise<void> {
+  return deviceStorage.write([[SESSION_KEY, encode(account)]]);
 }
 
 /** Earlier users' history must not keep the next one from signing in. */

@@ -1,4 +1,4 @@
-import type { Company, User } from '@earthworks/shared';
+import type { Company, ReceivedInvitation, User } from '@earthworks/shared';
 import { create } from 'zustand';
 import { defaultServerUrl } from '@/backend/default-server';
 
@@ -9,6 +9,11 @@ interface SessionState {
   serverUrl: string;
   user: User | null;
   company: Company | null;
+  invitations: ReceivedInvitation[];
+  /** The user was joined to the company by its invitation alone, and has not yet agreed that it is theirs. */
+  justJoined: boolean;
+  /** The address whose sign-in code is awaited. */
+  codeSentTo: string | null;
   /** Why the server ended the last session. */
   endedBecause: EndReason | null;
 }
@@ -18,11 +23,13 @@ export interface Member {
   company: Company;
 }
 
+export const NOBODY = { user: null, company: null, invitations: [], justJoined: false };
+
 export const useSession = create<SessionState>(() => ({
   status: 'loading',
   serverUrl: defaultServerUrl(),
-  user: null,
-  company: null,
+  ...NOBODY,
+  codeSentTo: null,
   endedBecause: null,
 }));
 
@@ -34,6 +41,9 @@ useSession.subscribe(({ user, company }) => {
   const isChanged = user !== member?.user || company !== member.company;
   if (user && company && isChanged) useLastMember.setState({ member: { user, company } });
 });
+
+/** Lets a signed-out screen put this member's records into words. */
+export const showFormerMember = (member: Member): void => useLastMember.setState({ member });
 
 function memberOf({ member }: { member: Member | null }): Member {
   if (!member) throw new Error('No member of a company has signed in.');

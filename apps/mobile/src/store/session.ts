@@ -1,6 +1,13 @@
-import type { Account, Company, NewCompany, ProfilePatch } from '@earthworks/shared';
+import {
+  emailSchema,
+  type Company,
+  type NewCompany,
+  type Profile,
+  type ProfilePatch,
+} from '@earthworks/shared';
 import type { Backend } from '@/backend/backend';
 import { defaultServerUrl } from '@/backend/default-server';
+import { ApiError } from '@/backend/errors';
 import { createHttpBackend } from '@/backend/http-backend';
 import { parseServerUrl } from '@/backend/server-url';
 import { readPreference, writePreference } from '@/storage/preferences';
@@ -12,10 +19,17 @@ import {
   followStoredSession,
   inSessionOrder,
   openSession,
-  type ActiveSession,
+  readProfile,
+  showDeactivated,
+  takeProfile,
 } from './active-session';
+import { forgetCodeRequest, rememberCodeRequest, restoreCodeRequest } from './code-request';
+import { setDeactivatedAddress } from './left-behind';
 import { useSession } from './session-state';
+import { endTokenSoon, finishSignOuts } from './sign-outs';
 
+export { showDeactivated } from './active-session';
+export { forgetCodeRequest, rememberCodeRequest } from './code-request';
 export { currentMember, useMember, useSession, type Member } from './session-state';
 
 const SERVER_PREFERENCE = 'server';
@@ -30,7 +44,7 @@ export const backend = (): Backend =>
 export async function restoreSession(): Promise<void> {
   const chosen = await readPreference(SERVER_PREFERENCE).catch(() => null);
   useSession.setState({ serverUrl: chosen ?? defaultServerUrl() });
-  await followStoredSession();
+  await Promise.all([followStoredSession(), restoreCodeRequest()]);
 }
 
 /** False when `typed` is not an address. Moving to another server signs out. */
@@ -44,36 +58,40 @@ export async function setServerUrl(typed: string): Promise<boolean> {
   return true;
 }
 
-export const requestCode = (email: string): Promise<void> => backend().requestCode(email);
+export async function requestCode(email: string): Promise<void> {
+  await backend().requestCode(email);
+  void finishSignOuts();
+  await rememberCodeRequest(email);
+}
 
 export async function signIn(email: string, code: string): Promise<void> {
   const { serverUrl } = useSession.getState();
-  const reply = await signedOutBackend(serverUrl).verifyCode(email, code);
+  const reply = await signedOutBackend(serverUrl)
+    .verifyCode(email, code)
+    .catch(async (error: unknown) => {
+      const isDeactivated = error instanceof ApiError && error.detail.code === 'user_deactivated';
+      if (isDeactivated) await showDeactivated(emailSchema.parse(email));
+      throw error;
+    });
   const stored = { ...reply, serverUrl, consentUnsent: false };
   await inSessionOrder(async () => {
     await writeSession(stored);
+    await setDeactivatedAddress(null).catch(() => undefined);
     await openSession(stored);
   });
+  forgetCodeRequest();
 }
 
 /** Does not wait for the server. Unsent records stay on the device for this user's next sign-in. */
 export async function signOut(): Promise<void> {
   const session = activeSession();
-  await endSession(null);
-  session?.backend.signOut().catch(() => undefined);
+  await Promise.all([endSession(null), session && endTokenSoon(session.stored)]);
 }
 
-// The server has the account, so a device too full to remember it loses nothing.
-async function takeAccount(session: ActiveSession, { user, company }: Account): Promise<void> {
-  const consentUnsent = session.stored.consentUnsent && !user.trackingConsent;
-  const shownUser = consentUnsent ? { ...user, trackingConsent: true } : user;
-  await changeAccount(session, { user: shownUser, company, consentUnsent }).catch(() => undefined);
-}
-
-async function changeOnServer(request: (server: Backend) => Promise<Account>): Promise<void> {
+async function changeOnServer(request: (server: Backend) => Promise<Profile>): Promise<void> {
   const session = activeSession();
-  const account = await request(backend());
-  if (session) await takeAccount(session, account);
+  const profile = await request(backend());
+  if (session) await takeProfile(session, profile);
 }
 
 export const createCompany = (input: NewCompany): Promise<void> =>
@@ -82,16 +100,30 @@ export const createCompany = (input: NewCompany): Promise<void> =>
 export const updateProfile = (patch: ProfilePatch): Promise<void> =>
   changeOnServer((server) => server.updateProfile(patch));
 
-/** Also delivers a tracking consent that was given offline. */
-export async function refreshAccount(): Promise<void> {
+export const acceptInvitation = (id: string): Promise<void> =>
+  changeOnServer((server) => server.acceptInvitation(id));
+
+export const leaveCompany = (): Promise<void> => changeOnServer((server) => server.leaveCompany());
+
+export async function declineInvitation(id: string): Promise<void> {
   const session = activeSession();
   if (!session) return;
-  const before = session.stored;
-  const account = await (before.consentUnsent
-    ? session.backend.updateProfile({ trackingConsent: true })
-    : session.backend.getAccount());
-  // A change made while this was on its way is the newer one.
-  if (session.stored === before) await takeAccount(session, account);
+  await session.backend.declineInvitation(id).catch((error: unknown) => {
+    // It has been withdrawn meanwhile, which comes to the same.
+    if (!(error instanceof ApiError && error.status === 404)) throw error;
+  });
+  const invitations = session.stored.invitations?.filter((invitation) => invitation.id !== id);
+  await changeAccount(session, { invitations }).catch(() => undefined);
+}
+
+export function acknowledgeCompany(): void {
+  const session = activeSession();
+  if (session) changeAccount(session, { justJoined: false }).catch(() => undefined);
+}
+
+export async function refreshAccount(): Promise<void> {
+  const session = activeSession();
+  if (session) await readProfile(session);
 }
 
 /** Takes in a company that the server has just returned. */

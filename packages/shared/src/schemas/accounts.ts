@@ -57,6 +57,7 @@ export const userSchema = z.object({
 
 const displayNameSchema = nameSchema(TEXT_LIMITS.displayName);
 
+export const CODE_MINUTES = 10;
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeSchema = z
   .string()

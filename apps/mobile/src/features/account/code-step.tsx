@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, FormTextField, Screen, Text } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
 import { requestCode, signIn } from '@/store/session';
+import { UnsentList } from './unsent-list';
 
 interface Props {
   email: string;
@@ -51,6 +52,7 @@ export function CodeStep({ email, onChangeEmail }: Props): ReactElement {
       />
       <Button kind="secondary" size="small" label={t('signIn.resend')} onPress={resend} />
       <Button kind="plain" size="small" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+      <UnsentList />
     </Screen>
   );
 }

@@ -8,17 +8,14 @@ import { z } from 'zod';
 import { parseServerUrl } from '@/backend/server-url';
 import { Banner, Button, ErrorBanner, FormTextField, Screen } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
-import { requestCode, setServerUrl, useSession } from '@/store/session';
+import { rememberCodeRequest, requestCode, setServerUrl, useSession } from '@/store/session';
+import { LanguageField } from './language-field';
+import { UnsentList } from './unsent-list';
 import { Welcome } from './welcome';
 
 const formSchema = codeRequestSchema.extend({ server: z.string().refine((typed) => parseServerUrl(typed)) });
 
-interface Props {
-  lastEmail: string;
-  onSent: (email: string) => void;
-}
-
-export function EmailStep({ lastEmail, onSent }: Props): ReactElement {
+export function EmailStep({ lastEmail }: { lastEmail: string }): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
   const serverUrl = useSession((session) => session.serverUrl);
@@ -28,14 +25,14 @@ export function EmailStep({ lastEmail, onSent }: Props): ReactElement {
     defaultValues: { email: lastEmail, server: serverUrl },
   });
 
-  const submit = (): void =>
+  const goOn = (toCodeStep: (email: string) => Promise<void>): void =>
     action.run(
       handleSubmit(async ({ email, server }) => {
         await setServerUrl(server);
-        await requestCode(email);
-        onSent(email);
+        await toCodeStep(email);
       }),
     );
+  const submit = (): void => goOn(requestCode);
 
   return (
     <Screen
@@ -55,6 +52,7 @@ export function EmailStep({ lastEmail, onSent }: Props): ReactElement {
           text={t(endedBecause === 'expired' ? 'signIn.expired' : 'refusals.user_deactivated')}
         />
       )}
+      <UnsentList />
       <FormTextField
         control={control}
         name="email"
@@ -80,6 +78,13 @@ export function EmailStep({ lastEmail, onSent }: Props): ReactElement {
           onSubmitEditing={submit}
         />
       )}
+      <LanguageField />
+      <Button
+        kind="plain"
+        size="small"
+        label={t('signIn.haveCode')}
+        onPress={() => goOn(rememberCodeRequest)}
+      />
     </Screen>
   );
 }

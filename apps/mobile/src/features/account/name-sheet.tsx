@@ -1,7 +1,7 @@
 import { profilePatchSchema, TEXT_LIMITS } from '@earthworks/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, FormTextField, Sheet } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
@@ -15,7 +15,10 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
     resolver: zodResolver(profilePatchSchema),
     defaultValues: { displayName },
   });
-  const submit = (): void => action.run(handleSubmit((patch) => updateProfile(patch).then(onClose)));
+  const { isDirty } = useFormState({ control });
+  // An untouched name is not sent, so that an admin's correction of it stays.
+  const submit = (): void =>
+    isDirty ? action.run(handleSubmit((patch) => updateProfile(patch).then(onClose))) : onClose();
 
   return (
     <Sheet title={t('profile.nameTitle')} onClose={onClose}>

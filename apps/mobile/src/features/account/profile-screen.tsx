@@ -1,26 +1,21 @@
-import { LANGUAGES } from '@earthworks/shared';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, confirm, ErrorBanner, Field, Row, Screen, Section, Segmented } from '@/components/ui';
+import { Button, confirm, ErrorBanner, Row, Screen, Section } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
 import { QueueStatus } from '@/features/sync/queue-status';
-import { chooseLanguage, useChosenLanguage } from '@/i18n';
-import { texts } from '@/i18n/texts';
 import { useRecords } from '@/store/records';
 import { signOut, useMember } from '@/store/session';
+import { Invitations } from './invitations';
+import { LanguageField } from './language-field';
+import { LeaveButton } from './leave-button';
 import { NameSheet } from './name-sheet';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
   const { user, company } = useMember();
-  const language = useChosenLanguage((state) => state.language);
   const [isNaming, setNaming] = useState(false);
-  const languages = [
-    { value: null, label: t('profile.deviceLanguage') },
-    ...LANGUAGES.map((value) => ({ value, label: texts[value].profile.languageName })),
-  ];
 
   async function confirmSignOut(): Promise<void> {
     const count = useRecords.getState().pending.size;
@@ -48,15 +43,9 @@ export function ProfileScreen(): ReactElement {
         />
         <Row icon="business-outline" title={company.name} detail={user.role && t(`roles.${user.role}`)} />
       </Section>
+      <Invitations />
       <QueueStatus onShowQueue={() => router.push('/queue')} />
-      <Field label={t('profile.language')}>
-        <Segmented
-          label={t('profile.language')}
-          options={languages}
-          value={language}
-          onChange={(chosen) => action.run(() => chooseLanguage(chosen))}
-        />
-      </Field>
+      <LanguageField />
       <ErrorBanner error={action.error} />
       <Button
         kind="danger"
@@ -64,6 +53,7 @@ export function ProfileScreen(): ReactElement {
         label={t('profile.signOut')}
         onPress={() => action.run(confirmSignOut)}
       />
+      <LeaveButton label={t('membership.leave')} />
       {isNaming && <NameSheet onClose={() => setNaming(false)} />}
     </Screen>
   );

@@ -15,6 +15,7 @@ import {
   signal,
   useLeaveGuard,
 } from '@/components/ui';
+import { changedFields } from '@/features/account/changed-fields';
 import { CompanyFields } from '@/features/account/company-fields';
 import { useAction } from '@/features/actions/use-action';
 import { ChoiceRows } from '@/features/office/choice-rows';
@@ -39,9 +40,7 @@ export function SettingsForm(): ReactElement {
   const { run, isRunning, error } = useAction();
 
   const save = form.handleSubmit(async (settings) => {
-    // Only what was changed here, so that another admin's change stays.
-    const changes = Object.entries(settings).filter(([field]) => field in dirtyFields);
-    setCompany(await backend().updateCompany(Object.fromEntries(changes)));
+    setCompany(await backend().updateCompany(changedFields(settings, dirtyFields)));
     signal('saved');
     leave();
   });

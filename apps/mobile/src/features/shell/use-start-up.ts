@@ -1,14 +1,22 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { dismissDialog } from '@/components/ui';
+import { startAccountService } from '@/features/account/account-service';
 import { startClock } from '@/features/time/clock';
 import { keepQueriesCurrent } from '@/features/queries/query-client';
 import { startSync } from '@/features/sync/sync-service';
 import { startTracking } from '@/features/tracking/tracking-service';
 import { restoreLanguage } from '@/i18n';
-import { restoreSession } from '@/store/session';
+import { restoreSession, useSession } from '@/store/session';
 import { useAppFonts } from '@/theme/use-app-fonts';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** The dialog sits above the screens, so it would otherwise outlast them at a sign-out. */
+const closeDialogWithSession = (): (() => void) =>
+  useSession.subscribe(({ user }, before) => {
+    if (before.user && !user) dismissDialog();
+  });
 
 /** Starts the app's services, and turns true once the first screen can be drawn. It never waits for the network. */
 export function useStartUp(): boolean {
@@ -24,7 +32,13 @@ export function useStartUp(): boolean {
   useEffect(() => {
     if (!isReady) return;
     void SplashScreen.hideAsync();
-    const stops = [keepQueriesCurrent(), startSync(), startTracking()];
+    const stops = [
+      keepQueriesCurrent(),
+      startSync(),
+      startTracking(),
+      startAccountService(),
+      closeDialogWithSession(),
+    ];
     return () => stops.forEach((stop) => stop());
   }, [isReady]);
 

@@ -7,6 +7,7 @@ import { ApiError } from '@/backend/errors';
 import { Button, ErrorBanner, FormTextField, Screen, signal, useLeaveGuard } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
 import { backend } from '@/store/session';
+import { tellMailFailed } from './mail-failed';
 import { RoleField } from './role-field';
 import { refreshTeam } from './use-team';
 
@@ -26,10 +27,11 @@ export function InviteScreen(): ReactElement {
   const { run, isRunning, error } = useAction();
 
   async function invite(invitation: Invitation): Promise<void> {
-    await backend().invite(invitation);
+    const { email, mailFailedAt } = await backend().invite(invitation);
     await refreshTeam();
-    signal('saved');
+    signal(mailFailedAt ? 'failed' : 'saved');
     leave();
+    if (mailFailedAt) await tellMailFailed(t, email);
   }
 
   const submit = handleSubmit((invitation) =>

@@ -3,19 +3,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  confirm,
-  ErrorBanner,
-  FormTextField,
-  Screen,
-  signal,
-  useLeaveGuard,
-} from '@/components/ui';
+import { Button, confirm, ErrorBanner, FormTextField, Screen, signal, useLeaveGuard } from '@/components/ui';
+import { changedFields } from '@/features/account/changed-fields';
 import { useAction } from '@/features/actions/use-action';
 import { backend, refreshAccount, useMember } from '@/store/session';
 import { RoleField } from './role-field';
+import { StandingBanner } from './standing';
+import { useAccessActions } from './use-access-actions';
 import { refreshTeam } from './use-team';
 
 const memberFormSchema = memberPatchSchema.pick({ displayName: true, role: true }).required();
@@ -28,7 +22,7 @@ export function MemberForm({ member }: { member: User }): ReactElement {
     values: { displayName: member.displayName, role: member.role ?? 'worker' },
     resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty } = useFormState({ control });
+  const { isDirty, dirtyFields } = useFormState({ control });
   const { field: role } = useController({ control, name: 'role' });
   const leave = useLeaveGuard(isDirty);
   const { run, isRunning, error } = useAction();
@@ -41,47 +35,24 @@ export function MemberForm({ member }: { member: User }): ReactElement {
     if (isSelf) refreshAccount().catch(() => undefined);
   }
 
-  const saveWith = (patch: MemberPatch): Promise<void> =>
+  const confirmDemotion = (): Promise<boolean> =>
+    confirm({
+      title: t('team.demoteSelfTitle'),
+      message: t('team.demoteSelfMessage'),
+      confirmLabel: t('team.demoteSelf'),
+      destructive: true,
+    });
+
+  const saveWith = (patch: MemberPatch, then?: () => Promise<unknown>): Promise<void> =>
     handleSubmit(async (details) => {
-      await backend().updateMember(member.id, { ...details, ...patch });
+      const changes = { ...changedFields(details, dirtyFields), ...patch };
+      const isSteppingDown = isSelf && changes.role && changes.role !== 'admin' && changes.active !== false;
+      if (isSteppingDown && !(await confirmDemotion())) return;
+      if (Object.keys(changes).length > 0) await backend().updateMember(member.id, changes);
+      await then?.();
       finish();
     })();
-
-  async function deactivate(): Promise<void> {
-    const agreed = await confirm({
-      title: t('team.deactivateTitle', { name: member.displayName }),
-      message: t('team.deactivateMessage'),
-      confirmLabel: t('team.deactivate'),
-      destructive: true,
-    });
-    if (agreed) await saveWith({ active: false });
-  }
-
-  async function withdraw(): Promise<void> {
-    const agreed = await confirm({
-      title: t('team.withdrawTitle'),
-      message: t('team.withdrawMessage', { email: member.email }),
-      confirmLabel: t('team.withdraw'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    await backend().withdrawInvitation(member.id);
-    finish();
-  }
-
-  function accessButton(): ReactElement {
-    if (!member.active)
-      return (
-        <Button
-          kind="secondary"
-          label={t('team.reactivate')}
-          onPress={() => run(() => saveWith({ active: true }))}
-        />
-      );
-    if (member.authId === null)
-      return <Button kind="danger" label={t('team.withdraw')} onPress={() => run(withdraw)} />;
-    return <Button kind="danger" label={t('team.deactivate')} onPress={() => run(deactivate)} />;
-  }
+  const actions = useAccessActions(member, { saveWith, finish });
 
   return (
     <Screen
@@ -94,7 +65,7 @@ export function MemberForm({ member }: { member: User }): ReactElement {
         </>
       }
     >
-      {!member.active && <Banner tone="warning" icon="ban" text={t('team.deactivated')} />}
+      <StandingBanner member={member} />
       <FormTextField
         control={control}
         name="displayName"
@@ -103,7 +74,9 @@ export function MemberForm({ member }: { member: User }): ReactElement {
         autoCapitalize="words"
       />
       <RoleField value={role.value} onChange={role.onChange} />
-      {accessButton()}
+      {actions.map(({ label, kind, act }) => (
+        <Button key={label} kind={kind} label={label} onPress={() => run(act)} />
+      ))}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, Row, Screen, Section } from '@/components/ui';
 import { QueryStatus } from '@/features/queries/query-status';
 import { useMember } from '@/store/session';
+import { StandingBadge } from './standing';
 import { useTeam } from './use-team';
 
 function MemberRow({ member }: { member: User }): ReactElement {
@@ -20,8 +21,7 @@ function MemberRow({ member }: { member: User }): ReactElement {
         <>
           {member.role && <Badge icon="person" text={t(`roles.${member.role}`)} />}
           {isSelf && <Badge tone="accent" text={t('team.you')} />}
-          {member.authId === null && <Badge icon="mail" text={t('team.invited')} />}
-          {!member.active && <Badge tone="warning" icon="ban" text={t('team.deactivated')} />}
+          <StandingBadge member={member} />
         </>
       }
       onPress={() => router.push({ pathname: '/office/member/[id]', params: { id: member.id } })}

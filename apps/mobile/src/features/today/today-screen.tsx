@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '@/components/ui';
+import { JoinedBanner } from '@/features/account/joined-banner';
 import { useToday } from '@/features/time/clock';
 import { ClockNotice } from '@/features/time/clock-notice';
 import { useOpenShift } from '@/features/shifts/open-shift';
@@ -33,6 +34,7 @@ export function TodayScreen(): ReactElement {
         )
       }
     >
+      <JoinedBanner />
       <SyncBanner />
       <ClockNotice />
       <DayContent day={today} shift={shift} />

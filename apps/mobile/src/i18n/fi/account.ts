@@ -2,10 +2,17 @@ export const accountRefusals = {
   invalid_code: 'Koodi on väärä tai vanhentunut. Tarkista se tai pyydä uusi.',
   rate_limited: 'Liian monta yritystä. Odota vartti ja yritä uudelleen.',
   user_deactivated: 'Tilisi on poistettu käytöstä. Ota yhteys yrityksen pääkäyttäjään.',
-  email_taken: 'Osoite kuuluu jo johonkin yritykseen.',
+  email_taken:
+    'Osoite on jo henkilöstön luettelossa. Avaa se sieltä, niin voit kutsua hänet uudelleen tai palauttaa käyttöön.',
+  too_many_invitations: 'Osoitteeseen on lähetetty 3 kutsua vuorokaudessa. Yritä huomenna uudelleen.',
+  new_companies_off:
+    'Tälle palvelimelle ei voi luoda uusia yrityksiä. Pyydä kutsu yrityksesi pääkäyttäjältä.',
+  company_changed: 'Kuulut nyt toiseen yritykseen.',
+  no_company: 'Et enää kuulu tähän yritykseen.',
   already_in_company: 'Kuulut jo yritykseen.',
-  last_admin: 'Yrityksellä on oltava aktiivinen, kirjautunut pääkäyttäjä. Tee ensin toisesta pääkäyttäjä.',
-  already_joined: 'Henkilö on jo kirjautunut tai hänellä on kirjauksia. Poista hänet sen sijaan käytöstä.',
+  last_admin:
+    'Yrityksellä on oltava aktiivinen, kirjautunut pääkäyttäjä. Tee ensin Henkilöstö-sivulla toisesta pääkäyttäjä.',
+  already_joined: 'Henkilö on jo liittynyt. Voit sen sijaan poistaa hänet käytöstä.',
   unauthorized: 'Sinut kirjattiin ulos. Kirjaudu uudelleen.',
 };
 
@@ -21,11 +28,16 @@ export const account = {
     codeTitle: 'Anna koodi',
     code: 'Koodi',
     codeSent: '6-numeroinen koodi on tulossa osoitteeseen {{email}}. Se on voimassa 10 minuuttia.',
-    codeResent: 'Uusi koodi on tulossa osoitteeseen {{email}}. Käytä uusinta.',
+    codeResent: 'Uusi koodi on tulossa osoitteeseen {{email}}. Myös aiempi koodi käy.',
     codeHint: 'Eikö viestiä tule? Jos palvelin ei lähetä postia, koodi näkyy sen konsolissa.',
     codeRule: 'Kirjoita koodin 6 numeroa.',
     resend: 'Lähetä uusi koodi',
     changeEmail: 'Käytä toista osoitetta',
+    haveCode: 'Minulla on jo koodi',
+    unsentTitle: 'Lähettämättä tältä laitteelta',
+    unsentMessage:
+      'Näytä nämä työnjohtajalle, joka voi kirjata ne. Ne säilyvät laitteella ja lähtevät, jos tilisi palautetaan käyttöön.',
+    hideUnsent: 'Piilota luettelo',
     expired:
       'Sinut kirjattiin ulos. Lähettämättömät kirjaukset ovat tallessa laitteella ja lähtevät, kun kirjaudut.',
   },
@@ -38,9 +50,28 @@ export const account = {
     timeZoneUnknown: 'Laite ei tunne tätä vyöhykettä. Valitse jokin läheinen.',
     defaultUnit: 'Oletusyksikkö',
     joinTitle: 'Liitytkö olemassa olevaan yritykseen?',
-    joinMessage:
-      'Osoitetta {{email}} ei ole vielä kutsuttu. Pyydä kutsu yrityksesi pääkäyttäjältä äläkä luo uutta yritystä.',
+    joinMessage: 'Pyydä yrityksesi pääkäyttäjältä kutsu osoitteeseen {{email}} äläkä luo uutta yritystä.',
+    notInvited: 'Osoitetta {{email}} ei ole vielä kutsuttu.',
+    chooseInvitation: 'Valitse jokin yllä olevista kutsuista.',
     checkInvitation: 'Tarkista kutsu',
+  },
+  membership: {
+    invitations: 'Kutsut',
+    join: 'Liity',
+    joinTitle: 'Liitytkö yritykseen {{company}}?',
+    decline: 'Hylkää',
+    joined: 'Olet liittynyt yritykseen {{company}}.',
+    notMine: 'Ei minun yritykseni',
+    leave: 'Poistu yrityksestä',
+    leaveTitle: 'Poistutko yrityksestä {{company}}?',
+    leaveMessage:
+      'Poistut yrityksestä {{company}}, ja sille tekemäsi kirjaukset jäävät sille. Palataksesi tarvitset uuden kutsun.',
+    leaveOpenShift: 'Vuorosi on yhä käynnissä ja jäisi auki.',
+    leaveAsAdmin:
+      'Jos muita aktiivisia käyttäjiä ei ole, yrityksen avaimet ja kutsut mitätöidään eikä kukaan pääse siihen enää.',
+    unsentTitle: 'Lähetä ensin kirjauksesi',
+    unsentMessage:
+      'Osa kirjauksista ei ole mennyt perille yritykseen {{company}}. Hakeudu verkkoon ja korjaa tai poista hylätyt kirjaukset. Yritä sitten uudelleen.',
   },
   profile: {
     account: 'Tili',
@@ -72,7 +103,37 @@ export const account = {
       admin: 'Työnjohtajan oikeudet sekä henkilöstön ja yrityksen asetusten hallinta.',
     },
     you: 'Sinä',
-    invited: 'Kutsuttu',
+    standings: {
+      invited: 'Kutsuttu',
+      mailFailed: 'Viesti ei lähtenyt',
+      notJoined: 'Ei liittynyt',
+      left: 'Lähtenyt',
+      deactivated: 'Poistettu käytöstä',
+    },
+    standingDetails: {
+      invited: 'Kutsuttu, mutta ei ole vielä liittynyt.',
+      mailFailed: 'Kutsuviestiä ei voitu lähettää. Tarkista osoite ja kutsu uudelleen.',
+      notJoined: 'Ei liittynyt. Voit kutsua hänet uudelleen.',
+      left: 'On lähtenyt yrityksestä. Kirjaukset säilyvät, ja voit kutsua hänet uudelleen.',
+      deactivated: 'Poistettu käytöstä. Kirjaukset säilyvät, ja voit palauttaa hänet käyttöön.',
+    },
+    inviteAgain: 'Kutsu uudelleen',
+    mailFailedTitle: 'Viestiä ei voitu lähettää',
+    mailFailedMessage:
+      'Kutsu on voimassa, mutta {{email}} ei ole saanut siitä tietoa. Kerro itse tai avaa hänet Henkilöstö-sivulla ja kutsu uudelleen.',
+    signOut: 'Kirjaa ulos kaikkialta',
+    signOutTitle: 'Kirjataanko {{name}} ulos kaikkialta?',
+    signOutMessage:
+      'Kadonneen puhelimen varalle. Kaikki laitteet kirjataan ulos, ja hän voi kirjautua uudella koodilla.',
+    demoteSelf: 'Luovu roolista',
+    demoteSelfTitle: 'Luovutko pääkäyttäjän roolista?',
+    demoteSelfMessage:
+      'Et enää pääse henkilöstöön etkä yrityksen asetuksiin. Vain toinen pääkäyttäjä voi palauttaa oikeudet.',
+    deactivateSelfTitle: 'Poistatko itsesi käytöstä?',
+    deactivateSelfMessage: 'Sinut kirjataan ulos, ja vain toinen pääkäyttäjä voi päästää sinut takaisin.',
+    openShift: 'Vuoro on yhä auki, alkaen {{time}}.',
+    lastSync: 'Viimeksi synkronoitu {{time}}. Sen jälkeen tehdyt kirjaukset jäävät laitteelle.',
+    noSync: 'Synkronoinnista ei ole tietoa. Lähettämättömät kirjaukset jäävät laitteelle.',
     deactivated: 'Poistettu käytöstä',
     deactivate: 'Poista käytöstä',
     deactivateTitle: 'Poistetaanko {{name}} käytöstä?',
@@ -105,6 +166,8 @@ export const account = {
     copy: 'Kopioi',
     copied: 'Kopioitu',
     copyFailed: 'Avainta ei voitu kopioida. Valitse se ja kopioi itse.',
+    uncopiedTitle: 'Poistutaanko kopioimatta avainta?',
+    uncopiedMessage: 'Sitä ei näytetä uudelleen.',
     keys: 'Avaimet',
     empty: 'Ei vielä avaimia',
     created: 'Luotu {{time}}',
