@@ -33,8 +33,8 @@ it('returns each record just as it answered the write', async () => {
   ]);
   expect(results.map((result) => 'record' in result && result.record)).toEqual([
     (await admin.get('/registers')).sites.at(-1),
-    (await admin.get(`/shifts/${closed.id}`)).shift,
-    (await admin.get(`/loads/${hauled.id}`)).load,
+    { ...(await admin.get(`/shifts/${closed.id}`)).shift, trail: null },
+    { ...(await admin.get(`/loads/${hauled.id}`)).load, trail: null },
   ]);
 });
 

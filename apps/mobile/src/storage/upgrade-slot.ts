@@ -2,10 +2,12 @@ import {
   differingGroups,
   FIELD_GROUPS,
   isDeleted,
+  toInstant,
   valuesOf,
   type Edit,
   type Entity,
   type Payloads,
+  type Values,
 } from '@earthworks/shared';
 import type { LocalRecord, QueuedWrite, Slot } from './slot';
 
@@ -21,14 +23,23 @@ const withTicket = <T extends Payloads[Entity]>(entity: Entity, record: T): T =>
 function editsOf({ entity, confirmed, write }: SlotOfFormat1): Edit[] {
   if (!write) return [];
   const { id, payload, replaces } = write;
-  const changed = confirmed ? differingGroups(entity, confirmed, payload) : [];
-  // An earlier write may have arrived, and then this one differs from it in ways that were not kept.
-  const groups = changed.length === 0 && replaces.length > 0 ? FIELD_GROUPS[entity] : changed;
-  const owner = valuesOf(payload, ['userId']).userId;
-  // Someone's correction may have come in after this edit was made. Whoever then loses is told.
-  const seen = confirmed && (confirmed.editedBy?.userId ?? owner) === owner ? confirmed.updatedAt : null;
-  const fields = isDeleted(payload) ? ['deleted'] : groups.flat().filter((field) => field !== 'ticket');
-  return fields.length > 0 ? [{ id, fields, at: payload.updatedAt, seen }] : [];
+  const at = payload.updatedAt;
+  // Someone else's correction may have come in after this edit was made. Whoever then loses is told.
+  const { userId } = payload as Values;
+  const isSeen = confirmed && confirmed.updatedAt < at && (confirmed.editedBy?.userId ?? userId) === userId;
+  const seen = isSeen ? confirmed.updatedAt : null;
+  if (isDeleted(payload)) return [{ id, fields: ['deleted'], at, seen }];
+
+  const known = FIELD_GROUPS[entity].flat().filter((field) => field !== 'ticket' && field !== 'deleted');
+  const hasEarlierWrite = replaces.length > 0;
+  if (!confirmed) return hasEarlierWrite ? [{ id, fields: known, at, seen }] : [];
+  const changed = differingGroups(entity, confirmed, payload).flat();
+  // An earlier write may have arrived and then been taken back. The oldest stamp wins over that write alone.
+  const unchanged = hasEarlierWrite ? known.filter((field) => !changed.includes(field)) : [];
+  return [
+    { id, fields: known.filter((field) => changed.includes(field)), at, seen },
+    { id, fields: unchanged, at: toInstant(0), seen },
+  ].filter(({ fields }) => fields.length > 0);
 }
 
 /** The write keeps its id and payload, so one that the server already has is known as a resend. */

@@ -50,7 +50,8 @@ function othersChange(
 
   const marksOn = (fields: string[]): Mark[] =>
     record.trail?.marks.filter((mark) => shareField(mark.fields, fields)) ?? [];
-  const changed = differingGroups(slot.entity, held, record).filter(
+  const groups = isDeleted(record) ? [['deleted']] : differingGroups(slot.entity, held, record);
+  const changed = groups.filter(
     (group) =>
       !shareField(group, editedFields(slot.write)) && !marksOn(group).some(({ by }) => by.userId === userId),
   );
@@ -71,6 +72,19 @@ export function noticeAfter(slot: Slot, record: LocalRecord, reader: Reader): St
   }
   if (!notice) return undefined;
   const fields = Object.keys(notice.mine);
-  const isUndone = fields.length > 0 && !isDeleted(record) && agreeOn(fields, notice.mine, record);
+  const isUndone = isDeleted(record)
+    ? isDeleted(notice.mine)
+    : fields.length > 0 && agreeOn(fields, notice.mine, record);
   return isUndone ? undefined : notice;
+}
+
+/** A user who edits or deletes what a notice is about has dealt with it. */
+export function noticeAfterEdit(
+  notice: StoredNotice | undefined,
+  edited: readonly string[],
+): StoredNotice | undefined {
+  const left = Object.keys(notice?.mine ?? {}).filter((field) => !edited.includes(field));
+  return notice && left.length > 0 && !edited.includes('deleted')
+    ? { ...notice, mine: valuesOf(notice.mine, left) }
+    : undefined;
 }

@@ -1,6 +1,5 @@
 import {
   ENTITIES,
-  entryTime,
   isDeleted,
   sameContent,
   timeOf,
@@ -117,9 +116,7 @@ function listed<T>(
 }
 
 const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-export const newestFirst = (a: Shift | Load, b: Shift | Load): number =>
-  compare(entryTime(b), entryTime(a)) || compare(b.id, a.id);
-const latestFirst =
+export const newestFirst =
   <E extends EntryEntity>(entity: E) =>
   (a: Payloads[E], b: Payloads[E]): number =>
     compare(timeOf(entity, b), timeOf(entity, a)) || compare(b.id, a.id);
@@ -144,8 +141,8 @@ export function createRecordsView(userId: string): (changed: ChangedSlots) => Re
   const sites = mapped(recordsOf('site'));
   const vehicles = mapped(recordsOf('vehicle'));
   const materials = mapped(recordsOf('material'));
-  const shifts = listed(recordsOf('shift'), latestFirst('shift'));
-  const loads = listed(recordsOf('load'), latestFirst('load'));
+  const shifts = listed(recordsOf('shift'), newestFirst('shift'));
+  const loads = listed(recordsOf('load'), newestFirst('load'));
   const pending = mapped<PendingWrite>({
     select({ entity, write, confirmed }) {
       if (!write) return undefined;

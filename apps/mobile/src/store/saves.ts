@@ -17,6 +17,7 @@ import {
   type Values,
 } from '@earthworks/shared';
 import { currentVersion, type LocalRecord, type Slot } from '@/storage/slot';
+import { noticeAfterEdit } from './notices';
 import type { Replica } from './replica';
 import { toLocal } from './server-versions';
 
@@ -69,7 +70,9 @@ function corrected(stored: Slot | undefined, save: Correction, { writeId, now }:
   // An edit of a record that has just been deleted is still sent, so that its author is told.
   const base = isDeleted(current) && !isDeleted(wanted) ? shown : current;
   const payload = { ...base, ...valuesOf(wanted, groups.flat()), updatedAt: at };
-  return queued(slot, writeId, payloadSchemas[entity].parse(payload), edits);
+  const seenFields = edits.flatMap(({ fields }) => (agreeOn(fields, shown, current) ? fields : []));
+  const notice = noticeAfterEdit(slot.notice, seenFields);
+  return queued({ ...slot, notice }, writeId, payloadSchemas[entity].parse(payload), edits);
 }
 
 /** Throws when the result is not a valid record. */

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@earthworks/shared';
 import { expect, it } from 'vitest';
+import { takeBack } from '@/features/sync/take-back';
 import { crew } from './support/crew';
 import { checkedOut } from './support/drafts';
 import { once, TestPhone } from './support/test-phone';
@@ -100,15 +101,62 @@ it('does not let one tab’s late page bring back what another tab has deleted',
   expect([phone.state.loads, tab.state.loads]).toEqual([[], []]);
 });
 
-it('holds a foreman’s edit of another person’s entry only until it is answered', async () => {
-  const { foreman, syncedLoad, log } = await crew();
+it('keeps a foreman’s edit of another person’s entry up to date, and off his own screens', async () => {
+  const { phone, foreman, syncedLoad, log } = await crew();
   const { load } = await syncedLoad();
   await foreman.save('load', { ...load, quantity: 21 }, log.records.load.get(load.id));
-  expect(foreman.state.loads).toEqual([]);
   expect(foreman.state.pending.get(load.id).isNew).toBe(false);
-  expect(foreman.replica.find('load', load.id).quantity).toBe(21);
-
   await foreman.sync();
-  expect(foreman.replica.find('load', load.id)).toBeUndefined();
-  expect(log.records.load.get(load.id).quantity).toBe(21);
+  await phone.sync();
+  await phone.edit('load', load.id, { quantity: 22 });
+  await phone.sync();
+  await foreman.sync();
+  expect(foreman.replica.find('load', load.id).quantity).toBe(22);
+  expect(foreman.state).toMatchObject({ loads: [], notices: [] });
+});
+
+it('tells a worker of an entry that a foreman added, but not of the history on a new phone', async () => {
+  const { server, phone, foreman, checkIn, addLoad } = await crew();
+  const shift = await checkIn();
+  await phone.sync();
+  const load = await addLoad(shift, {}, foreman);
+  await foreman.sync();
+  await phone.sync();
+  expect(phone.state.notices).toMatchObject([{ id: load.id, kind: 'added', by: { userId: foreman.userId } }]);
+  expect(phone.state.loads).toMatchObject([{ enteredBy: { userId: foreman.userId } }]);
+
+  const newPhone = await TestPhone.open(server, phone.session);
+  await newPhone.sync();
+  expect(newPhone.state.notices).toEqual([]);
+});
+
+it('puts the loser’s values back with Use mine, and a deleted load with Add again', async () => {
+  const { phone, syncedLoad, addLoad, officeEdits, log } = await crew();
+  const { shift, load } = await syncedLoad();
+  const gone = await addLoad(shift);
+  await phone.sync();
+  await phone.edit('load', load.id, { quantity: 20 });
+  await phone.edit('load', gone.id, { quantity: 7 });
+  await officeEdits('load', load.id, { quantity: 21 });
+  await officeEdits('load', gone.id, { deleted: true });
+  await phone.sync();
+
+  await phone.saveAll(phone.state.notices.map((notice) => takeBack(notice, crypto.randomUUID())));
+  await phone.sync();
+  const stored = [...log.records.load.values()].filter(({ deleted }) => !deleted);
+  expect(stored.map(({ quantity }) => quantity)).toEqual([20, 7]);
+  expect(phone.state.notices.map(({ id }) => id)).toEqual([gone.id]);
+});
+
+it('counts a change that arrived behind an open form as unseen', async () => {
+  const { server, phone, foreman, syncedLoad, officeEdits } = await crew();
+  const { load } = await syncedLoad();
+  await officeEdits('load', load.id, { quantity: 21, note: 'Weighed' });
+  await phone.sync();
+  server.advance(1000);
+  await phone.save('load', { ...load, quantity: 20 }, load);
+  await phone.sync();
+  await foreman.sync();
+  expect(phone.state.loads).toMatchObject([{ quantity: 20, note: 'Weighed' }]);
+  expect(foreman.state.notices).toMatchObject([{ kind: 'lost', fields: ['quantity', 'unit'] }]);
 });

@@ -51,7 +51,7 @@ describe('saving', () => {
     const { phone, checkIn, log } = await crew();
     const open = await checkIn();
     const { endAt } = await phone.save('shift', checkedOut(open));
-    await phone.save('shift', { ...open, vehicleId: null });
+    await phone.save('shift', { ...open, vehicleId: null }, open);
     await phone.sync();
     expect(log.records.shift.get(open.id)).toMatchObject({ state: 'closed', endAt, vehicleId: null });
   });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@earthworks/shared';
 import { expect, it } from 'vitest';
 import { crew } from './support/crew';
 import { checkedOut, siteDraft } from './support/drafts';
@@ -58,4 +59,41 @@ it('starts the feed again when the server cannot read its cursor', async () => {
   await phone.replica.updateProgress({ cursor: 'nonsense' });
   await phone.sync();
   expect(phone.state.loads).toMatchObject([{ quantity: 21 }]);
+});
+
+it('gets a foreman’s correction and deletion of old loads back from his device, under his name', async () => {
+  const { server, phone, foreman, syncedLoad, addLoad, officeEdits, log } = await crew();
+  const { shift, load } = await syncedLoad();
+  const other = await addLoad(shift);
+  await phone.sync();
+  server.advance(12 * DAY_MS);
+  const restore = log.backUp();
+  await officeEdits('load', load.id, { quantity: 19.9 });
+  await officeEdits('load', other.id, { deleted: true });
+  await phone.sync();
+  for (const { id } of phone.state.notices) await phone.dismissNotice(id);
+
+  restore();
+  await phone.sync();
+  expect(phone.state).toMatchObject({ pending: new Map(), notices: [{ by: null }, { by: null }] });
+  await foreman.sync();
+  await phone.sync();
+  const editedBy = { userId: foreman.userId };
+  expect([...log.records.load.values()]).toMatchObject([
+    { quantity: 19.9, editedBy },
+    { deleted: true, editedBy },
+  ]);
+  expect(phone.state).toMatchObject({ loads: [{ quantity: 19.9 }], notices: [] });
+});
+
+it('keeps an edit that the restore lost when another edit is sent before the device has heard of it', async () => {
+  const { phone, syncedLoad, log } = await crew();
+  const { load } = await syncedLoad();
+  const restore = log.backUp();
+  await phone.edit('load', load.id, { quantity: 20 });
+  await phone.sync();
+  restore();
+  await phone.edit('load', load.id, { note: 'Wet' });
+  await phone.sync();
+  expect(log.records.load.get(load.id)).toMatchObject({ quantity: 20, note: 'Wet' });
 });

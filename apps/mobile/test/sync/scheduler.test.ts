@@ -7,10 +7,10 @@ beforeEach(() => void vi.useFakeTimers({ now: 0 }));
 afterEach(() => void vi.useRealTimers());
 
 function setUp(pass = async () => {}) {
-  const app = { pass, isInFront: true, startedAt: [], offline: [] };
+  const app = { pass, isInFront: true, startedAt: [], errors: [] };
   const scheduler = createScheduler({
     runPass: () => (app.startedAt.push(Date.now() / 1000), app.pass()),
-    onPassEnd: (isOffline) => app.offline.push(isOffline),
+    onPassEnd: (error) => app.errors.push(error?.name),
     isForeground: () => app.isInFront,
   });
   return { app, scheduler };
@@ -26,7 +26,7 @@ it('retries from 5 s to 5 min, and at once when asked', async () => {
   expect(app.startedAt.slice(1).map((at, index) => at - app.startedAt[index])).toEqual([
     5, 10, 20, 40, 80, 160, 300, 300,
   ]);
-  expect(new Set(app.offline)).toEqual(new Set([true]));
+  expect(new Set(app.errors)).toEqual(new Set(['NetworkError']));
 
   await scheduler.syncNow();
   await wait(5);
@@ -66,10 +66,10 @@ it('sends a burst of saves in one pass, after the screen has had its turn', asyn
   expect(app.startedAt).toEqual([0.3]);
 });
 
-it('does not call a full device offline', async () => {
+it('says why a pass failed', async () => {
   const { app, scheduler } = setUp(() => Promise.reject(new StorageError()));
   await scheduler.syncNow();
-  expect(app.offline).toEqual([false]);
+  expect(app.errors).toEqual(['StorageError']);
 });
 
 it('does nothing once stopped', async () => {

@@ -60,9 +60,11 @@ export function trailAfter(
     }
     const isChange = !agreeOn(fields, stored, write.payload);
     const standing = marks.filter((mark) => shareField(mark.fields, fields));
-    losses = losses.filter(
-      (loss) => loss.userId !== writer.userId || !shareField(Object.keys(loss.values), fields),
-    );
+    const isAnswered = (loss: Loss): boolean =>
+      loss.userId === writer.userId &&
+      loss.since <= (claim.edit.seen ?? '') &&
+      shareField(Object.keys(loss.values), fields);
+    losses = losses.filter((loss) => !isAnswered(loss));
     if (isChange) for (const rival of rivals) lose(rival.by.userId, valuesOf(stored, rival.fields), writer);
     marks = [
       ...marks.filter((mark) => !standing.includes(mark) || (!isChange && mark.by.userId !== writer.userId)),

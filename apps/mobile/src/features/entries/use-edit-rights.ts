@@ -28,8 +28,7 @@ function useMayMove(entity: Entity, id: string): EditRights['mayMoveTo'] {
     isExempt || mayEditAt(time, { role: user.role, editWindowDays: company.editWindowDays, now });
 }
 
-export function useEditRights(entry: Payloads[EntryEntity]): EditRights {
-  const entity = 'at' in entry ? 'load' : 'shift';
+export function useEditRights<E extends EntryEntity>(entity: E, entry: Payloads[E]): EditRights {
   const mayMoveTo = useMayMove(entity, entry.id);
   return { isLocked: !mayMoveTo(timeOf(entity, entry)), mayMoveTo };
 }

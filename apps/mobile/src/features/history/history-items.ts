@@ -60,10 +60,10 @@ export function historyItems(
   { shifts, loads }: Entries,
   { firstDay, expandedDays, zone, now }: View,
 ): HistoryItem[] {
-  const shiftsByDay = groupBy(countedShifts(shifts, now).sort(newestFirst), ({ startAt }) =>
+  const shiftsByDay = groupBy(countedShifts(shifts, now).sort(newestFirst('shift')), ({ startAt }) =>
     dayOf(startAt, zone),
   );
-  const loadsByDay = groupBy([...loads].sort(newestFirst), ({ at }) => dayOf(at, zone));
+  const loadsByDay = groupBy([...loads].sort(newestFirst('load')), ({ at }) => dayOf(at, zone));
   const days = [...new Set([...shiftsByDay.keys(), ...loadsByDay.keys()])]
     .filter((day) => day >= firstDay)
     .sort()

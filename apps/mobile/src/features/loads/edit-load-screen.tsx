@@ -12,6 +12,7 @@ import { confirm, DateTimeField, Screen, signal, useLeaveGuard } from '@/compone
 import { useAction } from '@/features/actions/use-action';
 import { EntryActions } from '@/features/entries/entry-actions';
 import { EntryStatus } from '@/features/entries/entry-status';
+import { EntryVersions } from '@/features/entries/entry-versions';
 import { useEditRights } from '@/features/entries/use-edit-rights';
 import { TypedTimeField } from '@/features/time/typed-time-field';
 import { useWording } from '@/features/wording/use-wording';
@@ -34,7 +35,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
   const ownShifts = useRecords((state) => state.shifts);
   const heldShift = useRecords(() => findRecord('shift', load.shiftId));
   const isRefused = useRecords(({ pending }) => Boolean(pending.get(load.id)?.refusal));
-  const { isLocked, mayMoveTo } = useEditRights(load);
+  const { isLocked, mayMoveTo } = useEditRights('load', load);
   // Only what the user entered, so that an edit arriving from the office meanwhile shows and is kept.
   const [entered, setEntered] = useState<Partial<LoadDraft>>({});
   const [chosenDay, setChosenDay] = useState<string | null>(null);
@@ -95,7 +96,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
         />
       }
     >
-      <EntryStatus entry={load} />
+      <EntryStatus entity="load" entry={load} />
       <LoadFields
         draft={draft}
         problems={check.problems}
@@ -123,6 +124,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
         disabled={isLocked}
         onChange={changeDay}
       />
+      <EntryVersions entity="load" entry={load} />
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ export function MissedLoadScreen({ shift }: { shift: Shift }): ReactElement {
   const mayPick = useMayPick(shift);
   const isFirstTap = useDoubleTapGuard();
   const { user, company } = useMember();
-  const { isLocked } = useEditRights(shift);
+  const { isLocked } = useEditRights('shift', shift);
   const now = useClock((clock) => clock.now);
   const vehicles = useRecords((state) => state.vehicles);
   const ownShifts = useRecords((state) => state.shifts);

@@ -11,7 +11,7 @@ import { useShiftLoads } from './use-shift-loads';
 /** For a shift's page: its loads, and the way to add one for whoever may edit the shift. */
 export function ShiftLoads({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
-  const { isLocked } = useEditRights(shift);
+  const { isLocked } = useEditRights('shift', shift);
   const { loads, query } = useShiftLoads(shift);
   return (
     <Column gap="sm" testID="shift-loads">

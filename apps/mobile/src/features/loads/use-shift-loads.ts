@@ -40,5 +40,8 @@ export function useShiftLoads(shift: Shift): ShiftLoadList {
   const unsent = [...pending.values()].flatMap((write) => (write.entity === 'load' ? [write.payload] : []));
   const isOfShift = (load: Load): boolean => load.shiftId === shift.id && !load.deleted;
   const latest = new Map([...fetched, ...own.filter(isOfShift), ...unsent].map((load) => [load.id, load]));
-  return { loads: [...latest.values()].filter(isOfShift).sort(newestFirst), query: isHeld ? null : query };
+  return {
+    loads: [...latest.values()].filter(isOfShift).sort(newestFirst('load')),
+    query: isHeld ? null : query,
+  };
 }

@@ -14,6 +14,7 @@ import { Banner, Button, Screen, signal, useLeaveGuard } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
 import { EntryActions } from '@/features/entries/entry-actions';
 import { EntryStatus } from '@/features/entries/entry-status';
+import { EntryVersions } from '@/features/entries/entry-versions';
 import { useEditRights } from '@/features/entries/use-edit-rights';
 import { ShiftLoads } from '@/features/loads/shift-loads';
 import { useWording } from '@/features/wording/use-wording';
@@ -52,7 +53,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
   const action = useAction();
   const { user, company } = useMember();
   const zone = company.timeZone;
-  const { isLocked } = useEditRights(shift);
+  const { isLocked } = useEditRights('shift', shift);
   const draft = useTimesDraft(shift);
   const [placing, setPlacing] = useState<Placing>({});
   const [movedDays, setMovedDays] = useState(0);
@@ -107,7 +108,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
       }
       footer={<EntryActions action={action} isLocked={isLocked || isLoading} save={save} remove={remove} />}
     >
-      <EntryStatus entry={shift} />
+      <EntryStatus entity="shift" entry={shift} />
       {isPartial && <Banner tone="warning" text={t('shift.othersUnknown')} />}
       <OverlapNotice sheet={sheet} shifts={[shift]} onSettled={hasChanges ? undefined : leave} />
       <ShiftHours shift={shift} plan={plan} />
@@ -120,6 +121,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
         onChange={(next) => setPlacing({ ...placing, ...next })}
       />
       <ShiftLoads shift={shift} />
+      <EntryVersions entity="shift" entry={shift} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { isDeleted } from '@earthworks/shared';
+import { isDeleted, type Editor } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
@@ -11,7 +11,8 @@ import { takeBack } from './take-back';
 import { VersionTable } from './version-table';
 
 function headingOf(
-  { kind, by, theirs }: Notice,
+  { kind, theirs }: Notice,
+  by: Editor | null | undefined,
   userId: string,
 ): Notice['kind'] | 'restored' | 'deleted' | 'byYou' | 'deletedByYou' {
   if (!by) return 'restored';
@@ -26,8 +27,9 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { user, company } = useMember();
   // Chosen once, so that a second press cannot add a second entry.
   const [idOfCopy] = useState(newId);
-  const { id, entity, mine, theirs, by } = notice;
+  const { id, entity, mine, theirs } = notice;
   const isGone = isDeleted(theirs);
+  const by = isGone ? theirs.editedBy : notice.by;
   const isLocked = !useMayEdit(entity, theirs) && !isGone;
   const save = takeBack(notice, idOfCopy);
 
@@ -39,7 +41,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   return (
     <Section padded>
       <Text variant="strong" tone="warning">
-        {t(`sync.notice.${headingOf(notice, user.id)}`, { name: by?.displayName })}
+        {t(`sync.notice.${headingOf(notice, by, user.id)}`, { name: by?.displayName })}
       </Text>
       <RecordSummary entity={entity} record={isGone ? mine : theirs} />
       {!isGone && <VersionTable entity={entity} mine={mine} stored={theirs} />}

@@ -1,39 +1,61 @@
 import assert from 'node:assert/strict';
-import { isOpenShift } from '@earthworks/shared';
+import { agreeOn, isOpenShift, shareField } from '@earthworks/shared';
 import type { TestPhone } from '../support/test-phone';
-import { contentOf, type Save } from './witness';
+import { contentOf, type Addition, type FieldChange } from './witness';
 import type { World } from './world';
 
-async function readServer({ office }: World) {
-  const { loads } = await office.searchLoads({ limit: 1000 });
-  const { shifts } = await office.searchShifts({ limit: 1000 });
-  return { load: loads, shift: shifts, site: (await office.getRegisters()).sites };
+/** Deleted entries too, which only their owners' feeds show. */
+async function readServer({ owners, office }: World) {
+  const onServer = { load: [], shift: [], site: (await office.getRegisters()).sites };
+  for (const owner of owners) {
+    for (const { entity, record } of (await owner.getChanges({ limit: 1000 })).changes) {
+      if (entity === 'shift' || entity === 'load') onServer[entity].push(record);
+    }
+  }
+  return onServer;
 }
 type OnServer = Awaited<ReturnType<typeof readServer>>;
 
-/** It has the red badge, or is a load that waits behind a shift that has. */
+/** It has the red badge, or waits behind a shift that has. */
 function isVisiblyRefused({ state: { pending } }: TestPhone, id: string): boolean {
   const write = pending.get(id);
-  return Boolean(write?.refusal ?? (write?.entity === 'load' && pending.get(write.payload.shiftId)?.refusal));
+  if (!write || write.refusal) return Boolean(write);
+  const isHeldUp = [...pending.values()].some(({ entity, refusal }) => entity === 'shift' && refusal);
+  return (
+    isHeldUp && (write.entity === 'load' ? pending.has(write.payload.shiftId) : isOpenShift(write.payload))
+  );
 }
 
-function checkSave({ phone, entity, record, replaced }: Save, onServer: OnServer, { witness }: World) {
-  if (isVisiblyRefused(phone, record.id)) return;
-  const final = onServer[entity].find(({ id }) => id === record.id);
-  const isDeleted = !final && witness.everStored.has(`${record.id} deleted`);
-  const content = contentOf(entity, record);
-  // A restore takes back what only the foreman's device knew, since it keeps nobody else's entries.
-  if (witness.wasRestored && record.userId !== undefined && record.userId !== phone.userId) return;
-  assert.ok(final || isDeleted, `a saved ${entity} is not on the server`);
-  if (record.deleted) assert.ok(isDeleted, 'a deletion was lost');
-  if (witness.wasRestored) return;
+const isStillQueued = ({ disk, id }: Addition, { phones }: World) =>
+  phones.some((phone) => phone.disk === disk && isVisiblyRefused(phone, id));
 
-  const isTold = phone.state.notices.some(({ id }) => id === record.id);
-  assert.ok(witness.everStored.has(content) || isTold, `an edit of a ${entity} was dropped silently`);
-  if (!final) return;
-  if (record.state === 'closed') assert.equal(final.state, 'closed', 'a check-out was lost');
-  if (entity === 'load')
-    assert.ok(!replaced.has(contentOf(entity, final)), 'an edit lost to what it replaced');
+function checkAddition(addition: Addition, onServer: OnServer, world: World) {
+  const isStored = onServer[addition.entity].some(({ id }) => id === addition.id);
+  assert.ok(isStored || isStillQueued(addition, world), `a saved ${addition.entity} is not on the server`);
+}
+
+/** Each field that a user changed either holds, was changed again by someone who had seen it, or that user was told. */
+function checkChange(change: FieldChange, onServer: OnServer, world: World) {
+  const { entity, id, fields, values } = change;
+  const final = onServer[entity].find((record) => record.id === id);
+  if (change.isDiscarded || isStillQueued(change, world) || !final) return;
+  if (values.deleted) return assert.ok(final.deleted, 'a deletion was lost');
+  if (values.endAt && !final.deleted) assert.equal(final.state, 'closed', 'a check-out was lost');
+
+  const holds = !final.deleted && agreeOn(fields, values, final);
+  const { changes } = world.witness;
+  const hasSeen = (later: FieldChange) =>
+    agreeOn(fields, values, later.shown) ||
+    // Its own author knows of it: on the same device, or on another that showed what had replaced it.
+    (later.userId === change.userId &&
+      (later.disk === change.disk || !agreeOn(fields, change.shown, later.shown)));
+  const wasSeenAndChanged = changes
+    .slice(changes.indexOf(change) + 1)
+    .some((later) => later.id === id && shareField(later.fields, [...fields, 'deleted']) && hasSeen(later));
+  assert.ok(
+    holds || wasSeenAndChanged || change.isTold,
+    `a change of ${fields} on a ${entity} was undone silently`,
+  );
 }
 
 function checkAgreement(phone: TestPhone, onServer: OnServer, { witness }: World) {
@@ -42,7 +64,9 @@ function checkAgreement(phone: TestPhone, onServer: OnServer, { witness }: World
   for (const entity of ['shift', 'load', 'site'] as const) {
     const settled = (records) =>
       records
-        .filter(({ id, userId = phone.userId }) => userId === phone.userId && !pending.has(id))
+        .filter(
+          ({ id, deleted, userId = phone.userId }) => userId === phone.userId && !deleted && !pending.has(id),
+        )
         .map((record) => contentOf(entity, record))
         .sort();
     assert.deepEqual(settled(shown[entity]), settled(onServer[entity]), `a device disagrees on ${entity}s`);
@@ -52,9 +76,6 @@ function checkAgreement(phone: TestPhone, onServer: OnServer, { witness }: World
     if (refusal?.code === 'unknown_shift' && !witness.wasRestored) {
       assert.ok(witness.discardedDeletions.has(payload.shiftId), 'a load was left without its shift');
     }
-    if (refusal?.code !== 'shift_already_open') continue;
-    const isBlocked = onServer.shift.some((shift) => shift.userId === payload.userId && isOpenShift(shift));
-    assert.ok(isBlocked, 'a shift still waits for one that has been closed');
   }
 }
 
@@ -67,6 +88,11 @@ export async function checkPromises(world: World) {
     ids.every((id) => world.witness.everSavedIds.has(id)),
     'the server has a record that nobody saved',
   );
-  for (const save of world.witness.lastSaves) checkSave(save, onServer, world);
+  assert.ok(
+    !onServer.load.some(({ note }) => world.witness.failedValues.has(note)),
+    'a save that was reported as failed turned up',
+  );
+  for (const addition of world.witness.additions) checkAddition(addition, onServer, world);
+  for (const change of world.witness.changes) checkChange(change, onServer, world);
   for (const phone of world.phones) checkAgreement(phone, onServer, world);
 }

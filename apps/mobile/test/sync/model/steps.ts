@@ -2,7 +2,15 @@ import { DAY_MS, HOUR_MS } from '@earthworks/shared';
 import fc from 'fast-check';
 import { FAULTS } from '../support/faults';
 
-const SEATS = ['driver 1', 'driver 1, second tab', 'driver 1, other phone', 'driver 2', 'foreman'] as const;
+const SEATS = [
+  'driver 1',
+  'driver 1, second tab',
+  'driver 1, other phone',
+  'driver 2',
+  'foreman 1',
+  'foreman 2',
+  'driver 1, on release 0.1.0',
+] as const;
 
 // Few targets, so that devices often meet on one record.
 const pick = fc.constantFrom(0, 0, 0, 1, 2);
@@ -25,9 +33,10 @@ function turnsOf(kinds, maxLength: number) {
 const userSteps = [
   step(4, 'checkIn'),
   step(6, 'addLoad', { pick }),
-  step(12, 'editLoad', { pick }),
-  step(2, 'editShift', { pick }),
-  step(3, 'checkOut', { pick, isTooLong: fc.constantFrom(false, false, false, true) }),
+  step(14, 'editLoad', { pick, fields: fc.subarray(['quantity', 'note', 'ticket'], { minLength: 1 }) }),
+  step(4, 'editShift', { pick, fields: fc.subarray(['startAt', 'breakMinutes', 'endAt'], { minLength: 1 }) }),
+  step(4, 'checkOut', { pick, end: fc.constantFrom('usual', 'usual', 'suggested', 'early', 'too late') }),
+  step(2, 'editSite', { fields: fc.subarray(['name', 'customerName'], { minLength: 1 }) }),
   step(1, 'deleteLoad', { pick }),
   step(1, 'deleteShift', { pick }),
   step(1, 'addSite'),
@@ -52,6 +61,8 @@ const steps = [
   step(1, 'restart'),
   step(1, 'fillDisk'),
   step(2, 'freeDisk'),
+  step(2, 'failWrites', { count: fc.integer({ min: 1, max: 3 }) }),
+  step(3, 'upgrade'),
   step(3, 'setClock', { skewMs: fc.constantFrom(0, -10 * DAY_MS, -HOUR_MS, HOUR_MS, HOUR_MS, 3 * DAY_MS) }),
 ];
 

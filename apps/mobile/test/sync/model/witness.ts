@@ -1,54 +1,81 @@
 import assert from 'node:assert/strict';
-import { payloadSchemas, type Entity } from '@earthworks/shared';
+import {
+  agreeOn,
+  differingGroups,
+  PAYLOAD_FIELDS,
+  shareField,
+  valuesOf,
+  type Entity,
+} from '@earthworks/shared';
 import type { TestPhone } from '../support/test-phone';
 
 /** What a version says, whatever its stamp. */
 export function contentOf(entity: Entity, record): string {
   if (record.deleted) return `${record.id} deleted`;
-  const fields = Object.keys(payloadSchemas[entity].shape).filter((field) => field !== 'updatedAt');
-  return JSON.stringify(fields.map((field) => record[field]));
+  return JSON.stringify(PAYLOAD_FIELDS[entity].map((field) => (field === 'updatedAt' ? 0 : record[field])));
 }
 
-export interface Save {
-  phone: TestPhone;
+interface Author {
+  userId: string;
+  /** Stands for the device. */
+  disk: object;
+}
+
+/** A record that a user added. */
+export interface Addition extends Author {
   entity: Entity;
-  record;
-  /** The contents that the user had seen, and meant to replace. */
-  replaced: Set<string>;
+  id: string;
 }
 
-/** Remembers, apart from the code under test, what users saw as saved and what the server said it stored. */
+/** One group of fields that a user changed. No two changes give a field the same value. */
+export interface FieldChange extends Addition {
+  fields: string[];
+  values: object;
+  /** The record that was on their screen. */
+  shown: object;
+  isTold: boolean;
+  isDiscarded: boolean;
+}
+
+/** Remembers, apart from the code under test, what users saw as saved and what they were told. */
 export class Witness {
-  /** Each device's last save of each record, unless it was discarded. */
-  lastSaves: Save[] = [];
+  additions: Addition[] = [];
+  changes: FieldChange[] = [];
   everSavedIds = new Set<string>();
-  everStored = new Set<string>();
+  /** Values from saves that were reported as failed. */
+  failedValues = new Set<string>();
   discardedDeletions = new Set<string>();
   wasRestored = false;
-  private lineage = new Map<string, Set<string>>();
   private stamps = new Map<TestPhone, Map<string, string>>();
 
-  saved(phone: TestPhone, entity: Entity, record, seen) {
-    assert.equal(contentOf(entity, phone.replica.find(entity, record.id)), contentOf(entity, record));
-    const before = seen && contentOf(entity, seen);
-    const replaced = new Set<string>(seen ? [before, ...(this.lineage.get(before) ?? [])] : []);
-    this.lineage.set(contentOf(entity, record), replaced);
-    this.everSavedIds.add(record.id);
-    this.discarded(phone, record.id);
-    this.lastSaves.push({ phone, entity, record, replaced });
-  }
-
-  discarded({ disk }: TestPhone, recordId: string) {
-    this.lastSaves = this.lastSaves.filter((save) => save.phone.disk !== disk || save.record.id !== recordId);
-  }
-
-  heard(config, response) {
-    if (config.url !== '/sync' || response.status !== 200) return response;
-    const { writes } = JSON.parse(config.data);
-    for (const [index, { record }] of JSON.parse(response.data).results.entries()) {
-      if (record) this.everStored.add(contentOf(writes[index].entity, record));
+  saved({ userId, disk }: Author, { entity, draft, shown, changes }) {
+    const about = { userId, disk, entity, id: (draft ?? shown).id };
+    this.everSavedIds.add(about.id);
+    if (draft) return void this.additions.push(about);
+    const wanted = { ...shown, ...changes };
+    for (const fields of differingGroups(entity, shown, wanted)) {
+      const values = valuesOf(wanted, fields);
+      this.changes.push({ ...about, fields, values, shown, isTold: false, isDiscarded: false });
     }
-    return response;
+  }
+
+  /** `isDropped` picks the changes that were still waiting. */
+  discarded({ disk }: Author, id: string, isDropped: (change: FieldChange) => boolean, wasNew: boolean) {
+    const isHere = (save: Addition) => save.disk === disk && save.id === id;
+    if (wasNew) this.additions = this.additions.filter((addition) => !isHere(addition));
+    for (const change of this.changes.filter(isHere)) change.isDiscarded ||= wasNew || isDropped(change);
+  }
+
+  /** A notice counts for a field only if it shows a value that this user gave it. */
+  private reads({ userId, state }: TestPhone) {
+    for (const { id, fields, mine } of state.notices) {
+      const own = this.changes.filter((change) => change.userId === userId && change.id === id);
+      const shown = own.filter(
+        (change) => shareField(change.fields, fields) && agreeOn(change.fields, change.values, mine),
+      );
+      for (const change of own)
+        change.isTold ||= shown.some((each) => shareField(each.fields, change.fields));
+    }
   }
 
   looksAt(phone: TestPhone) {
@@ -57,8 +84,9 @@ export class Witness {
       [...shifts, ...loads].every(({ userId }) => userId === phone.userId),
       'shows another person’s entry',
     );
+    this.reads(phone);
     const before = this.stamps.get(phone);
-    const stamps = new Map([...phone.replica.slots].map(([id, entry]) => [id, entry.confirmed?.updatedAt]));
+    const stamps = new Map([...phone.replica.slots].map(([id, slot]) => [id, slot.confirmed?.updatedAt]));
     this.stamps.set(phone, stamps);
     if (this.wasRestored) return;
     for (const [id, stamp] of stamps) assert.ok(!(stamp < before?.get(id)), 'a record was rolled back');

@@ -22,7 +22,7 @@ export async function crew() {
   async function officeEdits(entity: 'shift' | 'load', id: string, fields: object) {
     server.advance(1000);
     const base = log.records[entity].get(id);
-    await foreman.save(entity, { ...base, ...fields }, base);
+    await foreman.save(entity, { id, ...fields }, base);
     await foreman.sync();
   }
 
