@@ -2,7 +2,6 @@ import {
   differingGroups,
   FIELD_GROUPS,
   isDeleted,
-  toInstant,
   valuesOf,
   type Edit,
   type Entity,
@@ -34,11 +33,11 @@ function editsOf({ entity, confirmed, write }: SlotOfFormat1): Edit[] {
   const hasEarlierWrite = replaces.length > 0;
   if (!confirmed) return hasEarlierWrite ? [{ id, fields: known, at, seen }] : [];
   const changed = differingGroups(entity, confirmed, payload).flat();
-  // An earlier write may have arrived and then been taken back. The oldest stamp wins over that write alone.
+  // An earlier write may have arrived and then been taken back.
   const unchanged = hasEarlierWrite ? known.filter((field) => !changed.includes(field)) : [];
   return [
     { id, fields: known.filter((field) => changed.includes(field)), at, seen },
-    { id, fields: unchanged, at: toInstant(0), seen },
+    { id, fields: unchanged, at, seen, unsure: true },
   ].filter(({ fields }) => fields.length > 0);
 }
 

@@ -31,7 +31,10 @@ interface NewWrite {
 /** Puts a write in place of the one that is waiting. Earlier edits of other fields travel on with it. */
 export function queued(slot: Slot, writeId: string, payload: Payloads[Entity], added: readonly Edit[]): Slot {
   const { write } = slot;
-  const kept = write?.edits.filter(({ fields }) => !added.some((edit) => shareField(edit.fields, fields)));
+  const overwritten = added.flatMap(({ fields }) => fields);
+  const kept = write?.edits
+    .map((edit) => ({ ...edit, fields: edit.fields.filter((field) => !overwritten.includes(field)) }))
+    .filter(({ fields }) => fields.length > 0);
   const replaces = write ? [...write.replaces, write.id].slice(-MAX_REPLACED_WRITES) : [];
   const edits = [...(kept ?? []), ...added];
   return { ...slot, write: { id: writeId, payload, edits, replaces, attempts: 0, refusal: null } };

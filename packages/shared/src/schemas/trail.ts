@@ -16,6 +16,8 @@ export const editSchema = z.object({
   seen: optional(instantSchema),
   /** A check-out at a time that the app proposed. */
   suggested: z.boolean().optional(),
+  /** Perhaps no change at all. It can only take back one of the writes that this one replaces. */
+  unsure: z.boolean().optional(),
 });
 export type Edit = z.output<typeof editSchema>;
 

@@ -92,11 +92,15 @@ const openEdits = ({ write, now, isDecided }: Contest): Edit[] =>
     .map((edit) => ({ ...edit, at: heldToNow(edit.at, now) }));
 
 function fieldClaims(contest: Contest): Claim[] {
-  const { write, stored } = contest;
+  const { write, stored, marks } = contest;
   const edits = openEdits(contest);
   const claims = FIELD_GROUPS[write.entity].flatMap((group) => {
     const edit = edits.find(({ fields }) => shareField(fields, group));
-    return edit ? [judge(edit, group, contest)] : [];
+    if (!edit) return [];
+    const isMoot =
+      edit.unsure &&
+      !marks.some((mark) => shareField(mark.fields, group) && write.replaces?.includes(mark.id));
+    return isMoot ? [] : [judge(edit, group, contest)];
   });
   if (isDeleted(write.payload)) {
     const deletion = claims.filter(({ fields }) => fields.includes('deleted'));

@@ -19,6 +19,7 @@ interface Author {
   userId: string;
   /** Stands for the device. */
   disk: object;
+  isFromOldApp?: boolean;
 }
 
 /** A record that a user added. */
@@ -48,8 +49,8 @@ export class Witness {
   wasRestored = false;
   private stamps = new Map<TestPhone, Map<string, string>>();
 
-  saved({ userId, disk }: Author, { entity, draft, shown, changes }) {
-    const about = { userId, disk, entity, id: (draft ?? shown).id };
+  saved({ userId, disk, isFromOldApp }: Author, { entity, draft, shown, changes }) {
+    const about = { userId, disk, isFromOldApp, entity, id: (draft ?? shown).id };
     this.everSavedIds.add(about.id);
     if (draft) return void this.additions.push(about);
     const wanted = { ...shown, ...changes };

@@ -32,7 +32,7 @@ export async function createWorld(server: TestServer & { advance?; standIn? }) {
   ];
   const witness = new Witness();
   const edits = createEdits();
-  const oldDevice = { userId: driver1.user.id, disk: new MemoryDisk('ios') };
+  const oldDevice = { userId: driver1.user.id, disk: new MemoryDisk('ios'), isFromOldApp: true };
   const oldApp = new OldApp(server, driver1, (recordId) => {
     for (const change of witness.changes)
       change.isTold ||= change.disk === oldDevice.disk && change.id === recordId;
