@@ -71,7 +71,7 @@ export function TextField({ hint, unit, ...props }: TextFieldProps): ReactElemen
       <View>
         <Input {...props} />
         {unit !== undefined && (
-          <View style={unitStyle}>
+          <View style={overlay.unit}>
             <Text tone="secondary">{unit}</Text>
           </View>
         )}
@@ -98,8 +98,8 @@ export function SearchField({
   );
 }
 
-const { unitStyle } = StyleSheet.create({
-  unitStyle: {
+const overlay = StyleSheet.create({
+  unit: {
     position: 'absolute',
     top: 0,
     bottom: 0,
