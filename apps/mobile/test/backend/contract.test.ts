@@ -97,6 +97,30 @@ describe.each([
     );
   });
 
+  it('lets a member decline an invitation, move by another, and leave', async () => {
+    const { email } = session.user;
+    const other = await foundCompany(server);
+    const inviteAndRead = async () => {
+      await other.office.invite({ email, role: 'foreman' });
+      return (await driver.getAccount()).invitations;
+    };
+    const invitations = await inviteAndRead();
+    expect(invitations).toEqual([
+      { id: expect.any(String), companyName: 'Test Earthworks', role: 'foreman' },
+    ]);
+    await driver.declineInvitation(invitations[0].id);
+    await expect(driver.acceptInvitation(invitations[0].id)).rejects.toMatchObject(refusal(404));
+
+    expect(await driver.acceptInvitation((await inviteAndRead())[0].id)).toMatchObject({
+      user: { id: session.user.id, role: 'foreman' },
+      company: other.admin.company,
+      invitations: [],
+    });
+    await expect(other.office.leaveCompany()).rejects.toMatchObject(refusal(409, 'last_admin'));
+    expect((await driver.leaveCompany()).company).toBeNull();
+    await expect(driver.getRegisters()).rejects.toMatchObject(refusal(403, 'no_company'));
+  });
+
   it('stores a resent write once', async () => {
     const writes = [write('shift', shift), write('load', load)];
     const results = await driver.sync(writes);
