@@ -3,6 +3,7 @@ export * from './hours';
 export * from './stretches';
 export * from './limits';
 export * from './quantity';
+export * from './reports';
 export * from './schemas/accounts';
 export * from './schemas/errors';
 export * from './schemas/paging';

@@ -1,3 +1,4 @@
+import type { Worked } from './hours';
 import { fromThousandths, toThousandths } from './quantity';
 import type { Load } from './schemas/records';
 import type { Total } from './schemas/reports';
@@ -33,6 +34,11 @@ export function totalsByUnit(amounts: Iterable<Amount>): Total[] {
     .map(({ total }) => total)
     .sort((a, b) => UNITS.indexOf(a.unit) - UNITS.indexOf(b.unit));
 }
+
+export const addWorked = (parts: readonly Worked[]): Worked => ({
+  hours: parts.reduce((sum, { hours }) => sum + hours, 0),
+  minutes: parts.reduce((sum, { minutes }) => sum + minutes, 0),
+});
 
 export type MaterialTotal = Total & Pick<Load, 'materialId' | 'direction'>;
 

@@ -19,7 +19,7 @@ type RecordsPage = Omit<ChangesPage, 'changes'> & { records: object[] };
 
 const pageOf = (record: z.ZodType): z.ZodType => z.object({ records: z.array(record), ...feedPageEnd });
 const named = { displayName: z.string() };
-const feedRoute = { access: 'key', input: pageQuerySchema } as const;
+const feedRoute = { access: 'key', input: pageQuerySchema.strict() } as const;
 
 /** A key cannot read the team, so an entry carries its person's name. */
 function toExported({ entity, record }: Change, names: Map<string, string>): object {

@@ -1,5 +1,6 @@
 import {
   dayOf,
+  nameOrder,
   totalsByUnit,
   type DayRange,
   type Grouping,
@@ -9,22 +10,18 @@ import {
   type Records,
   type Total,
 } from '@earthworks/shared';
-import { max, min, sql, type SQL } from 'drizzle-orm';
+import { eq, max, min, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Member } from '../auth/caller';
-import { onlyRow, queryRow, type Database } from '../db/database';
-import { jsonRows, jsonValues } from '../db/json-rows';
-import { RECORD_JSON } from '../db/record-tables';
+import { onlyRow, type Database } from '../db/database';
 import { loads } from '../db/schema';
 import { matching } from './entry-filter';
 import { groupBy } from './group-by';
-import { compareNames, readNames } from './names';
+import { readNames } from './names';
 import { periodsOf } from './periods';
-import { cutPage, pageRows } from './search-page';
+import { searchPage } from './search-page';
 
 export type LoadSearch = z.output<typeof loadsQuerySchema>;
-
-type Sum<Key> = Total & { key: Key };
 
 const GROUP_KEYS: Record<Exclude<Grouping, 'day'>, SQL> = {
   site: sql`site_id`,
@@ -33,42 +30,36 @@ const GROUP_KEYS: Record<Exclude<Grouping, 'day'>, SQL> = {
   material: sql`material_id`,
 };
 
-/** One statement, so that the page and its totals are of the same moment. */
 async function readPage<Key>(
   db: Database,
   member: Member,
   query: LoadSearch,
   key: SQL,
-): Promise<{ page: Omit<LoadsPage, 'groups'>; groups: [Key, Sum<Key>[]][] }> {
-  const where = matching('load', member, query);
-  const { found, sums } = await queryRow<{ found: Records['load'][]; sums: Sum<Key>[] }>(
-    db,
-    sql`select
-      ${jsonValues(sql`select ${RECORD_JSON.load} from ${pageRows('load', where, query)}`)} as found,
-      ${jsonRows(sql`select ${key} as key, unit, sum(quantity) as quantity, count(*) as count
-        from ${loads} where ${where} group by 1, 2`)} as sums`,
-  );
-  const { page, ...end } = cutPage('load', found, query);
+): Promise<{ page: Omit<LoadsPage, 'groups'>; groups: [Key, Total[]][] }> {
+  const { rows, sums, end } = await searchPage<Records['load'], Total & { key: Key }>(db, {
+    ...query,
+    matches: matching('load', member, query),
+    sums: (where) => sql`select ${key} as key, unit, sum(quantity) as quantity, count(*) as count
+        from ${loads} where ${where} group by 1, 2`,
+  });
   const zero = { unit: member.company.defaultUnit, quantity: 0, count: 0 };
   return {
-    page: { loads: page, totals: sums.length > 0 ? totalsByUnit(sums) : [zero], ...end },
+    page: { loads: rows, totals: sums.length > 0 ? totalsByUnit(sums) : [zero], ...end },
     groups: [...groupBy(sums, (sum) => sum.key)],
   };
 }
 
-/** The query's days, with a missing end taken from the loads that match. */
-async function daysCovered(db: Database, member: Member, query: LoadSearch): Promise<DayRange> {
-  const { from, to } = query;
+/** The query's days, with a missing end taken from the company's loads. */
+async function daysCovered(db: Database, { company }: Member, { from, to }: LoadSearch): Promise<DayRange> {
   if (from && to) return { from, to };
   const { first, last } = onlyRow(
     await db
       .select({ first: min(loads.at), last: max(loads.at) })
       .from(loads)
-      .where(matching('load', member, query)),
+      .where(eq(loads.companyId, company.id)),
   );
-  const dayAt = (time: string | null): string =>
-    time ? dayOf(time, member.company.timeZone) : (from ?? to ?? dayOf(Date.now(), member.company.timeZone));
-  return { from: dayAt(first), to: dayAt(last) };
+  const dayAt = (time: string | null): string => dayOf(time ?? Date.now(), company.timeZone);
+  return { from: from ?? dayAt(first), to: to ?? dayAt(last) };
 }
 
 async function searchByDay(db: Database, member: Member, query: LoadSearch): Promise<LoadsPage> {
@@ -81,8 +72,8 @@ async function searchByDay(db: Database, member: Member, query: LoadSearch): Pro
     days.numberOf(loads.at),
   );
   const toGroup = ([number, sums]: [number, Total[]]): LoadGroup => {
-    const day = days.labelOf(number);
-    return { key: day, label: day, totals: totalsByUnit(sums) };
+    const { period } = days.numbered(number);
+    return { key: period, label: period, totals: totalsByUnit(sums) };
   };
   return { ...page, groups: groups.sort(([a], [b]) => b - a).map(toGroup) };
 }
@@ -93,7 +84,8 @@ export async function searchLoads(db: Database, member: Member, query: LoadSearc
   if (!grouping) return { ...(await readPage(db, member, query, sql`null::int`)).page, groups: [] };
 
   const { page, groups } = await readPage<string>(db, member, query, GROUP_KEYS[grouping]);
-  const nameOf = (await readNames(db, member.company.id))[grouping];
-  const named = groups.map(([key, sums]) => ({ key, label: nameOf(key), totals: totalsByUnit(sums) }));
-  return { ...page, groups: named.sort((a, b) => compareNames(a.label, b.label)) };
+  const labelOf = (await readNames(db, member.company.id))[grouping];
+  const order = nameOrder(query.lang);
+  const named = groups.map(([key, sums]) => ({ key, label: labelOf(key), totals: totalsByUnit(sums) }));
+  return { ...page, groups: named.sort((a, b) => order(a.label, b.label) || order(a.key, b.key)) };
 }

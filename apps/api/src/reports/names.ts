@@ -1,29 +1,42 @@
-import { readDisplayNames } from '../company/display-names';
+import { personLabels, siteLabels } from '@earthworks/shared';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { users } from '../db/schema';
 import { readRegisters } from '../sync/registers';
 
-export type Names = Record<'site' | 'person' | 'vehicle' | 'material', (id: string) => string> & {
+type LookUp = (id: string) => string;
+
+/** `site` and `person` tell namesakes apart. `siteName` and `displayName` are the bare names. */
+export type Names = Record<
+  'site' | 'siteName' | 'person' | 'displayName' | 'vehicle' | 'material',
+  LookUp
+> & {
   customer(siteId: string): string | null;
 };
 
-function lookUp<T extends { id: string }>(records: T[], name: (record: T) => string): (id: string) => string {
-  const names = new Map(records.map((record) => [record.id, name(record)]));
-  return (id) => names.get(id) ?? '';
-}
+const lookUpIn =
+  (names: Map<string, string>): LookUp =>
+  (id) =>
+    names.get(id) ?? '';
 
-/** Read after the records that they label, they hold every name, since no register entry is ever removed. */
+const lookUp = <T extends { id: string }>(records: T[], name: (record: T) => string): LookUp =>
+  lookUpIn(new Map(records.map((record) => [record.id, name(record)])));
+
+/** Read after the entries that they label, they hold every name, since no item or past member is ever removed. */
 export async function readNames(db: Database, companyId: string): Promise<Names> {
   const { sites, vehicles, materials } = await readRegisters(db, companyId);
-  const people = await readDisplayNames(db, companyId);
+  const people = await db
+    .select({ id: users.id, displayName: users.displayName, email: users.email })
+    .from(users)
+    .where(eq(users.companyId, companyId));
   const customer = lookUp(sites, ({ customerName }) => customerName ?? '');
   return {
-    site: lookUp(sites, ({ name }) => name),
+    site: lookUpIn(siteLabels(sites)),
+    siteName: lookUp(sites, ({ name }) => name),
     customer: (siteId) => customer(siteId) || null,
+    person: lookUpIn(personLabels(people)),
+    displayName: lookUp(people, ({ displayName }) => displayName),
     vehicle: lookUp(vehicles, ({ registration }) => registration),
     material: lookUp(materials, ({ name }) => name),
-    person: (id) => people.get(id) ?? '',
   };
 }
-
-const collator = new Intl.Collator('en', { numeric: true });
-export const compareNames = (a: string, b: string): number => collator.compare(a, b);

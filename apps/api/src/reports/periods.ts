@@ -1,25 +1,30 @@
 import { eachDay, isoWeekOf, startOfDay, type DayRange, type Period } from '@earthworks/shared';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+/** The days that a period has in the range, under a name such as 2026-03-16, 2026-W12 or 2026-03-01/2026-03-31. */
+export type NamedPeriod = DayRange & { period: string };
+
 export interface Periods {
   /** Numbers the period that a time lies in. Later periods get higher numbers. */
   numberOf(time: SQLWrapper): SQL;
-  /** Such as 2026-03-16 or 2026-W12. */
-  labelOf(number: number): string;
+  numbered(number: number): NamedPeriod;
 }
 
 /** The database is only told where each period starts, so its own zone rules never come into it. */
-export function periodsOf(range: DayRange, period: Period, zone: string): Periods {
-  const labels: string[] = [];
-  const starts: string[] = [];
-  for (const day of eachDay(range)) {
-    const label = period === 'week' ? isoWeekOf(day) : day;
-    if (label === labels.at(-1)) continue;
-    labels.push(label);
-    starts.push(startOfDay(day, zone));
+export function periodsOf({ from, to }: DayRange, length: Period, zone: string): Periods {
+  const whole = { period: `${from}/${to}`, from, to };
+  if (length === 'range') return { numberOf: () => sql`1`, numbered: () => whole };
+
+  const periods: NamedPeriod[] = [];
+  for (const day of eachDay(whole)) {
+    const period = length === 'week' ? isoWeekOf(day) : day;
+    const last = periods.at(-1);
+    if (last?.period === period) last.to = day;
+    else periods.push({ period, from: day, to: day });
   }
+  const starts = periods.map((period) => startOfDay(period.from, zone));
   return {
     numberOf: (time) => sql`width_bucket(${time}, ${sql.param(starts)}::timestamptz[])`,
-    labelOf: (number) => labels[number - 1] ?? '',
+    numbered: (number) => periods[number - 1] ?? whole,
   };
 }

@@ -19,13 +19,15 @@ import { Caller, type Member } from '../auth/caller';
 import { DATABASE, type Database } from '../db/database';
 import { Input, PathId, Route } from '../http/route';
 import { LOG, stackOf, type Log } from '../log';
-import { csvReply } from './csv/csv-file';
-import { loadsTable } from './csv/loads-table';
-import { summaryTable } from './csv/summary-table';
+import { csvReply, type CsvFile } from './csv/csv-file';
+import { groupsFile, loadsFile } from './csv/loads-file';
+import { shiftsFile } from './csv/shifts-file';
+import { summaryFile } from './csv/summary-file';
 import { readEntry } from './entry-filter';
 import { searchLoads, type LoadSearch } from './load-search';
 import { searchShifts, type ShiftSearch } from './shift-search';
-import { summarise, type SummaryRequest } from './summary';
+import { summarise } from './summary';
+import type { SummaryRequest } from './summary-sums';
 
 @Controller()
 export class ReportsController {
@@ -47,9 +49,10 @@ export class ReportsController {
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<LoadsPage | Readable> {
     if (query.format === 'json') return searchLoads(this.db, member, query);
-    return csvReply(reply, loadsTable(this.db, member, query), query.lang).on('error', (error) =>
-      this.log.error(stackOf(error)),
-    );
+    const grouping = query.totals && query.groupBy;
+    if (!grouping) return this.send(reply, loadsFile(this.db, member, query));
+    const { groups } = await searchLoads(this.db, member, { ...query, limit: 1 });
+    return this.send(reply, groupsFile(groups, grouping, query));
   }
 
   @Route('GET /loads/:id', { summary: 'One load', access: 'worker', reply: loadReplySchema })
@@ -58,13 +61,19 @@ export class ReportsController {
   }
 
   @Route('GET /shifts', {
-    summary: 'Search shifts, with their hours. A worker gets their own',
+    summary: 'Search shifts, with totals over every match. A worker gets their own',
     access: 'worker',
     input: shiftsQuerySchema,
     reply: shiftsPageSchema,
+    csv: true,
   })
-  searchShifts(@Caller() member: Member, @Input() query: ShiftSearch): Promise<ShiftsPage> {
-    return searchShifts(this.db, member, query);
+  async searchShifts(
+    @Caller() member: Member,
+    @Input() query: ShiftSearch,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<ShiftsPage | Readable> {
+    if (query.format === 'json') return searchShifts(this.db, member, query);
+    return this.send(reply, shiftsFile(this.db, member, query));
   }
 
   @Route('GET /shifts/:id', { summary: 'One shift', access: 'worker', reply: shiftReplySchema })
@@ -73,7 +82,7 @@ export class ReportsController {
   }
 
   @Route('GET /summary', {
-    summary: 'Hours per worker, or contract work per site, by day or ISO week',
+    summary: 'Hours per worker, or contract work per site, by day, ISO week or the whole range',
     access: 'foreman',
     input: summaryQuerySchema,
     reply: summarySchema,
@@ -85,6 +94,10 @@ export class ReportsController {
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<Summary | Readable> {
     const summary = await summarise(this.db, member, query);
-    return query.format === 'json' ? summary : csvReply(reply, summaryTable(summary, query), query.lang);
+    return query.format === 'json' ? summary : this.send(reply, summaryFile(summary, query));
+  }
+
+  private send(reply: FastifyReply, file: CsvFile): Readable {
+    return csvReply(reply, file).on('error', (error) => this.log.error(stackOf(error)));
   }
 }

@@ -1,113 +1,75 @@
 import {
+  nameOrder,
+  addWorked,
+  totalsByMaterial,
   totalsByUnit,
   UNITS,
   type ContractRow,
-  type HoursRow,
-  type MaterialTotal,
   type Summary,
-  type summaryQuerySchema,
-  type Worked,
 } from '@earthworks/shared';
-import { sql } from 'drizzle-orm';
-import type { z } from 'zod';
 import type { Member } from '../auth/caller';
-import { queryRow, type Database } from '../db/database';
-import { jsonRows } from '../db/json-rows';
-import { loads, shifts } from '../db/schema';
-import { matching } from './entry-filter';
+import type { Database } from '../db/database';
+import { letRequestsIn } from '../db/take-turns';
 import { groupBy } from './group-by';
-import { compareNames, readNames, type Names } from './names';
-import { periodsOf, type Periods } from './periods';
-import { IS_OVERLAPPING } from './shift-search';
+import { readNames, type Names } from './names';
+import { periodsOf } from './periods';
+import { readSums, type Cell, type SummaryRequest } from './summary-sums';
 
-export type SummaryRequest = z.output<typeof summaryQuerySchema>;
+type Order = ReturnType<typeof nameOrder>;
 
-/** A row of the summary: a numbered period, and a person or a site. */
-interface Cell {
-  period: number;
-  id: string;
-}
+const ROWS_BETWEEN_PAUSES = 1000;
 
-interface Sums extends Omit<Summary, 'rows'> {
-  worked: (Cell & Worked)[];
-  hauled: (Cell & MaterialTotal)[];
-}
-
-/** One statement, so that hours, loads and counts are of the same moment. */
-function readSums(db: Database, member: Member, query: SummaryRequest, periods: Periods): Promise<Sums> {
-  const isContract = query.mode === 'contract';
-  const shiftsInRange = sql`${shifts} where ${matching('shift', member, query)}`;
-  const worked = sql`
-    select ${periods.numberOf(shifts.startAt)} as period, ${isContract ? shifts.siteId : shifts.userId} as id,
-      sum(hours) as hours, sum(minutes) as minutes
-    from ${shiftsInRange} and state = 'closed' group by 1, 2`;
-  const hauled = sql`
-    select ${periods.numberOf(loads.at)} as period, site_id as id, material_id as "materialId", direction, unit,
-      sum(quantity) as quantity, count(*) as count
-    from ${loads} where ${matching('load', member, query)} group by 1, 2, 3, 4, 5`;
-  return queryRow(
-    db,
-    sql`select ${jsonRows(worked)} as worked, ${isContract ? jsonRows(hauled) : sql`'[]'::json`} as hauled,
-      count(*) filter (where state = 'open')::int as "openShifts",
-      count(*) filter (where ${IS_OVERLAPPING})::int as "overlappingShifts"
-    from ${shiftsInRange}`,
-  );
-}
-
-const byPeriodAnd =
-  (nameOf: (id: string) => string) =>
-  (a: Cell, b: Cell): number =>
-    a.period - b.period || compareNames(nameOf(a.id), nameOf(b.id)) || a.id.localeCompare(b.id);
-
-function hoursRows({ worked }: Sums, periods: Periods, names: Names): HoursRow[] {
-  return worked.sort(byPeriodAnd(names.person)).map(({ period, id, hours, minutes }) => ({
-    period: periods.labelOf(period),
-    userId: id,
-    displayName: names.person(id),
-    hours,
-    minutes,
-  }));
-}
-
-function materialLines(hauled: Sums['hauled'], names: Names): ContractRow['materials'] {
-  return hauled
-    .map(({ materialId, direction, unit, quantity, count }) => {
-      return { materialId, materialName: names.material(materialId), direction, unit, quantity, count };
-    })
+/** Hours with no vehicle come last. */
+function vehicleLines({ worked }: Cell, names: Names, order: Order): ContractRow['vehicles'] {
+  return [...groupBy(worked, ({ vehicleId }) => vehicleId)]
+    .map(([vehicleId, sums]) => ({
+      vehicleId,
+      registration: vehicleId && names.vehicle(vehicleId),
+      ...addWorked(sums),
+    }))
     .sort(
       (a, b) =>
-        compareNames(a.materialName, b.materialName) ||
-        a.direction.localeCompare(b.direction) ||
+        Number(!a.vehicleId) - Number(!b.vehicleId) || order(a.registration ?? '', b.registration ?? ''),
+    );
+}
+
+function materialLines({ hauled }: Cell, names: Names, order: Order): ContractRow['materials'] {
+  return totalsByMaterial(hauled)
+    .map((total) => ({ ...total, materialName: names.material(total.materialId) }))
+    .sort(
+      (a, b) =>
+        order(a.materialName, b.materialName) ||
+        order(a.direction, b.direction) ||
         UNITS.indexOf(a.unit) - UNITS.indexOf(b.unit),
     );
 }
 
-function contractRows({ worked, hauled }: Sums, periods: Periods, names: Names): ContractRow[] {
-  const order = byPeriodAnd(names.site);
-  const cells = groupBy([...worked, ...hauled], ({ period, id }) => `${period} ${id}`);
-  return [...cells.values()]
-    .sort(([a], [b]) => order(a, b))
-    .map((sums) => {
-      const [{ period, id }] = sums;
-      const time = sums.find((sum) => 'hours' in sum);
-      const amounts = sums.filter((sum) => 'unit' in sum);
-      return {
-        period: periods.labelOf(period),
-        siteId: id,
-        siteName: names.site(id),
-        customerName: names.customer(id),
-        hours: time?.hours ?? 0,
-        minutes: time?.minutes ?? 0,
-        totals: totalsByUnit(amounts),
-        materials: materialLines(amounts, names),
-      };
-    });
-}
-
 export async function summarise(db: Database, member: Member, query: SummaryRequest): Promise<Summary> {
   const periods = periodsOf(query, query.period, member.company.timeZone);
-  const sums = await readSums(db, member, query, periods);
+  const { cells, ...warnings } = await readSums(db, member, query, periods);
   const names = await readNames(db, member.company.id);
-  const rows = (query.mode === 'contract' ? contractRows : hoursRows)(sums, periods, names);
-  return { rows, openShifts: sums.openShifts, overlappingShifts: sums.overlappingShifts };
+  const order = nameOrder(query.lang);
+  const labelOf = query.mode === 'contract' ? names.site : names.person;
+  cells.sort((a, b) => a.period - b.period || order(labelOf(a.id), labelOf(b.id)) || order(a.id, b.id));
+
+  function toRow(cell: Cell): Summary['rows'][number] {
+    const { id } = cell;
+    const common = { ...periods.numbered(cell.period), label: labelOf(id), ...addWorked(cell.worked) };
+    if (query.mode === 'hours') return { ...common, userId: id, displayName: names.displayName(id) };
+    return {
+      ...common,
+      siteId: id,
+      siteName: names.siteName(id),
+      customerName: names.customer(id),
+      totals: totalsByUnit(cell.hauled),
+      vehicles: vehicleLines(cell, names, order),
+      materials: materialLines(cell, names, order),
+    };
+  }
+
+  const rows: Summary['rows'] = [];
+  for (const cell of cells) {
+    if (rows.push(toRow(cell)) % ROWS_BETWEEN_PAUSES === 0) await letRequestsIn();
+  }
+  return { rows, ...warnings };
 }

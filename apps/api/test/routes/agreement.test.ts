@@ -1,20 +1,22 @@
 import {
   addDays,
   addMinutes,
+  addWorked,
+  countHours,
   dayOf,
   DIRECTIONS,
   GROUPINGS,
   isoWeekOf,
+  overlaps,
   PERIODS,
   totalsByMaterial,
   totalsByUnit,
   UNITS,
-  workedTime,
   type ContractRow,
   type HoursRow,
   type Load,
   type LoadGroup,
-  type ShiftTimes,
+  type Shift,
 } from '@earthworks/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -37,6 +39,8 @@ const loadPlan = fc.record({
   site: either,
   vehicle: either,
   material: either,
+  otherSite: fc.constantFrom(0, 1, 2),
+  ticket: fc.constantFrom(null, 'T-1', 'T-2'),
   deleted: rarely,
 });
 const shiftPlan = fc.record({
@@ -44,6 +48,7 @@ const shiftPlan = fc.record({
   minutes: fc.integer({ min: 61, max: 960 }),
   breakMinutes: fc.nat(60),
   person: either,
+  vehicle: fc.constantFrom(0, 1, 2),
   site: either,
   deleted: rarely,
   loads: fc.array(loadPlan, { maxLength: 8 }),
@@ -61,31 +66,50 @@ const plan = fc.record({
   scene,
   before: fc.nat(4),
   after: fc.nat(4),
+  chosen: fc.subarray(
+    [
+      'siteId',
+      'userId',
+      'customer',
+      'vehicleId',
+      'materialId',
+      'otherSiteId',
+      'direction',
+      'unit',
+      'text',
+      'mark',
+    ],
+    { maxLength: 3 },
+  ),
   shifts: fc.array(shiftPlan, { minLength: 8, maxLength: 20 }),
 });
 
-async function enter({
-  scene: [zone, day],
-  shifts: plans,
-}: typeof plan extends fc.Arbitrary<infer T> ? T : never) {
+type Plan = typeof plan extends fc.Arbitrary<infer T> ? T : never;
+
+async function enter({ scene: [zone, day], shifts: plans }: Plan) {
   const { admin, shift, load, ...first } = await createCompany(server, zone);
   const people = [admin, (await admin.post('/team', { email: uniqueEmail('driver'), role: 'worker' })).user];
-  const sites = [first.site, newRecord({ name: 'Pit' })];
+  const sites = [first.site, newRecord({ name: 'Pit', customerName: 'Acme' })];
   const vehicles = [first.vehicle, newRecord({ registration: 'XYZ-9', type: 'truck' })];
   const materials = [first.material, newRecord({ name: 'Clay', defaultUnit: 'm3' })];
-  const writes = [write('site', sites[1]!), write('vehicle', vehicles[1]!), write('material', materials[1]!)];
 
-  const shifts = [];
+  const shifts: Shift[] = [];
   const loads: Load[] = [];
-  for (const { hour, minutes, breakMinutes, person, site, deleted, loads: loadPlans } of plans) {
+  for (const { hour, minutes, person, site, vehicle, loads: loadPlans, ...fields } of plans) {
     const startAt = addMinutes(`${day}T00:00:00Z`, hour * 60);
-    const times: ShiftTimes = { startAt, endAt: addMinutes(startAt, minutes), breakMinutes };
-    const made = shift(people[person], { ...times, siteId: sites[site]!.id, deleted });
-    shifts.push({ ...made, ...times, deleted });
-    for (const { minute, thousandths, site: at, vehicle, material, ...rest } of loadPlans) {
+    const made = shift(people[person], {
+      ...fields,
+      startAt,
+      endAt: addMinutes(startAt, minutes),
+      siteId: sites[site]!.id,
+      vehicleId: vehicles[vehicle]?.id ?? null,
+    });
+    shifts.push(made as Shift);
+    for (const { minute, thousandths, site: at, otherSite, vehicle: truck, material, ...rest } of loadPlans) {
       const ids = {
         siteId: sites[at]!.id,
-        vehicleId: vehicles[vehicle]!.id,
+        otherSiteId: otherSite === at ? null : sites[otherSite]?.id,
+        vehicleId: vehicles[truck]!.id,
         materialId: materials[material]!.id,
       };
       loads.push(
@@ -99,20 +123,46 @@ async function enter({
     }
   }
   await admin.save([
-    ...writes,
+    write('site', sites[1]!),
+    write('vehicle', vehicles[1]!),
+    write('material', materials[1]!),
     ...shifts.map((each) => write('shift', each)),
     ...loads.map((each) => write('load', each)),
   ]);
+
+  // Each entry gets a field for every filter, so that matching is plain equality.
+  const customerOf = (siteId: string) => sites.find(({ id }) => id === siteId)!.customerName;
   return {
     admin,
-    shifts,
-    loads,
-    filters: {
+    loads: loads.map((each) => ({
+      ...each,
+      day: dayOf(each.at, zone),
+      customer: customerOf(each.siteId),
+      text: each.ticket,
+    })),
+    shifts: shifts.map((each) => {
+      const own = shifts.filter(({ userId }) => userId === each.userId);
+      const mark = own.some((other) => overlaps(each, other)) && 'overlapping';
+      return {
+        ...each,
+        ...countHours(own).get(each.id)!,
+        day: dayOf(each.startAt, zone),
+        customer: customerOf(each.siteId),
+        mark,
+      };
+    }),
+    values: {
       siteId: first.site.id,
       userId: admin.id,
+      customer: 'Acme',
       vehicleId: first.vehicle.id,
       materialId: first.material.id,
-    },
+      otherSiteId: first.site.id,
+      direction: 'out',
+      unit: 't',
+      text: 'T-1',
+      mark: 'overlapping',
+    } as Record<string, string>,
   };
 }
 
@@ -121,102 +171,127 @@ function tally<T, R>(items: T[], keyOf: (item: T) => string, add: (group: T[]) =
     [...new Set(items.map(keyOf))].map((key) => [key, add(items.filter((item) => keyOf(item) === key))]),
   );
 }
-const addTime = (parts: { hours: number; minutes: number }[]) =>
-  parts.reduce((sum, { hours, minutes }) => ({ hours: sum.hours + hours, minutes: sum.minutes + minutes }), {
-    hours: 0,
-    minutes: 0,
-  });
-const timeOnLine = (line: Record<string, string>) => ({
-  hours: Number(line.Hours),
-  minutes: Number(line.Minutes),
-});
+type Lines = Record<string, string>[];
+const timeIn = (lines: Lines) =>
+  addWorked(lines.map((line) => ({ hours: Number(line.Hours), minutes: Number(line.Minutes) })));
+const amountsIn = (lines: Lines) => totalsByUnit(lines.filter((line) => line.Unit).map(amountOf));
 
-it('gives the phone’s figures in search, every grouping, billing and the CSV', async () => {
-  const property = fc.asyncProperty(plan, async (planned) => {
-    const { admin, filters, ...entered } = await enter(planned);
-    const [zone, centre] = planned.scene;
-    const [from, to] = [addDays(centre, -planned.before), addDays(centre, planned.after)];
-    const range = `from=${from}&to=${to}`;
-    const counts = (time: string, deleted: boolean) =>
-      !deleted && dayOf(time, zone) >= from && dayOf(time, zone) <= to;
-    const loads = entered.loads.filter(({ at, deleted }) => counts(at, deleted));
-    const shifts = entered.shifts.filter(({ startAt, deleted }) => counts(startAt, deleted));
-    const totalsOf = (some: Load[]) =>
-      some.length > 0 ? totalsByUnit(some) : [{ unit: 't', quantity: 0, count: 0 }];
-
-    expect(idsOf((await admin.readAll(`/loads?${range}&limit=17`)).items).sort()).toEqual(
-      idsOf(loads).sort(),
+/** The entered company, and for a route that takes some filters, its query and the entries that it should find. */
+async function prepare(planned: Plan) {
+  const { admin, values, ...entered } = await enter(planned);
+  const [from, to] = [addDays(planned.scene[1], -planned.before), addDays(planned.scene[1], planned.after)];
+  function search(path: string, ...extraFilters: string[]) {
+    const filters = planned.chosen.filter((name) =>
+      ['siteId', 'userId', 'customer', ...extraFilters].includes(name),
     );
-    for (const [field, id] of Object.entries(filters)) {
-      const matches = loads.filter((each) => each[field as keyof Load] === id);
-      expect((await admin.get(`/loads?${range}&${field}=${id}`)).totals).toEqual(totalsOf(matches));
-    }
-    for (const grouping of GROUPINGS) {
-      const keyOf = ({ siteId, userId, vehicleId, materialId, at }: Load) =>
-        ({ site: siteId, person: userId, vehicle: vehicleId, material: materialId, day: dayOf(at, zone) })[
-          grouping
-        ];
-      const { totals, groups } = await admin.get(`/loads?${range}&groupBy=${grouping}`);
-      expect(totals).toEqual(totalsOf(loads));
-      expect(Object.fromEntries(groups.map((group: LoadGroup) => [group.key, group.totals]))).toEqual(
-        tally(loads, keyOf, totalsByUnit),
-      );
-    }
-    const lines = parseCsv(await admin.get(`/loads?${range}&format=csv`));
+    const matches = (entry: { deleted: boolean; day: string } & Record<string, unknown>) =>
+      !entry.deleted &&
+      entry.day >= from &&
+      entry.day <= to &&
+      filters.every((name) => entry[name] === values[name]);
+    const url = `${path}?from=${from}&to=${to}${filters.map((name) => `&${name}=${values[name]}`).join('')}`;
+    return {
+      loads: entered.loads.filter(matches),
+      shifts: entered.shifts.filter(matches),
+      json: (more = '') => admin.get(url + more),
+      csv: async (more = '') => parseCsv(await admin.get(`${url}${more}&format=csv`)),
+      ids: async () => idsOf((await admin.readAll(`${url}&limit=7`)).items).sort(),
+    };
+  }
+  return { search, whole: `${from}/${to}` };
+}
+type Company = Awaited<ReturnType<typeof prepare>>;
+
+async function checkLoads({ search }: Company) {
+  const { loads, json, csv, ids } = search(
+    '/loads',
+    'vehicleId',
+    'materialId',
+    'otherSiteId',
+    'direction',
+    'unit',
+    'text',
+  );
+  expect(await ids()).toEqual(idsOf(loads).sort());
+  expect(tally(await csv(), (line) => line.Date!, amountsIn)).toEqual(
+    tally(loads, ({ day }) => day, totalsByUnit),
+  );
+
+  const fields = {
+    site: 'siteId',
+    person: 'userId',
+    vehicle: 'vehicleId',
+    material: 'materialId',
+    day: 'day',
+  } as const;
+  for (const grouping of GROUPINGS) {
+    const { totals, groups } = await json(`&groupBy=${grouping}`);
+    const totalsBy = (field: 'key' | 'label') =>
+      Object.fromEntries(groups.map((group: LoadGroup) => [group[field], group.totals]));
+    expect(totals).toEqual(loads.length > 0 ? totalsByUnit(loads) : [{ unit: 't', quantity: 0, count: 0 }]);
+    expect(totalsBy('key')).toEqual(tally(loads, (each) => each[fields[grouping]], totalsByUnit));
+    const lines = await csv(`&groupBy=${grouping}&totals=1`);
+    expect(tally(lines, (line) => Object.values(line)[0]!, amountsIn)).toEqual(totalsBy('label'));
+  }
+}
+
+async function checkShifts({ search }: Company) {
+  const { shifts, json, csv, ids } = search('/shifts', 'vehicleId', 'mark');
+  expect(await ids()).toEqual(idsOf(shifts).sort());
+  expect((await json('&limit=1')).totals).toEqual({ ...addWorked(shifts), count: shifts.length });
+  expect(tally(await csv(), (line) => line['Shift id']!, timeIn)).toEqual(
+    tally(shifts, ({ id }) => id, addWorked),
+  );
+}
+
+/** Days, weeks and the whole range are each held to the same entries, so they add up to one another. */
+async function checkBilling({ search, whole }: Company) {
+  const { loads, shifts, json, csv } = search('/summary');
+  for (const period of PERIODS) {
+    const periodOf = ({ day }: { day: string }) => ({ day, week: isoWeekOf(day), range: whole })[period];
+    const [byWorker, bySite] = [`&period=${period}`, `&period=${period}&mode=contract`];
+
+    const { rows: hours, overlappingShifts } = await json(byWorker);
+    expect(overlappingShifts).toBe(shifts.filter(({ mark }) => mark).length);
+    expect(tally(hours as HoursRow[], (row) => `${row.period} ${row.userId}`, addWorked)).toEqual(
+      tally(shifts, (each) => `${periodOf(each)} ${each.userId}`, addWorked),
+    );
+
+    const contract: ContractRow[] = (await json(bySite)).rows;
+    for (const row of contract)
+      expect(row).toMatchObject({ ...addWorked(row.vehicles), totals: totalsByUnit(row.materials) });
+    const vehicles = contract.flatMap((row) => row.vehicles.map((line) => ({ ...row, ...line })));
+    expect(tally(vehicles, (line) => `${line.period} ${line.siteId} ${line.vehicleId}`, addWorked)).toEqual(
+      tally(shifts, (each) => `${periodOf(each)} ${each.siteId} ${each.vehicleId}`, addWorked),
+    );
+    const hauled = contract.filter(({ totals }) => totals.length > 0);
     expect(
       tally(
-        lines,
-        (line) => line.Date!,
-        (some) => totalsByUnit(some.map(amountOf)),
+        hauled,
+        (row) => `${row.period} ${row.siteId}`,
+        (rows) => new Set(rows.flatMap((row) => row.materials).map(({ materialName, ...line }) => line)),
       ),
-    ).toEqual(tally(loads, ({ at }) => dayOf(at, zone), totalsByUnit));
+    ).toEqual(
+      tally(
+        loads,
+        (each) => `${periodOf(each)} ${each.siteId}`,
+        (some) => new Set(totalsByMaterial(some)),
+      ),
+    );
 
-    for (const period of PERIODS) {
-      const periodOf = (time: string) =>
-        period === 'week' ? isoWeekOf(dayOf(time, zone)) : dayOf(time, zone);
-      const workedBy = (field: 'userId' | 'siteId') =>
-        tally(
-          shifts,
-          (each) => `${periodOf(each.startAt)} ${each[field]}`,
-          (some) => addTime(some.map(workedTime)),
-        );
-      const summary = (mode: string, format = 'json') =>
-        admin.get(`/summary?${range}&period=${period}&mode=${mode}&format=${format}`);
+    const contractLines = await csv(bySite);
+    expect(amountsIn(contractLines)).toEqual(totalsByUnit(loads));
+    expect(timeIn(contractLines)).toEqual(addWorked(shifts));
+    expect(timeIn(await csv(byWorker))).toEqual(addWorked(shifts));
+  }
+}
 
-      const hours: HoursRow[] = (await summary('hours')).rows;
-      expect(tally(hours, (row) => `${row.period} ${row.userId}`, addTime)).toEqual(workedBy('userId'));
-
-      const contract: ContractRow[] = (await summary('contract')).rows;
-      const cellOf = (row: ContractRow) => `${row.period} ${row.siteId}`;
-      expect(
-        tally(
-          contract.filter(({ minutes }) => minutes > 0),
-          cellOf,
-          addTime,
-        ),
-      ).toEqual(workedBy('siteId'));
-      const hauled = contract.filter(({ totals }) => totals.length > 0);
-      expect(
-        tally(hauled, cellOf, ([row]) => [
-          row!.totals,
-          new Set(row!.materials.map(({ materialName, ...line }) => line)),
-        ]),
-      ).toEqual(
-        tally(
-          loads,
-          (each) => `${periodOf(each.at)} ${each.siteId}`,
-          (some) => [totalsByUnit(some), new Set(totalsByMaterial(some))],
-        ),
-      );
-
-      const contractLines = parseCsv(await summary('contract', 'csv'));
-      expect(totalsByUnit(contractLines.filter((line) => line.Unit).map(amountOf))).toEqual(
-        totalsByUnit(loads),
-      );
-      for (const billed of [contractLines, parseCsv(await summary('hours', 'csv'))]) {
-        expect(addTime(billed.map(timeOnLine))).toEqual(addTime(shifts.map(workedTime)));
-      }
-    }
+it('gives the entries’ own figures in every search, grouping, summary and CSV, whatever the filters', async () => {
+  const property = fc.asyncProperty(plan, async (planned) => {
+    const company = await prepare(planned);
+    await checkLoads(company);
+    await checkShifts(company);
+    await checkBilling(company);
   });
   await fc.assert(property, { seed: 20260316, numRuns: 25, endOnFailure: true });
 });

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@earthworks/shared';
 import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
-import { loadPages } from '../../src/reports/csv/load-pages';
+import { entryPages } from '../../src/reports/csv/entry-pages';
+import { matching } from '../../src/reports/entry-filter';
 import { ago, clientOf, createCompany, edited, idsOf, newRecord, times, write } from '../support/client';
 import { parseCsv } from '../support/csv';
 import { serveHere } from '../support/harness';
@@ -15,7 +16,13 @@ const day = shift(worker, {
   endAt: '2026-03-16T13:40:00Z',
   breakMinutes: 30,
 });
-const hauled = load(day, { at: '2026-03-16T08:38:00Z', unit: 'm3', direction: 'out', otherSiteId: tip.id });
+const hauled = load(day, {
+  at: '2026-03-16T08:38:00Z',
+  unit: 'm3',
+  direction: 'out',
+  otherSiteId: tip.id,
+  ticket: '0042',
+});
 await admin.save([write('site', tip), write('shift', day), write('load', hauled)]);
 
 const RANGE = 'format=csv&from=2026-03-16&to=2026-03-22';
@@ -25,8 +32,8 @@ it('writes loads with commas and a decimal point in English', async () => {
   const { body, headers } = await admin.request('GET', `/loads?${RANGE}`);
   expect(body).toBe(
     file(
-      'Date,Time,Site,Customer,Person,Vehicle,Material,Quantity,Unit,Direction,Other site,Note,Load id',
-      `2026-03-16,10:38,North Road Culvert,Road Authority,Driver 1,ABC-123,Crushed rock 0–32,18.5,m³,out,Jätemäki,,${hauled.id}`,
+      'Date,Time,Site,Customer,Person,Vehicle,Material,Quantity,Unit,Direction,Other site,Note,Load id,Ticket',
+      `2026-03-16,10:38,North Road Culvert,Road Authority,Driver 1,ABC-123,Crushed rock 0–32,18.5,m³,out,Jätemäki,,${hauled.id},'0042`,
     ),
   );
   expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
@@ -35,18 +42,38 @@ it('writes loads with commas and a decimal point in English', async () => {
 
 it('writes hours with semicolons and a decimal comma in Finnish', async () => {
   expect(await admin.get(`/summary?${RANGE}&period=week&lang=fi`)).toBe(
-    file('Viikko;Henkilö;Tunnit;Minuutit;Henkilön tunnus', `2026-W12;Driver 1;8,25;490;${worker.id}`),
+    file(
+      'Viikko;Henkilö;Tunnit;Minuutit;Henkilön tunnus;Alkaen;Päättyen',
+      `2026-W12;Driver 1;8,25;490;${worker.id};2026-03-16;2026-03-22`,
+    ),
   );
 });
 
 it('gives a site’s hours a line of their own', async () => {
   expect(await admin.get(`/summary?${RANGE}&mode=contract`)).toBe(
     file(
-      'Date,Site,Customer,Hours,Minutes,Material,Direction,Loads,Quantity,Unit',
-      '2026-03-16,North Road Culvert,Road Authority,8.25,490,,,,,',
-      '2026-03-16,North Road Culvert,Road Authority,,,Crushed rock 0–32,out,1,18.5,m³',
+      'Date,Site,Customer,Hours,Minutes,Material,Direction,Loads,Quantity,Unit,Vehicle',
+      '2026-03-16,North Road Culvert,Road Authority,8.25,490,,,,,,',
+      '2026-03-16,North Road Culvert,Road Authority,,,Crushed rock 0–32,out,1,18.5,m³,',
     ),
   );
+});
+
+it('writes a timesheet with the company’s clock times', async () => {
+  expect(await admin.get(`/shifts?${RANGE}`)).toBe(
+    file(
+      'Date,Person,Site,Customer,Vehicle,Start,End,Break,Minutes,Hours,Mark,Person id,Shift id',
+      `2026-03-16,Driver 1,North Road Culvert,Road Authority,,07:00,15:40,30,490,8.25,,${worker.id},${day.id}`,
+    ),
+  );
+});
+
+it('writes a grouping’s totals only when asked to', async () => {
+  expect(await admin.get(`/loads?${RANGE}&groupBy=vehicle&totals=1&lang=fi`)).toBe(
+    file('Ajoneuvo;Kuormia;Määrä;Yksikkö', 'ABC-123;1;18,5;m³'),
+  );
+  expect(await admin.get(`/loads?${RANGE}&groupBy=vehicle`)).toBe(await admin.get(`/loads?${RANGE}`));
+  expect(await admin.refusal('GET', `/loads?${RANGE}&totals=1`)).toBe('422 invalid');
 });
 
 it('gives a worker only their own loads', async () => {
@@ -79,10 +106,10 @@ it('exports each load once though times are corrected during the download', asyn
   const open = company.shift(company.admin);
   const loads = times(2500, (index) => company.load(open, { at: ago((5000 - index) * MINUTE_MS) }));
   await company.admin.save([write('shift', open), ...loads.map((each) => write('load', each))]);
-  const companyId = (await company.admin.get('/me')).company.id;
+  const everyLoad = matching('load', await company.admin.get('/me'), {});
 
   const exported: string[] = [];
-  for await (const { page } of loadPages(server.db, companyId, sql`company_id = ${companyId}`)) {
+  for await (const page of entryPages(server.db, everyLoad, {}, 'UTC')) {
     if (exported.length === 0) {
       await company.admin.save([
         write('load', edited(loads[0]!, { at: ago(0) })),

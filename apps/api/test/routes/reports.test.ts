@@ -28,6 +28,9 @@ describe('hours per worker', () => {
       rows: [
         {
           period: '2026-W12',
+          from: '2026-03-16',
+          to: '2026-03-22',
+          label: admin.user.displayName,
           userId: admin.id,
           displayName: admin.user.displayName,
           hours: 16.25,
@@ -86,6 +89,8 @@ describe('hours per worker', () => {
       openShifts: 2,
       overlappingShifts: 3,
     });
+    expect((await admin.get(`/shifts?${WEEK_12}&mark=overlapping`)).totals.count).toBe(3);
+    expect((await admin.get('/shifts?mark=open')).totals).toEqual({ hours: 0, minutes: 0, count: 2 });
     const { items } = await admin.readAll(`/shifts?${WEEK_12}&userId=${admin.id}&limit=2`);
     expect(items.map(({ hours, overlapping }) => [hours, overlapping])).toEqual([
       [null, true],
@@ -171,6 +176,10 @@ it('splits a site’s contract work by material, direction and unit', async () =
     expect.objectContaining({ siteName: 'A pit', customerName: null, hours: 0, minutes: 0 }),
     {
       period: '2026-03-16',
+      from: '2026-03-16',
+      to: '2026-03-16',
+      label: site.name,
+      vehicles: [{ vehicleId: null, registration: null, hours: 8, minutes: 480 }],
       siteId: site.id,
       siteName: site.name,
       customerName: site.customerName,

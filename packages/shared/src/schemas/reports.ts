@@ -1,11 +1,14 @@
 import { z } from 'zod';
-import { MAX_RANGE_YEARS } from '../limits';
+import { MAX_RANGE_YEARS, TEXT_LIMITS } from '../limits';
 import { pageQuerySchema, searchPageEnd } from './paging';
 import { pointSchema, recordSchemas } from './records';
-import { daySchema, directionSchema, idSchema, LANGUAGES, unitSchema } from './values';
+import { daySchema, directionSchema, idSchema, LANGUAGES, textSchema, unitSchema } from './values';
 
 export const GROUPINGS = ['site', 'person', 'vehicle', 'material', 'day'] as const;
-export const PERIODS = ['day', 'week'] as const;
+export const PERIODS = ['day', 'week', 'range'] as const;
+export const SHIFT_MARKS = ['open', 'overlapping'] as const;
+/** As a `vehicleId` filter, finds the shifts that have no vehicle. */
+export const NO_VEHICLE = 'none';
 export const SUMMARY_MODES = ['hours', 'contract'] as const;
 export type Grouping = (typeof GROUPINGS)[number];
 export type Period = (typeof PERIODS)[number];
@@ -30,30 +33,52 @@ function checkRange({ from, to }: { from?: string; to?: string }, context: z.Ref
 }
 
 const output = { format: z.enum(['json', 'csv']).default('json'), lang: z.enum(LANGUAGES).default('en') };
-const entryFilters = {
+
+export const reportFiltersSchema = z.object({
   from: daySchema.optional(),
   to: daySchema.optional(),
   siteId: idSchema.optional(),
   userId: idSchema.optional(),
-};
+  customer: textSchema(1, TEXT_LIMITS.customerName).optional(),
+});
+
+export const shiftFiltersSchema = reportFiltersSchema.extend({
+  vehicleId: z
+    .union([idSchema, z.literal(NO_VEHICLE)], { error: `must be a UUID or ${NO_VEHICLE}` })
+    .optional(),
+  mark: z.enum(SHIFT_MARKS).optional(),
+});
+
+export const loadFiltersSchema = reportFiltersSchema.extend({
+  vehicleId: idSchema.optional(),
+  materialId: idSchema.optional(),
+  otherSiteId: idSchema.optional(),
+  shiftId: idSchema.optional(),
+  direction: directionSchema.optional(),
+  unit: unitSchema.optional(),
+  text: textSchema(0, TEXT_LIMITS.note).optional(),
+});
 
 // Strict, because a filter that was silently ignored would give a wrong total.
-export const shiftsQuerySchema = pageQuerySchema.extend(entryFilters).strict().superRefine(checkRange);
+export const shiftsQuerySchema = pageQuerySchema
+  .extend({ ...shiftFiltersSchema.shape, ...output })
+  .strict()
+  .superRefine(checkRange);
 
 export const loadsQuerySchema = pageQuerySchema
   .extend({
-    ...entryFilters,
-    vehicleId: idSchema.optional(),
-    materialId: idSchema.optional(),
-    shiftId: idSchema.optional(),
+    ...loadFiltersSchema.shape,
     groupBy: z.enum(GROUPINGS).optional(),
+    totals: z.literal('1', { error: 'must be 1, or be left out' }).optional(),
     ...output,
   })
   .strict()
+  .refine(({ totals, groupBy }) => !totals || groupBy, { path: ['totals'], error: 'needs groupBy' })
   .superRefine(checkRange);
 
 export const summaryQuerySchema = z
   .strictObject({
+    ...reportFiltersSchema.shape,
     from: daySchema,
     to: daySchema,
     period: z.enum(PERIODS).default('day'),
@@ -62,6 +87,8 @@ export const summaryQuerySchema = z
   })
   .superRefine(checkRange);
 
+export type ShiftFilters = z.output<typeof shiftFiltersSchema>;
+export type LoadFilters = z.output<typeof loadFiltersSchema>;
 export type ShiftsQuery = z.input<typeof shiftsQuerySchema>;
 export type LoadsQuery = z.input<typeof loadsQuerySchema>;
 export type SummaryQuery = z.input<typeof summaryQuerySchema>;
@@ -77,16 +104,27 @@ export const loadsPageSchema = z.object({
 });
 
 export const shiftRowSchema = recordSchemas.shift.extend({
-  hours: z.number().nullable(),
-  minutes: z.int().nullable(),
   overlapping: z.boolean(),
 });
-export const shiftsPageSchema = z.object({ shifts: z.array(shiftRowSchema), ...searchPageEnd });
+const time = { hours: z.number(), minutes: z.int() };
+export const shiftsPageSchema = z.object({
+  shifts: z.array(shiftRowSchema),
+  totals: z.object({ ...time, count: z.int() }),
+  ...searchPageEnd,
+});
 
 export const loadReplySchema = z.object({ load: recordSchemas.load });
 export const shiftReplySchema = z.object({ shift: recordSchemas.shift });
 
-const worked = { period: z.string(), hours: z.number(), minutes: z.int() };
+const worked = {
+  period: z.string(),
+  /** The days of the period that lie in the range. */
+  from: daySchema,
+  to: daySchema,
+  /** The name of the person or site, with what tells it from a namesake. */
+  label: z.string(),
+  ...time,
+};
 export const hoursRowSchema = z.object({ ...worked, userId: idSchema, displayName: z.string() });
 export const contractRowSchema = z.object({
   ...worked,
@@ -94,6 +132,9 @@ export const contractRowSchema = z.object({
   siteName: z.string(),
   customerName: z.string().nullable(),
   totals: z.array(totalSchema),
+  vehicles: z.array(
+    z.object({ vehicleId: idSchema.nullable(), registration: z.string().nullable(), ...time }),
+  ),
   materials: z.array(
     totalSchema.extend({ materialId: idSchema, materialName: z.string(), direction: directionSchema }),
   ),

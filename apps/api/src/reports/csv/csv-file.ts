@@ -4,54 +4,77 @@ import { stringify, type Options } from 'csv-stringify/sync';
 import type { FastifyReply } from 'fastify';
 import { WORDS, type Words } from './words';
 
-export type CsvLine = (string | number | null)[];
+type Cell<Value> = Value | null | undefined;
 
-export interface CsvTable {
-  /** The file's name, without its extension. */
+export type CsvColumn<Row> = { heading: keyof Words } & (
+  | { /** What a user typed, which may be anything. */ text: (row: Row) => Cell<string> }
+  | {
+      /** A figure, date, id or word of the server's own, which needs no quoting. */ value: (
+        row: Row,
+      ) => Cell<string | number>;
+    }
+);
+
+/** A file: its name without the extension, and its text in pieces. */
+export interface CsvFile {
   name: string;
-  headings: (keyof Words)[];
-  pages: Iterable<CsvLine[]> | AsyncIterable<CsvLine[]>;
+  chunks: AsyncIterable<string>;
 }
 
-const COMMON: Options = {
-  record_delimiter: 'windows',
-  escape_formulas: true,
-  // Some spreadsheets split on all of these at once. A decimal comma is left bare.
-  quoted_match: /[\r\n\t;]|,(?!\d+$)/,
-};
-const DIALECTS: Record<Language, Options> = {
-  en: COMMON,
-  fi: { ...COMMON, delimiter: ';', cast: { number: (value) => String(value).replace('.', ',') } },
+const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
+  en: { delimiter: ',', decimalMark: '.' },
+  fi: { delimiter: ';', decimalMark: ',' },
 };
 
-const TYPED_BY_USERS: (keyof Words)[] = [
-  'site',
-  'customer',
-  'person',
-  'vehicle',
-  'material',
-  'otherSite',
-  'note',
-];
+const QUOTING: Options = {
+  // No stored text holds a NUL.
+  record_delimiter: '\0',
+  escape_formulas: true,
+  // Some spreadsheets split on all of these at once.
+  quoted_match: /[\r\n\t;,]/,
+};
 
 // A spreadsheet reads the gravel 8-16 as a date, 0042 as 42 and the plate 12E-3 as 0.012. A short whole number survives.
 const LOOKS_LIKE_A_VALUE = /^(?![1-9]\d{0,10}$)\d[\d\s.,:/%-]*(e[+-]?\d+)?$/i;
 
-async function* csvChunks({ headings, pages }: CsvTable, language: Language): AsyncGenerator<string> {
-  const dialect = DIALECTS[language];
-  yield stringify([headings.map((heading) => WORDS[language][heading])], { ...dialect, bom: true });
-  const isTyped = headings.map((heading) => TYPED_BY_USERS.includes(heading));
-  const asText = (line: CsvLine): CsvLine =>
-    line.map((cell, column) =>
-      isTyped[column] && typeof cell === 'string' && LOOKS_LIKE_A_VALUE.test(cell) ? `'${cell}` : cell,
-    );
-  for await (const lines of pages) yield stringify(lines.map(asText), dialect);
+/** Quoting is the slow part of an export, and a column repeats a few names, so each is quoted once. */
+function quoted(texts: Cell<string>[]): string[] {
+  const distinct = [...new Set(texts)];
+  const records = distinct.map((text) => [text && LOOKS_LIKE_A_VALUE.test(text) ? `'${text}` : (text ?? '')]);
+  const cells = stringify(records, QUOTING).split('\0');
+  const cellOf = new Map(distinct.map((text, index) => [text, cells[index]]));
+  return texts.map((text) => cellOf.get(text) ?? '');
+}
+
+function csvHeadings(columns: { heading: keyof Words }[], language: Language): string {
+  return `\uFEFF${columns.map(({ heading }) => WORDS[language][heading]).join(DIALECTS[language].delimiter)}\r\n`;
+}
+
+function csvLines<Row>(columns: CsvColumn<Row>[], rows: Row[], language: Language): string {
+  const { delimiter, decimalMark } = DIALECTS[language];
+  const bare = (value: Cell<string | number>): string =>
+    typeof value === 'number' ? String(value).replace('.', decimalMark) : (value ?? '');
+  const cells = columns.map((column) =>
+    'text' in column ? quoted(rows.map(column.text)) : rows.map((row) => bare(column.value(row))),
+  );
+  return rows.map((_, index) => `${cells.map((column) => column[index]).join(delimiter)}\r\n`).join('');
+}
+
+export function csvFile<Row>(
+  nameParts: (string | undefined)[],
+  columns: CsvColumn<Row>[],
+  pages: Iterable<Row[]> | AsyncIterable<Row[]>,
+  language: Language,
+): CsvFile {
+  async function* chunks(): AsyncGenerator<string> {
+    yield csvHeadings(columns, language);
+    for await (const rows of pages) yield csvLines(columns, rows, language);
+  }
+  return { name: nameParts.filter(Boolean).join('_'), chunks: chunks() };
 }
 
 /** A failure part-way breaks the connection, so a short file is never taken for a whole one. */
-export function csvReply(reply: FastifyReply, table: CsvTable, language: Language): Readable {
-  reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${table.name}.csv"`);
-  return Readable.from(csvChunks(table, language), { objectMode: false });
+export function csvReply(reply: FastifyReply, { name, chunks }: CsvFile): Readable {
+  reply.type('text/csv; charset=utf-8').header('content-disposition', `attachment; filename="${name}.csv"`);
+  return Readable.from(chunks, { objectMode: false });
 }

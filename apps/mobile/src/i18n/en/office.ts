@@ -91,7 +91,7 @@ export const office = {
     mode: 'Summary',
     modes: { hours: 'Hours per worker', contract: 'Contract per site' },
     period: 'Period',
-    periods: { day: 'By day', week: 'By week' },
+    periods: { day: 'By day', week: 'By week', range: 'Whole range' },
     siteTotal: 'In all',
     billableHours: 'Billable hours',
     exactTime: 'Exact time',

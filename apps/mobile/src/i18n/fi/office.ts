@@ -93,7 +93,7 @@ export const office = {
     mode: 'Kooste',
     modes: { hours: 'Henkilötunnit', contract: 'Työmaaurakat' },
     period: 'Jakso',
-    periods: { day: 'Päivittäin', week: 'Viikoittain' },
+    periods: { day: 'Päivittäin', week: 'Viikoittain', range: 'Koko aikaväli' },
     siteTotal: 'Yhteensä',
     billableHours: 'Laskutettavat tunnit',
     exactTime: 'Tarkka aika',

@@ -1,0 +1,71 @@
+import type { MaterialTotal, Summary, summaryQuerySchema, Worked } from '@earthworks/shared';
+import { sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Member } from '../auth/caller';
+import { queryRow, type Database } from '../db/database';
+import { jsonRows } from '../db/json-rows';
+import { loads, shifts } from '../db/schema';
+import { IS_OVERLAPPING, matching, readMatches } from './entry-filter';
+import type { Periods } from './periods';
+
+export type SummaryRequest = z.output<typeof summaryQuerySchema>;
+
+/** What a row of the summary is made from: a numbered period, and a person or a site. */
+export interface Cell {
+  period: number;
+  id: string;
+  worked: (Worked & { vehicleId: string | null })[];
+  hauled: MaterialTotal[];
+}
+
+type Warnings = Omit<Summary, 'rows'>;
+type Sums<Kind extends 'worked' | 'hauled'> = (Pick<Cell, 'period' | 'id'> & Cell[Kind][number])[];
+
+export async function readSums(
+  db: Database,
+  member: Member,
+  query: SummaryRequest,
+  periods: Periods,
+): Promise<Warnings & { cells: Cell[] }> {
+  const isContract = query.mode === 'contract';
+  const cells = new Map<string, Cell>();
+  function cellOf({ period, id }: Pick<Cell, 'period' | 'id'>): Cell {
+    const key = `${period} ${id}`;
+    const cell = cells.get(key) ?? { period, id, worked: [], hauled: [] };
+    cells.set(key, cell);
+    return cell;
+  }
+
+  const shiftParts = await readMatches(db, matching('shift', member, query), (tx, where) => {
+    const worked = sql`
+      select ${periods.numberOf(shifts.startAt)} as period, ${isContract ? shifts.siteId : shifts.userId} as id,
+        ${isContract ? shifts.vehicleId : sql`null::uuid`} as "vehicleId", sum(hours) as hours, sum(minutes) as minutes
+      from ${shifts} where ${where} and state = 'closed' group by 1, 2, 3`;
+    return queryRow<Warnings & { worked: Sums<'worked'> }>(
+      tx,
+      sql`select ${jsonRows(worked)} as worked,
+        count(*) filter (where state = 'open')::int as "openShifts",
+        count(*) filter (where ${IS_OVERLAPPING})::int as "overlappingShifts"
+      from ${shifts} where ${where}`,
+    );
+  });
+  for (const { worked } of shiftParts) for (const sum of worked) cellOf(sum).worked.push(sum);
+
+  if (isContract) {
+    const loadParts = await readMatches(db, matching('load', member, query), (tx, where) => {
+      const hauled = sql`
+        select ${periods.numberOf(loads.at)} as period, site_id as id, material_id as "materialId", direction, unit,
+          sum(quantity) as quantity, count(*) as count
+        from ${loads} where ${where} group by 1, 2, 3, 4, 5`;
+      return queryRow<{ hauled: Sums<'hauled'> }>(tx, sql`select ${jsonRows(hauled)} as hauled`);
+    });
+    for (const { hauled } of loadParts) for (const sum of hauled) cellOf(sum).hauled.push(sum);
+  }
+
+  const count = (warning: keyof Warnings): number => shiftParts.reduce((sum, part) => sum + part[warning], 0);
+  return {
+    cells: [...cells.values()],
+    openShifts: count('openShifts'),
+    overlappingShifts: count('overlappingShifts'),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './contract-lines';
+export * from './labels';
+export * from './visibility';
