@@ -78,6 +78,17 @@ export function noticeAfter(slot: Slot, record: LocalRecord, reader: Reader): St
   return isUndone ? undefined : notice;
 }
 
+/** An answered edit that does not show is told even where the trail has no loss, as for a write of release 0.1.0. */
+export function noticeAfterAnswer({ write, confirmed, notice }: Slot): StoredNotice | undefined {
+  if (!write || !confirmed || isDeleted(write.payload)) return notice;
+  const undone = write.edits
+    .filter(({ fields, unsure }) => !unsure && (isDeleted(confirmed) || !agreeOn(fields, write.payload, confirmed)))
+    .flatMap(({ fields }) => fields);
+  if (undone.length === 0) return notice;
+  const by = notice?.by ?? confirmed.editedBy ?? null;
+  return { kind: 'lost', mine: { ...notice?.mine, ...valuesOf(write.payload, undone) }, by };
+}
+
 /** A user who edits or deletes what a notice is about has dealt with it. */
 export function noticeAfterEdit(
   notice: StoredNotice | undefined,

@@ -8,7 +8,7 @@ import {
   type ErrorDetail,
 } from '@earthworks/shared';
 import { editedFields, type LocalRecord, type Slot } from '@/storage/slot';
-import { noticeAfter, type Reader } from './notices';
+import { noticeAfter, noticeAfterAnswer, type Reader } from './notices';
 
 export function toLocal(entity: Entity, record: LocalRecord): LocalRecord {
   const { editedBy, enteredBy, trail } = record;
@@ -48,7 +48,7 @@ export function received(slot: Slot, record: LocalRecord, reader: Reader): Slot 
 /** The server has decided on `writeId`, and `record` is its version now. */
 export function answered(stored: Slot, writeId: string, record: LocalRecord, reader: Reader): Slot {
   const slot = received(stored, record, reader);
-  return slot.write?.id === writeId ? { ...slot, write: undefined } : slot;
+  return slot.write?.id === writeId ? { ...slot, write: undefined, notice: noticeAfterAnswer(slot) } : slot;
 }
 
 /** A null `refusal` keeps the write waiting, without a badge. */

@@ -41,19 +41,20 @@ function checkChange(change: FieldChange, onServer: OnServer, world: World) {
   if (change.isDiscarded || isStillQueued(change, world) || !final) return;
   // The model of release 0.1.0 leaves out its own recovery from a restore.
   if (change.isFromOldApp && world.witness.wasRestored) return;
-  if (values.deleted) return assert.ok(final.deleted, 'a deletion was lost');
+  const { changes, wasRestored } = world.witness;
+  const laterChanges = changes.slice(changes.indexOf(change) + 1).filter((later) => later.id === id);
+  // After a restore, a foreman can find what he deleted and choose to edit it.
+  const isRevived = wasRestored && laterChanges.some(({ disk }) => disk === change.disk);
+  if (values.deleted) return assert.ok(final.deleted || isRevived, 'a deletion was lost');
   if (values.endAt && !final.deleted) assert.equal(final.state, 'closed', 'a check-out was lost');
 
   const holds = !final.deleted && agreeOn(fields, values, final);
-  const { changes } = world.witness;
   const hasSeen = (later: FieldChange) =>
     agreeOn(fields, values, later.shown) ||
     // Its own author knows of it: on the same device, or on another that showed what had replaced it.
     (later.userId === change.userId &&
       (later.disk === change.disk || !agreeOn(fields, change.shown, later.shown)));
-  const wasSeenAndChanged = changes
-    .slice(changes.indexOf(change) + 1)
-    .some((later) => later.id === id && shareField(later.fields, [...fields, 'deleted']) && hasSeen(later));
+  const wasSeenAndChanged = laterChanges.some((later) => shareField(later.fields, [...fields, 'deleted']) && hasSeen(later));
   assert.ok(
     holds || wasSeenAndChanged || change.isTold,
     `a change of ${fields} on a ${entity} was undone silently`,
