@@ -97,8 +97,10 @@ const TABLE: Record<string, [number[], (() => Request | Promise<Request>)?]> = {
   'GET /changes': [MEMBERS],
   'GET /loads': [MEMBERS, () => ({ query: `groupBy=site&siteId=${ours.site.id}` })],
   'GET /loads/{id}': [ourId(MEMBERS), () => ({ id: load.id })],
+  'GET /loads/{id}/versions': [ourId(MEMBERS), () => ({ id: load.id })],
   'GET /shifts': [MEMBERS, () => ({ query: `userId=${people.worker.id}` })],
   'GET /shifts/{id}': [ourId(MEMBERS), () => ({ id: shift.id })],
+  'GET /shifts/{id}/versions': [ourId(MEMBERS), () => ({ id: shift.id })],
   'GET /summary': [
     FOREMEN,
     () => ({ query: `mode=contract&from=${ago(2e8).slice(0, 10)}&to=${ago(-2e8).slice(0, 10)}` }),

@@ -82,7 +82,9 @@ export function noticeAfter(slot: Slot, record: LocalRecord, reader: Reader): St
 export function noticeAfterAnswer({ write, confirmed, notice }: Slot): StoredNotice | undefined {
   if (!write || !confirmed || isDeleted(write.payload)) return notice;
   const undone = write.edits
-    .filter(({ fields, unsure }) => !unsure && (isDeleted(confirmed) || !agreeOn(fields, write.payload, confirmed)))
+    .filter(
+      ({ fields, unsure }) => !unsure && (isDeleted(confirmed) || !agreeOn(fields, write.payload, confirmed)),
+    )
     .flatMap(({ fields }) => fields);
   if (undone.length === 0) return notice;
   const by = notice?.by ?? confirmed.editedBy ?? null;

@@ -54,7 +54,9 @@ function checkChange(change: FieldChange, onServer: OnServer, world: World) {
     // Its own author knows of it: on the same device, or on another that showed what had replaced it.
     (later.userId === change.userId &&
       (later.disk === change.disk || !agreeOn(fields, change.shown, later.shown)));
-  const wasSeenAndChanged = laterChanges.some((later) => shareField(later.fields, [...fields, 'deleted']) && hasSeen(later));
+  const wasSeenAndChanged = laterChanges.some(
+    (later) => shareField(later.fields, [...fields, 'deleted']) && hasSeen(later),
+  );
   assert.ok(
     holds || wasSeenAndChanged || change.isTold,
     `a change of ${fields} on a ${entity} was undone silently`,
