@@ -36,7 +36,8 @@ export interface SlotTable {
 }
 
 // Between two reads, the screen can be drawn and a save can go through.
-const PACKS_PER_READ = 12;
+const PACKS_PER_READ = 3;
+const PAUSE_MS = 30;
 
 export async function openSlotTable(
   storage: KeyValueStore,
@@ -50,18 +51,21 @@ export async function openSlotTable(
 
   const keyOf = (id: string): string => keys.slots + id;
 
-  /** Newest first. */
-  async function changedPacks(stored: KeyReader, limit = Infinity): Promise<KeyWrite[]> {
+  /** Reads the newest `limit` of the packs that the mirror lacks. Returns whether the mirror was behind. */
+  async function catchUpWithPacks(stored: KeyReader, limit = Infinity): Promise<boolean> {
     const listed = new Set(await stored.keys(keys.packs));
-    const unread = [...listed].filter((key) => !mirror.packs.has(key)).slice(-limit);
+    const unread = [...listed].filter((key) => !mirror.packs.has(key));
     const gone = [...mirror.packs.keys()].filter((key) => !listed.has(key));
-    return [...gone.map(removalOf), ...(unread.length > 0 ? await readKeyed(stored, unread) : [])];
+    if (unread.length > 0) mirror.take(await readKeyed(stored, unread.slice(-limit)));
+    mirror.take(gone.map(removalOf));
+    hasHistory ||= unread.length <= limit;
+    return unread.length + gone.length > 0;
   }
 
   async function refresh(stored: KeyReader, ids: Iterable<string>): Promise<void> {
-    const found = await Promise.all([readKeyed(stored, [...new Set(ids)].map(keyOf)), changedPacks(stored)]);
-    mirror.take(found.flat());
-    hasHistory = true;
+    // Packs go first, so that a slot which has moved into one is never missing.
+    await catchUpWithPacks(stored);
+    mirror.take(await readKeyed(stored, [...new Set(ids)].map(keyOf)));
   }
 
   async function readLoose(): Promise<void> {
@@ -80,14 +84,22 @@ export async function openSlotTable(
     });
   }
 
-  async function plan(stored: KeyReader, updates: readonly SlotUpdate[]): Promise<KeyWrite[]> {
-    await refresh(
-      stored,
-      updates.map(([id]) => id),
-    );
+  function updated(updates: readonly SlotUpdate[]): ChangedSlots {
     const after = new Map<string, Slot | undefined>();
-    for (const [id, change] of updates)
-      after.set(id, change(after.has(id) ? after.get(id) : mirror.slots.get(id)));
+    for (const [id, change] of updates) after.set(id, change((after.has(id) ? after : mirror.slots).get(id)));
+    return after;
+  }
+
+  /** A new record is in no pack, and a loose slot that stays hides whatever one holds. */
+  function needsNoPack([id, next]: [string, Slot | undefined]): boolean {
+    return next !== undefined && (mirror.loose.has(id) || !next.confirmed);
+  }
+
+  async function plan(stored: KeyReader, updates: readonly SlotUpdate[]): Promise<KeyWrite[]> {
+    mirror.take(await readKeyed(stored, [...new Set(updates.map(([id]) => keyOf(id)))]));
+    let after = updated(updates);
+    // A usual save does not wait for the history to be read.
+    if (![...after].every(needsNoPack) && (await catchUpWithPacks(stored))) after = updated(updates);
 
     const writes: KeyWrite[] = [];
     const removed = new Set<string>();
@@ -147,11 +159,8 @@ export async function openSlotTable(
     unpack,
     async loadHistory() {
       while (!hasHistory) {
-        await inTurn(async () => {
-          const changed = await changedPacks(storage, PACKS_PER_READ);
-          mirror.take(changed);
-          hasHistory ||= changed.length < PACKS_PER_READ;
-        });
+        await inTurn(() => catchUpWithPacks(storage, PACKS_PER_READ));
+        if (!hasHistory) await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
       }
     },
     close: stopWatching,

@@ -49,6 +49,17 @@ describe('a long history', () => {
     expect(heldIds()).toEqual(newestOnServer(10 * LOADS_A_DAY));
   });
 
+  it('does not hold up a check-in or a load', async () => {
+    const { phone, work, checkIn, addLoad, heldIds } = await busyDriver();
+    await work(4);
+    await phone.sync();
+    await phone.restart();
+    const atStart = heldIds();
+    const load = await addLoad(await checkIn(phone), {}, phone);
+    expect(heldIds()).toEqual([load.id, ...atStart]);
+    expect(atStart.length).toBeLessThan(2 * LOADS_A_DAY);
+  });
+
   it('takes an edit of an unread load in one write, and keeps it through packing', async () => {
     const { phone, work, log } = await busyDriver();
     await work(4);

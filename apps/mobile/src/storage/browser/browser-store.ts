@@ -44,7 +44,7 @@ export function createBrowserStore(): KeyValueStore {
     report([null]);
   });
 
-  const look: typeof db.look = (use) => firstCopy.then(() => db.look(use));
+  const look: typeof db.look = (task) => firstCopy.then(() => db.look(task));
   async function transact(plan: Plan<KeyWrite>): Promise<void> {
     await firstCopy;
     await commit(plan);

@@ -8,7 +8,7 @@ interface Schema extends DBSchema {
 type Texts<Mode extends IDBTransactionMode> = IDBPObjectStore<Schema, ['texts'], 'texts', Mode>;
 
 export interface IndexedDb {
-  look: <T>(use: (stored: KeyReader) => Promise<T>) => Promise<T>;
+  look: <T>(task: (stored: KeyReader) => Promise<T>) => Promise<T>;
   /** Gives the keys that it wrote. The browser runs one at a time across tabs, with no need for Web Locks. */
   transact: (plan: Plan<KeyWrite>) => Promise<string[]>;
 }
@@ -77,7 +77,7 @@ export function openIndexedDb(): IndexedDb {
   }
 
   return {
-    look: async (use) => use(readerOf(await begin('readonly'))),
+    look: async (task) => task(readerOf(await begin('readonly'))),
     async transact(plan) {
       const texts = await begin('readwrite');
       const writes = await plan(readerOf(texts));
