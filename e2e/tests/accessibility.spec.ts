@@ -103,6 +103,14 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await audit(page, 'Missed load');
       await button(page, 'Back').click();
       await audit(page, 'This load is not saved');
+      await button(page, 'Discard').click();
+      await button(page, 'Back').click();
+
+      await tab(page, 'Today').click();
+      await checkIn(page);
+      await button(page, 'Check out').click();
+      await button(page, 'Checked in by mistake').click();
+      await audit(page, 'Discard this shift?');
     });
   });
 }
