@@ -28,6 +28,8 @@ export const typeScale = {
   strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
+  /** A caption set tight, for a name that wraps in a tile. */
+  tight: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 17 },
   tag: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   overline: {
     fontFamily: fonts.semibold,

@@ -54,9 +54,7 @@ export const HaulTile = memo(function HaulTile({
           </Text>
           {isWeighed && <Icon name="keypad" tone="accent" />}
         </Inline>
-        <Text variant="caption" style={styles.name}>
-          {dotted(`${material}${wording.otherEnd(haul)}`, unlikeShift)}
-        </Text>
+        <Text variant="tight">{dotted(`${material}${wording.otherEnd(haul)}`, unlikeShift)}</Text>
       </Touchable>
       {!isWeighed && (
         <Touchable
@@ -82,6 +80,5 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 2,
     backgroundColor: palette.cell,
   },
-  name: { lineHeight: 17 },
   other: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.cell },
 }));

@@ -1,7 +1,7 @@
 import { DAY_MS, type Shift } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '@/components/ui';
+import { DateTimeField, Fill, Inline } from '@/components/ui';
 import { RegisterField } from '@/features/pickers/register-field';
 
 export type Placing = Partial<Pick<Shift, 'siteId' | 'vehicleId'>>;
@@ -27,20 +27,26 @@ export function PlacingFields(props: Props): ReactElement {
         disabled={disabled}
         onChange={(chosen) => onMove((Date.parse(chosen) - Date.parse(day)) / DAY_MS)}
       />
-      <RegisterField
-        entity="site"
-        value={siteId}
-        error={siteError}
-        disabled={disabled}
-        onChange={(id) => onChange({ siteId: id })}
-      />
-      <RegisterField
-        entity="vehicle"
-        value={vehicleId}
-        disabled={disabled}
-        onChange={(id) => onChange({ vehicleId: id })}
-        onClear={() => onChange({ vehicleId: null })}
-      />
+      <Inline top wrap>
+        <Fill min={140}>
+          <RegisterField
+            entity="site"
+            value={siteId}
+            error={siteError}
+            disabled={disabled}
+            onChange={(id) => onChange({ siteId: id })}
+          />
+        </Fill>
+        <Fill min={140}>
+          <RegisterField
+            entity="vehicle"
+            value={vehicleId}
+            disabled={disabled}
+            onChange={(id) => onChange({ vehicleId: id })}
+            onClear={() => onChange({ vehicleId: null })}
+          />
+        </Fill>
+      </Inline>
     </>
   );
 }
