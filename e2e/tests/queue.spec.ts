@@ -108,6 +108,7 @@ test('a refused edit shows its reason, and Discard brings back the server’s ve
   await signIn(page, server, worker.email);
   await context.setOffline(true);
   await tab(page, 'History').click();
+  await part(page, 'history-day').click();
   await part(page, 'load-row').click();
   await field(page, 'Quantity').fill('20');
   await button(page, 'Save').click();
@@ -122,6 +123,7 @@ test('a refused edit shows its reason, and Discard brings back the server’s ve
   await button(page, 'Discard it').click();
   await button(page, 'Back').click();
   await tab(page, 'History').click();
+  await part(page, 'history-day').click();
   await expect(part(page, 'load-row')).toContainText('18.5 t');
 });
 

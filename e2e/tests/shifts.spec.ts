@@ -82,7 +82,7 @@ test('checking out at once offers one minute, and only an empty, short shift can
   await expect.poll(async () => (await worker.api.shifts()).shifts).toEqual([]);
 });
 
-test('a shift left open for days must be closed first, offline too, at its last load', async ({
+test('a shift left open for weeks must be closed first, offline too, at its last load', async ({
   page,
   context,
   server,
@@ -96,7 +96,7 @@ test('a shift left open for days must be closed first, offline too, at its last 
   await addLoad(page, '18.5');
 
   await context.setOffline(true);
-  await page.clock.setFixedTime(at('06:30', 3));
+  await page.clock.setFixedTime(at('06:30', 40));
   await page.goto('/load/new');
   await expect(heading(page, 'Forgot to check out?')).toBeVisible();
   await expect(tab(page, 'Today')).toHaveCount(0);

@@ -8,11 +8,11 @@ import { dotted, duration, useFormat } from '@/i18n/format';
 import { space, themedStyles } from '@/theme';
 import type { DaySummary } from './history-items';
 
-function RunningTime({ since }: { since: string }): ReactElement {
+function RunningTime({ since, before }: { since: string; before: string | false }): ReactElement {
   const { t } = useTranslation();
   return (
     <Text variant="amount" tone="accent">
-      {t('history.running', { time: duration(useMinutesSince(since)) })}
+      {dotted(before, t('history.running', { time: duration(useMinutesSince(since)) }))}
     </Text>
   );
 }
@@ -22,14 +22,15 @@ export function DayRow({ summary, onPress }: { summary: DaySummary; onPress: () 
   const styles = useStyles();
   const format = useFormat();
   const wording = useWording();
-  const { day, hours, runningSince, siteIds, loadCount, totals, hasOverlap, isExpanded } = summary;
+  const { day, hours, runningSince, finishedHours, siteIds, loadCount, totals, hasOverlap, isExpanded } =
+    summary;
   return (
     <Touchable testID="history-day" aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
       <Fill>
         <Inline wrap spread>
           <Text variant="amount">{format.day(day)}</Text>
           {runningSince ? (
-            <RunningTime since={runningSince} />
+            <RunningTime since={runningSince} before={finishedHours > 0 && wording.hours(finishedHours)} />
           ) : (
             <Text variant="amount">{wording.hours(hours)}</Text>
           )}

@@ -1,7 +1,6 @@
 import {
   dayOf,
   isoWeekOf,
-  spanOf,
   stretchOf,
   totalsByUnit,
   weekRangeOf,
@@ -17,6 +16,8 @@ export interface DaySummary {
   hours: number;
   /** Where the day's open shift has one, the start of its stretch. */
   runningSince: string | null;
+  /** Leaves out the stretch that is still running. */
+  finishedHours: number;
   siteIds: string[];
   loadCount: number;
   totals: Total[];
@@ -73,12 +74,14 @@ export function historyItems(
     const dayShifts = shiftsByDay.get(day) ?? [];
     const dayLoads = loadsByDay.get(day) ?? [];
     const open = dayShifts.find(({ endAt }) => endAt === null);
+    const running = open ? stretchOf(shifts, open.id) : [];
     const summary: HistoryItem = {
       kind: 'day',
       key: day,
       day,
       hours: hoursOf(dayShifts),
-      runningSince: open ? (spanOf(stretchOf(shifts, open.id)) ?? open).startAt : null,
+      runningSince: running[0]?.startAt ?? null,
+      finishedHours: hoursOf(dayShifts.filter(({ id }) => !running.some((shift) => shift.id === id))),
       siteIds: [...new Set([...dayShifts, ...dayLoads].map(({ siteId }) => siteId))],
       loadCount: dayLoads.length,
       totals: totalsByUnit(dayLoads),

@@ -35,9 +35,9 @@ function ShiftHours({ shift, plan }: { shift: Shift; plan: ShownPlan | null }): 
   const { t } = useTranslation();
   const wording = useWording();
   const worked = plan?.counted.get(shift.id);
-  const span = plan && plan.stretch.length > 1 && spanOf(plan.stretch);
+  const span = plan && plan.stretch.length > 1 ? spanOf(plan.stretch) : undefined;
   const note =
-    span && worked && plan.worked
+    span?.endAt && worked && plan?.worked
       ? t('shift.partOfStretch', {
           time: duration(worked.minutes),
           span: wording.span({ ...shift, ...span }),

@@ -1,17 +1,11 @@
-import {
-  addDays,
-  dayOf,
-  DEVICE_HISTORY_DAYS,
-  type Load,
-  type Shift,
-  type Timesheet,
-} from '@earthworks/shared';
+import { addDays, DEVICE_HISTORY_DAYS, type Shift, type Timesheet } from '@earthworks/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { readShiftLoads } from '@/features/loads/use-shift-loads';
 import { allPages } from '@/features/queries/all-pages';
 import { refreshClock, useClock, useToday } from '@/features/time/clock';
 import { useTrueOffset } from '@/features/time/clock-error';
-import { findRecord, useRecords, type PendingWrite } from '@/store/records';
+import { useRecords, type PendingWrite } from '@/store/records';
 import { backend, currentMember, useMember } from '@/store/session';
 
 // A stretch that starts on one day can reach into the next, and so can its neighbours.
@@ -67,16 +61,7 @@ export function useTimesheet(userId: string, days: readonly string[], shown?: Sh
   return { sheet: { ...own, userId, shifts }, isLoading: query.isLoading, isPartial: query.isError };
 }
 
-async function loadsOfShift(shift: Shift, zone: string): Promise<Load[]> {
-  if (isOnDevice(shift.userId, dayOf(shift.startAt, zone), dayOf(Date.now(), zone))) {
-    return useRecords.getState().loads.filter((load) => load.shiftId === shift.id);
-  }
-  const pages = await allPages((page) => backend().searchLoads({ ...page, shiftId: shift.id }));
-  return pages.flatMap(({ loads }) => loads).map((load) => findRecord('load', load.id) ?? load);
-}
-
 /** The timesheet with the loads of these shifts. */
 export async function withLoadsOf(sheet: Timesheet, shifts: readonly Shift[]): Promise<Timesheet> {
-  const loads = await Promise.all(shifts.map((shift) => loadsOfShift(shift, sheet.zone)));
-  return { ...sheet, loads: loads.flat().filter(({ deleted }) => !deleted) };
+  return { ...sheet, loads: (await Promise.all(shifts.map(readShiftLoads))).flat() };
 }

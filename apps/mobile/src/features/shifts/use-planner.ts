@@ -1,8 +1,8 @@
 import {
+  isInOpenStretch,
   mayEditAt,
   overlapsOf,
   planDay,
-  stretchOf,
   type DayChange,
   type DayPlan,
   type Save,
@@ -31,6 +31,16 @@ export interface Planner {
 const editedShifts = (saves: readonly Save[]): { shown: Shift; changes: Partial<Shift> }[] =>
   saves.flatMap((save) => (save.entity === 'shift' && 'shown' in save ? [save] : []));
 
+/** The shifts whose loads a change can move. Fetching any others would need signal for nothing. */
+function shiftsConcerned({ shifts }: Timesheet, change: DayChange, { saves }: DayPlan): Shift[] {
+  if (change.kind === 'delete') return [];
+  if (change.kind === 'join')
+    return shifts.filter(({ id }) => id === change.shiftId || id === change.otherId);
+  return editedShifts(saves)
+    .filter(({ changes }) => Object.keys(changes).some((field) => field !== 'breakMinutes'))
+    .map(({ shown }) => shown);
+}
+
 export function usePlanner(sheet: Timesheet): Planner {
   const { t } = useTranslation();
   const wording = useShiftWording();
@@ -41,8 +51,6 @@ export function usePlanner(sheet: Timesheet): Planner {
   // The server takes a new record and a check-out however late they come.
   const mayEdit = (id: string, time: string): boolean =>
     mayEditAt(time, rights) || pending.get(id)?.isNew === true;
-  const isBeforeCheckOut = (id: string): boolean =>
-    stretchOf(sheet.shifts, id).some(({ endAt }) => endAt === null);
 
   function plan(change: DayChange): ShownPlan {
     const planned = planDay(sheet, change);
@@ -50,7 +58,7 @@ export function usePlanner(sheet: Timesheet): Planner {
     const isTooOld =
       (change.kind === 'addMissed' && !mayEditAt(change.startAt, rights)) ||
       editedShifts(planned.saves).some(({ shown: { id, startAt }, changes }) =>
-        mayEdit(id, startAt) ? !mayEdit(id, changes.startAt ?? startAt) : !isBeforeCheckOut(id),
+        mayEdit(id, startAt) ? !mayEdit(id, changes.startAt ?? startAt) : !isInOpenStretch(sheet.shifts, id),
       );
     return {
       ...planned,
@@ -88,12 +96,7 @@ export function usePlanner(sheet: Timesheet): Planner {
     }
     if (!(await agreesToShorten(shown))) return false;
 
-    const isNamed = ({ id }: Shift): boolean =>
-      change.kind === 'join' && [change.shiftId, change.otherId].includes(id);
-    const edited = editedShifts(shown.saves).map((edit) => edit.shown);
-    const concerned =
-      change.kind === 'delete' ? [] : [...new Set([...edited, ...sheet.shifts.filter(isNamed)])];
-    const full = planDay(await withLoadsOf(sheet, concerned), change);
+    const full = planDay(await withLoadsOf(sheet, shiftsConcerned(sheet, change, shown)), change);
     const isOpenToUser = (each: Save): boolean =>
       each.entity !== 'load' || !('shown' in each) || mayEdit(each.shown.id, each.shown.at);
     const moves = await loadsToBring(full.loadMoves.filter(isOpenToUser));

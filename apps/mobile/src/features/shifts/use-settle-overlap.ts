@@ -10,7 +10,7 @@ import { usePlanner } from './use-planner';
 import { useShiftWording } from './use-shift-wording';
 
 /**
- * The two ways out of an overlap: join the shifts, or end the earlier where the later began. A refused
+ * The two ways out of an overlap: join the shifts, or end one of them. A refused
  * shift whose twin is not on the device opens on its own page, to be given an end. True once saved.
  */
 export function useSettleOverlap(given?: Timesheet): (shift: Shift) => Promise<boolean> {
@@ -32,13 +32,16 @@ export function useSettleOverlap(given?: Timesheet): (shift: Shift) => Promise<b
     const isUnsent = useRecords.getState().pending.get(earlier.id)?.isNew;
     const [kept, other] = isUnsent ? [later, earlier] : [earlier, later];
     const join: DayChange = { kind: 'join', shiftId: kept.id, otherId: other.id };
-    const end: DayChange = { kind: 'edit', shiftId: earlier.id, edits: { endAt: later.startAt } };
+    // After a check-out on the other device, ending must not leave the user checked in.
+    const endsLater = later.endAt === null && earlier.endAt !== null;
+    const ended = endsLater ? { ...later, endAt: earlier.endAt } : { ...earlier, endAt: later.startAt };
+    const end: DayChange = { kind: 'edit', shiftId: ended.id, edits: { endAt: ended.endAt } };
 
     const joined = planDay(await withLoadsOf(sheet, [kept, other]), join);
     const span = spanOf(joined.stretch);
     const hours = span?.endAt && joined.worked && wording.hours(joined.worked.hours);
     const joinError = planner.plan(join).error;
-    const ended = wording.span({ ...earlier, endAt: later.startAt });
+    const endLabel = t(endsLater ? 'shift.endOpen' : 'shift.endEarlier', { span: wording.span(ended) });
     const change = await ask<DayChange>({
       title: t('shift.overlapTitle'),
       message: [
@@ -49,9 +52,7 @@ export function useSettleOverlap(given?: Timesheet): (shift: Shift) => Promise<b
       ].join('\n'),
       answers: [
         ...(joinError ? [] : [{ value: join, label: t('shift.join') }]),
-        ...(planner.plan(end).error
-          ? []
-          : [{ value: end, label: t('shift.endEarlier', { span: ended }), kind: 'secondary' as const }]),
+        ...(planner.plan(end).error ? [] : [{ value: end, label: endLabel, kind: 'secondary' as const }]),
       ],
     });
     const isSaved = change !== null && (await planner.save(change));

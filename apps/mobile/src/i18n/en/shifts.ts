@@ -78,6 +78,7 @@ export const shifts = {
     overlapTitle: 'Two shifts at the same time',
     joinedAs: 'Joined: {{result}}, with every load.',
     join: 'Same work: join them',
+    endOpen: 'End the open one: {{span}}',
     endEarlier: 'End the earlier one: {{span}}',
     finishedAtTime: 'Finished at {{time}}',
     stillWorking: 'Still working',

@@ -79,6 +79,7 @@ export const shifts = {
     overlapTitle: 'Kaksi vuoroa samaan aikaan',
     joinedAs: 'Yhdistettynä: {{result}}, kaikkine kuormineen.',
     join: 'Sama työ: yhdistä ne',
+    endOpen: 'Päätä käynnissä oleva: {{span}}',
     endEarlier: 'Päätä aiempi: {{span}}',
     finishedAtTime: 'Lopetin klo {{time}}',
     stillWorking: 'Olen yhä töissä',
