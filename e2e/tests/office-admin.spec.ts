@@ -22,7 +22,7 @@ test.describe('an admin', () => {
     await expect(page.getByRole('alert')).toContainText('Enter an e-mail address');
     await field(page, 'E-mail').fill(company.admin.email);
     await button(page, 'Invite').click();
-    await expect(page.getByRole('alert')).toContainText('already belongs to a company');
+    await expect(page.getByRole('alert')).toContainText('already on the team');
 
     await field(page, 'E-mail').fill(` ${email.toUpperCase()} `);
     await field(page, 'Name (optional)').fill('Foreman 1');
@@ -61,6 +61,72 @@ test.describe('an admin', () => {
     expect(await stored()).toMatchObject({ role: 'foreman', active: true });
   });
 
+  test('corrects a name without undoing another admin’s demotion of that member', async ({
+    page,
+    company,
+  }) => {
+    const member = await company.addMember('admin');
+    await openOffice(page, 'Team');
+    await rowButton(page, 'Admin 2').click();
+    await field(page, 'Name').fill('Di Lee');
+    await company.admin.api.send('PATCH', `/team/${member.id}`, { role: 'worker' });
+    await button(page, 'Save').click();
+    await expectRows(page, 'member-row', [/^Admin 1/, /^Di Lee .* Worker$/]);
+  });
+
+  test('is told of an open shift and the last sync before deactivating, and can sign a lost phone out', async ({
+    page,
+    company,
+  }) => {
+    const driver = await company.addMember('worker');
+    await company.addShift(driver);
+    await driver.api.send('GET', '/changes');
+    await openOffice(page, 'Team');
+    await rowButton(page, 'Driver 1').click();
+    await button(page, 'Deactivate').click();
+    await expect(sheet(page)).toContainText(/A shift is still open, since .*\d:\d\d.*Last synced .*\d:\d\d/s);
+    await sheet(page).getByRole('button', { name: 'Cancel' }).click();
+
+    await button(page, 'Sign out everywhere').click();
+    await sheet(page).getByRole('button', { name: 'Sign out everywhere' }).click();
+    await expectRows(page, 'member-row', [/^Admin 1/, /^Driver 1 .* Worker$/]);
+    await expect(driver.api.send('GET', '/me')).rejects.toThrow('401');
+  });
+
+  test('withdraws the invitation of someone who has entries', async ({ page, company }) => {
+    const invited = await company.invite('worker');
+    await company.addShift({ ...invited, api: company.admin.api });
+    await openOffice(page, 'Team');
+    await rowButton(page, 'Driver 1').click();
+    await button(page, 'Withdraw invitation').click();
+    await sheet(page).getByRole('button', { name: 'Withdraw invitation' }).click();
+    await expectRows(page, 'member-row', [/^Admin 1/, /^Driver 1 .* Did not join$/]);
+  });
+
+  test('is asked before deactivating themselves, and is then signed out', async ({ page, company }) => {
+    await company.addMember('admin');
+    await openOffice(page, 'Team');
+    await rowButton(page, 'Admin 1').click();
+    await button(page, 'Deactivate').click();
+    await expect(sheet(page)).toContainText('Deactivate yourself?');
+    await sheet(page).getByRole('button', { name: 'Deactivate' }).click();
+    await expect(heading(page, 'Sign in')).toBeVisible();
+  });
+
+  test('is asked before leaving a new key uncopied', async ({ page }) => {
+    await openOffice(page, 'Company settings');
+    await button(page, /^Integration keys/).click();
+    await field(page, 'Key label').fill('Payroll');
+    await button(page, 'Create key').click();
+    await expect(part(page, 'issued-key')).toBeVisible();
+    for (const exit of ['Done', 'Back']) {
+      await button(page, exit).click();
+      await expect(sheet(page)).toContainText('Leave without copying the key?');
+      await sheet(page).getByRole('button', { name: 'Cancel' }).click();
+      await expect(part(page, 'issued-key')).toBeVisible();
+    }
+  });
+
   test('steps down only once there is another admin, and then loses the admin’s pages', async ({
     page,
     company,
@@ -69,10 +135,12 @@ test.describe('an admin', () => {
     await rowButton(page, 'Admin 1').click();
     await choice(page, /^Foreman/).click();
     await button(page, 'Save').click();
+    await sheet(page).getByRole('button', { name: 'Step down' }).click();
     await expect(page.getByRole('alert')).toContainText('Make someone else an admin first');
 
     await company.addMember('admin');
     await button(page, 'Save').click();
+    await sheet(page).getByRole('button', { name: 'Step down' }).click();
     await expect(heading(page, 'Office')).toBeVisible();
     await expect(button(page, /^Team/)).toBeHidden();
   });
