@@ -32,8 +32,7 @@ export function useAccessActions(member: User, { saveWith, finish }: Form): Acce
     confirm({ title, message, confirmLabel: label, destructive: true });
 
   async function deactivate(): Promise<void> {
-    const { shifts } = await backend().searchShifts({ userId: id, limit: 100 });
-    const open = shifts.find(({ state }) => state === 'open');
+    const [open] = (await backend().searchShifts({ userId: id, mark: 'open', limit: 1 })).shifts;
     const timeOf = (instant: string): string => format.dayAndTime(instant, company.timeZone);
     const message = [
       t(isSelf ? 'team.deactivateSelfMessage' : 'team.deactivateMessage'),

@@ -34,7 +34,7 @@ export const account = {
     haveCode: 'I already have a code',
     unsentTitle: 'Not sent from this device',
     unsentMessage:
-      'Show these to your foreman, who can enter them. They stay on this device, and go if you are reactivated.',
+      'These stay on this device, and go if you are reactivated. Otherwise show them to your foreman, who can enter them.',
     hideUnsent: 'Hide this list',
     expired: 'You were signed out. Anything unsent is safe on this device and goes once you sign in.',
   },

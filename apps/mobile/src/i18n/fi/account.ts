@@ -36,7 +36,7 @@ export const account = {
     haveCode: 'Minulla on jo koodi',
     unsentTitle: 'Lähettämättä tältä laitteelta',
     unsentMessage:
-      'Näytä nämä työnjohtajalle, joka voi kirjata ne. Ne säilyvät laitteella ja lähtevät, jos tilisi palautetaan käyttöön.',
+      'Nämä säilyvät laitteella ja lähtevät, jos tilisi palautetaan käyttöön. Muussa tapauksessa näytä ne työnjohtajalle, joka voi kirjata ne.',
     hideUnsent: 'Piilota luettelo',
     expired:
       'Sinut kirjattiin ulos. Lähettämättömät kirjaukset ovat tallessa laitteella ja lähtevät, kun kirjaudut.',
