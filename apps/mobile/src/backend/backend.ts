@@ -74,6 +74,8 @@ export interface Backend extends CoreBackend {
   /** With its byte order mark. */
   loadsCsv: (query: LoadsQuery) => Promise<string>;
   /** With its byte order mark. */
+  shiftsCsv: (query: ShiftsQuery) => Promise<string>;
+  /** With its byte order mark. */
   summaryCsv: (query: SummaryQuery) => Promise<string>;
   getRoute: (shiftId: string) => Promise<ShiftRoute>;
   getTeam: () => Promise<User[]>;

@@ -85,6 +85,7 @@ export function createHttpBackend(options: BackendOptions): Backend {
     },
     getSummary: (query) => json(summarySchema, get('/summary', query)),
     loadsCsv: (query) => csv('/loads', query),
+    shiftsCsv: (query) => csv('/shifts', query),
     summaryCsv: (query) => csv('/summary', query),
     getRoute: (shiftId) => json(routeSchema, get(`${item('/shifts', shiftId)}/points`)),
 
