@@ -11,11 +11,13 @@ import type { CountedShift } from './counted-shifts';
 interface Props {
   shift: CountedShift;
   detail?: string;
+  /** In place of the site's bare name. */
+  siteLabel?: string;
   /** Beside the row's own marks, for an open shift and a refused one. Unless given, that for an overlap. */
   marks?: ReactNode;
 }
 
-export function ShiftRow({ shift, detail, marks: given }: Props): ReactElement {
+export function ShiftRow({ shift, detail, siteLabel, marks: given }: Props): ReactElement {
   const { t } = useTranslation();
   const wording = useWording();
   const isRefused = useRecords(({ pending }) => Boolean(pending.get(shift.id)?.refusal));
@@ -29,7 +31,7 @@ export function ShiftRow({ shift, detail, marks: given }: Props): ReactElement {
       testID="shift-row"
       icon="time-outline"
       title={wording.span(shift)}
-      detail={dotted(detail, wording.name('site', shift.siteId), breakText, exact)}
+      detail={dotted(detail, siteLabel ?? wording.name('site', shift.siteId), breakText, exact)}
       value={hours === null ? undefined : wording.hours(hours)}
       marks={
         (isOpen || isRefused || Boolean(marks)) && (
