@@ -1,4 +1,5 @@
 export * from './break';
 export * from './clock-time';
 export * from './names';
+export * from './plain-text';
 export * from './search';
