@@ -110,6 +110,27 @@ test('leaving a filled form asks to save, keep or discard it, and Today shows a 
   await expect(part(page, 'load-row')).toHaveCount(1);
 });
 
+test('a draft is written after a pause, not for each key', async ({ page, server, company }) => {
+  await midShift({ page, server, company }, []);
+  await button(page, 'New load').click();
+  await field(page, 'Note').click();
+  const drafts = await page.evaluateHandle(() => {
+    const written: unknown[] = [];
+    // eslint-disable-next-line @typescript-eslint/unbound-method -- It is called on its own store.
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value: unknown, key) {
+      if (typeof key === 'string' && key.includes('load-draft')) written.push(value);
+      return put.call(this, value, key);
+    };
+    return written;
+  });
+
+  await page.clock.pauseAt(pastTime('10:30'));
+  await page.keyboard.type('Wet load');
+  await page.clock.resume();
+  await expect.poll(() => drafts.jsonValue()).toEqual([expect.stringContaining('Wet load')]);
+});
+
 test('two forms that share a draft save two loads', async ({ page, context, server, company }) => {
   const { worker } = await midShift({ page, server, company }, []);
   await button(page, 'New load').click();
