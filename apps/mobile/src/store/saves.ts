@@ -4,6 +4,7 @@ import {
   agreeOn,
   differingGroups,
   isDeleted,
+  LATER_FIELDS,
   MAX_REPLACED_WRITES,
   nextStamp,
   payloadSchemas,
@@ -40,17 +41,31 @@ export function queued(slot: Slot, writeId: string, payload: Payloads[Entity], a
   return { ...slot, write: { id: writeId, payload, edits, replaces, attempts: 0, refusal: null } };
 }
 
-/** The server's version in which the user saw these fields, or null if they have changed behind the form. */
-function versionSeen(slot: Slot, shown: LocalRecord & Values, fields: readonly string[]): string | null {
+/** The server's version in which the user saw these fields. None, if they have changed behind the form. */
+function versionSeen(
+  slot: Slot,
+  shown: LocalRecord & Values,
+  fields: readonly string[],
+): Pick<Edit, 'seen' | 'heard'> {
   // Only a record that came straight from the server names its company.
-  if (shown.companyId !== undefined) return shown.updatedAt;
+  if (shown.companyId !== undefined) return { seen: shown.updatedAt };
+  const { entity, confirmed, write } = slot;
   const current = currentVersion(slot) ?? shown;
   const isDeletion = fields.includes('deleted');
-  if (!(isDeletion ? sameContent(slot.entity, shown, current) : agreeOn(fields, shown, current))) return null;
-  // A waiting edit hides whatever has arrived for its fields since.
-  const covering = slot.write?.edits.filter((edit) => isDeletion || shareField(edit.fields, fields)) ?? [];
-  const versions = [slot.confirmed?.updatedAt, ...covering.map(({ seen }) => seen)];
-  return versions.map((version) => version ?? '').sort()[0] || null;
+  if (!(isDeletion ? sameContent(entity, shown, current) : agreeOn(fields, shown, current)))
+    return { seen: null };
+  // A waiting edit hides whatever has arrived for its fields since. The oldest comes first.
+  const covering = write?.edits.find((edit) => isDeletion || shareField(edit.fields, fields));
+  if (covering) return { seen: covering.seen, heard: covering.heard };
+  // A copy that release 0.1.0 stored has no trail, and left out the fields that it did not know.
+  const wasLeftOut = !confirmed?.trail && shareField(fields, LATER_FIELDS[entity] ?? []);
+  if (!confirmed || wasLeftOut || !agreeOn(fields, shown, confirmed)) return { seen: null };
+  return {
+    seen: confirmed.updatedAt,
+    heard: Object.values(confirmed.trail?.writers ?? {})
+      .sort()
+      .at(-1),
+  };
 }
 
 function corrected(stored: Slot | undefined, save: Correction, { writeId, now }: NewWrite): Slot | undefined {
@@ -67,7 +82,7 @@ function corrected(stored: Slot | undefined, save: Correction, { writeId, now }:
     id: writeId,
     fields,
     at,
-    seen: versionSeen(slot, shown, fields),
+    ...versionSeen(slot, shown, fields),
     ...(isSuggested && { suggested: true }),
   }));
   // An edit of a record that has just been deleted is still sent, so that its author is told.

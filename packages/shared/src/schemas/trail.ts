@@ -14,6 +14,8 @@ export const editSchema = z.object({
   at: instantSchema,
   /** The `updatedAt` of the server's version in which the author saw these fields. */
   seen: optional(instantSchema),
+  /** When that version's last write was received. After a restore, `seen` alone can cover later edits too. */
+  heard: instantSchema.optional(),
   /** A check-out at a time that the app proposed. */
   suggested: z.boolean().optional(),
   /** Perhaps no change at all. It can only take back one of the writes that this one replaces. */
@@ -26,9 +28,12 @@ const markSchema = z.object({
   id: idSchema,
   fields: fieldsSchema,
   at: instantSchema,
+  seen: optional(instantSchema),
   by: editorSchema,
   /** The first `updatedAt` of the record that showed these values. */
   since: instantSchema,
+  /** When that version was received. */
+  receivedAt: instantSchema.optional(),
   suggested: z.boolean().optional(),
   /** Sent as a whole record, which does not say what its author had seen. */
   whole: z.boolean().optional(),

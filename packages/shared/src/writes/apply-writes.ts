@@ -4,13 +4,10 @@ import { writeEnvelopeSchema, type UncheckedWrite, type Write, type WriteResult 
 import type { Synced } from '../schemas/trail';
 import { without } from '../schemas/values';
 import { decideWrite, type Decision } from './decide-write';
-import { sameContent, toPayload, type Values } from './fields';
+import { LATER_FIELDS, sameContent, toPayload, type Values } from './fields';
 import { emptyRecordMaps, type Ledger, type LoggedWrite, type RecordMaps, type WriteContext } from './ledger';
 import { earlierWriteIds } from './references';
 import { unprocessable, type Refusal } from './refusals';
-
-/** Fields that release 0.1.0 lacks. A whole-record write that leaves one out keeps its stored value. */
-const LATER_FIELDS: Partial<Record<Entity, string[]>> = { load: ['ticket'] };
 
 interface ValidWrite {
   /** The write's id just as it was sent. */

@@ -43,7 +43,7 @@ const heldToNow = (at: string, now: number): string => toInstant(Math.min(Date.p
 
 function rivalsOf(edit: Edit, fields: readonly string[], { write, marks, writerId }: Contest): Mark[] {
   const isSeen = (mark: Mark): boolean =>
-    (edit.seen !== null && mark.since <= edit.seen) ||
+    (mark.since <= (edit.seen ?? '') && !(edit.heard && mark.receivedAt && mark.receivedAt > edit.heard)) ||
     (mark.by.userId === writerId && (write.replaces?.includes(mark.id) || (!write.edits && mark.whole))) ||
     false;
   const undoesAll = fields.includes('deleted');

@@ -14,6 +14,9 @@ const PAIRS = [
 ];
 export const SHIFT_TIME_FIELDS = ['startAt', 'state', 'endAt', 'breakMinutes'];
 
+/** Fields that release 0.1.0 lacks. A whole-record write that leaves one out keeps its stored value. */
+export const LATER_FIELDS: Partial<Record<Entity, string[]>> = { load: ['ticket'] };
+
 const byEntity = <T>(make: (entity: Entity) => T): Record<Entity, T> =>
   Object.fromEntries(ENTITIES.map((entity) => [entity, make(entity)])) as Record<Entity, T>;
 

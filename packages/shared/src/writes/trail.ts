@@ -17,7 +17,7 @@ interface Outcome {
 function markOf(
   { edit, fields }: Claim,
   standing: readonly Mark[],
-  { write, stored }: Contest,
+  { write, stored, now }: Contest,
   { writer, since }: Outcome,
 ): Mark {
   // Saving the value that is there already backs it up. Whoever saw that value has seen this edit too.
@@ -27,8 +27,10 @@ function markOf(
     id: edit.id,
     fields,
     at,
+    seen: edit.seen,
     by: writer,
     since: backed?.since ?? since,
+    receivedAt: backed ? backed.receivedAt : toInstant(now),
     ...(edit.suggested && { suggested: true }),
     ...(!write.edits && { whole: true }),
   };

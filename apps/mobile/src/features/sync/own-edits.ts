@@ -1,4 +1,4 @@
-import { toInstant, type Edit } from '@earthworks/shared';
+import type { Edit } from '@earthworks/shared';
 import type { LocalRecord } from '@/storage/slot';
 
 /**
@@ -8,11 +8,12 @@ import type { LocalRecord } from '@/storage/slot';
 export function confirmedEdits({ trail }: LocalRecord, userId: string): Edit[] {
   return (trail?.marks ?? [])
     .filter(({ by }) => by.userId === userId)
-    .map(({ id, fields, at, since, suggested }) => ({
+    .map(({ id, fields, at, seen, receivedAt, suggested }) => ({
       id,
       fields,
       at,
-      seen: toInstant(Date.parse(since) - 1),
+      seen,
+      heard: receivedAt,
       ...(suggested && { suggested }),
     }));
 }

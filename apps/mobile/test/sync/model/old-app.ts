@@ -17,7 +17,7 @@ export class OldApp {
   constructor(
     private readonly server: TestServer,
     private readonly session: SignIn,
-    private readonly onNotice: (recordId: string) => void,
+    private readonly onNotice: (recordId: string, isRefused: boolean) => void,
   ) {}
 
   shown(entity) {
@@ -46,7 +46,7 @@ export class OldApp {
       if (isReplyLost) return;
       slot.write = undefined;
       if (!record || !sameContent(slot.entity, payload, known(slot.entity, record)))
-        this.onNotice(payload.id);
+        this.onNotice(payload.id, !record);
       if (record) keep(slot.entity, record);
     }
     for (const { entity, record } of (await backend.getChanges({ limit: 1000 })).changes)

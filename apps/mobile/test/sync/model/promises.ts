@@ -51,6 +51,8 @@ function checkChange(change: FieldChange, onServer: OnServer, world: World) {
   const holds = !final.deleted && agreeOn(fields, values, final);
   const hasSeen = (later: FieldChange) =>
     agreeOn(fields, values, later.shown) ||
+    // Release 0.1.0 showed the version that it deleted, but for the ticket.
+    (later.values.deleted && values.ticket && later.disk === world.oldDisk) ||
     // Its own author knows of it: on the same device, or on another that showed what had replaced it.
     (later.userId === change.userId &&
       (later.disk === change.disk || !agreeOn(fields, change.shown, later.shown)));

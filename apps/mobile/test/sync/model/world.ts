@@ -33,9 +33,13 @@ export async function createWorld(server: TestServer & { advance?; standIn? }) {
   const witness = new Witness();
   const edits = createEdits();
   const oldDevice = { userId: driver1.user.id, disk: new MemoryDisk('ios'), isFromOldApp: true };
-  const oldApp = new OldApp(server, driver1, (recordId) => {
-    for (const change of witness.changes)
-      change.isTold ||= change.disk === oldDevice.disk && change.id === recordId;
+  // Its user discards whatever is refused.
+  const oldApp = new OldApp(server, driver1, (recordId, isRefused) => {
+    for (const change of witness.changes.filter(
+      ({ disk, id }) => disk === oldDevice.disk && id === recordId,
+    )) {
+      change[isRefused ? 'isDiscarded' : 'isTold'] = true;
+    }
   });
   const delayed: (() => Promise<unknown>)[] = [];
   const syncing = new Set<TestPhone>();
@@ -223,6 +227,7 @@ export async function createWorld(server: TestServer & { advance?; standIn? }) {
     owners: [driver1, driver2, ...foremen.map(({ session }) => session)].map(({ token }) =>
       server.connect(token),
     ),
+    oldDisk: oldDevice.disk,
     witness,
     run,
     /** The network works again, and everything that was delayed in it arrives last of all. */
