@@ -69,7 +69,7 @@ test('acceptance 8: shifts on Monday and Wednesday make one billing row for week
   await filterBy(page, 'Period', 'By week');
 
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Week 12 · 2026']);
-  await expectRows(page, 'billing-row', [/^Driver 1 16.25 h 977 min$/]);
+  await expectRows(page, 'billing-row', [/^Driver 1 16.25 h 16:17$/]);
 });
 
 test('acceptance 10: the route shows the points of a tracked shift, and none from after check-out', async ({

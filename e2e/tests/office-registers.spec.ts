@@ -122,3 +122,64 @@ test('the address of an unknown entry offers no form', async ({ page }) => {
   await expect(text(page, /is not yours to see/)).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
 });
+
+test('a plate is not added twice, and the form offers the one that is there', async ({ page, company }) => {
+  await choice(page, 'Vehicles').click();
+  await button(page, 'Add vehicle').click();
+  await field(page, 'Registration').fill('XYZ-789');
+  await button(page, 'Save and add another').click();
+  await expect(text(page, 'XYZ-789 was added.')).toBeVisible();
+  await expect(field(page, 'Registration')).toHaveValue('');
+  await expect(field(page, 'Registration')).toBeFocused();
+
+  await field(page, 'Registration').fill('xyz 789');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('XYZ-789 is already there.');
+  await button(page, 'Open it').click();
+  await button(page, 'Archive').click();
+  await expect(page.getByRole('alert')).toContainText('but archived');
+  await button(page, 'Restore it').click();
+  await expectRows(page, 'register-row', [/^ABC-123 Truck$/, /^XYZ-789 Truck$/]);
+  expect((await registersOf(company)).vehicles).toHaveLength(2);
+});
+
+test('a pasted position fills both fields, and Enter saves', async ({ page, company }) => {
+  await rowButton(page, 'North Road Culvert').click();
+  await field(page, 'Latitude (optional)').fill('61.4978, 23.7610');
+  await expect(field(page, 'Latitude (optional)')).toHaveValue('61.4978');
+  await expect(field(page, 'Longitude (optional)')).toHaveValue('23.7610');
+  await field(page, 'Latitude (optional)').clear();
+  await field(page, 'Latitude (optional)').pressSequentially('60.17 N, 24.94 E');
+  await page.keyboard.press('Enter');
+  await expect
+    .poll(async () => (await registersOf(company)).sites)
+    .toMatchObject([{ lat: 60.17, lon: 24.94 }]);
+});
+
+test('archiving a site says who is checked in there', async ({ page, company }) => {
+  await rowButton(page, 'North Road Culvert').click();
+  await company.addShift(await company.addMember('worker'));
+  await button(page, 'Archive').click();
+  await expect(text(page, /Checked in here now: Driver 1/)).toBeVisible();
+  await button(page, 'Archive anyway').click();
+  await expectRows(page, 'register-row', [/Archived$/]);
+});
+
+test('a rename made offline leaves another foreman’s archiving and customer alone', async ({
+  page,
+  context,
+  company,
+}) => {
+  await context.setOffline(true);
+  const theirs = { status: 'archived', customerName: 'Customer 1' } as const;
+  await company.admin.api.write('site', [
+    { ...company.site, ...theirs, updatedAt: new Date().toISOString() },
+  ]);
+  await rowButton(page, 'North Road Culvert').click();
+  await field(page, 'Name').fill('North Road Bridge');
+  await button(page, 'Save').click();
+  await context.setOffline(false);
+  await expect
+    .poll(async () => (await registersOf(company)).sites)
+    .toMatchObject([{ ...theirs, name: 'North Road Bridge' }]);
+});

@@ -148,8 +148,8 @@ test.describe('with two weeks of work', () => {
     await expect(part(page, 'billable-hours')).toHaveText('12.00 h');
     await expect(part(page, 'unit-total')).toHaveText(['38.5 t', '12 m³']);
     await expectRows(page, 'billing-row', [
-      /^North Road Culvert 8.00 h 487 min Clay · out 1 load 12 m³ Crushed rock 0–32 · in 1 load 18.5 t In all 2 loads 18.5 t 12 m³$/,
-      /^Äänekoski quarry 4.00 h Customer 1 · 240 min Crushed rock 0–32 · in 1 load 20 t$/,
+      /^North Road Culvert 8.00 h 8:07 ABC-123 8:07 8.00 h Clay · out 1 load 12 m³ Crushed rock 0–32 · in 1 load 18.5 t In all 2 loads 18.5 t 12 m³$/,
+      /^Äänekoski quarry 4.00 h Customer 1 · 4:00 XYZ-789 4:00 4.00 h Crushed rock 0–32 · in 1 load 20 t$/,
     ]);
     const { name, content } = await downloadCsv(page);
     expect(name).toBe('contract-per-site_2026-03-01_2026-03-31.csv');
@@ -166,7 +166,9 @@ test.describe('with two weeks of work', () => {
     expect((await downloadCsv(page, 'Vie CSV')).content).toContain(';18,5;');
   });
 
-  test('an export shows that it is working, and says when it fails', async ({ page }) => {
+  test('an export shows that it is working, and says that it failed until the dates change', async ({
+    page,
+  }) => {
     await openMarch(page, 'Loads');
     await page.route(/format=csv/, async (route) => {
       await expect(button(page, 'Preparing the CSV file…')).toBeDisabled();
@@ -174,6 +176,8 @@ test.describe('with two weeks of work', () => {
     });
     await button(page, 'Export CSV').click();
     await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+    await field(page, 'To').fill('2026-03-30');
+    await expect(page.getByRole('alert')).toBeHidden();
   });
 
   for (const [title, row] of [
@@ -236,15 +240,17 @@ test('billing counts open and overlapping shifts, and leads to the list that mar
   await company.addShift(driver, { startAt: companyTime('2026-03-17', '07:00'), tracking: true });
   await signIn(page, server, company.admin.email);
   await openMarch(page, 'Billing summary');
-  await expect(part(page, 'billable-hours')).toHaveText('9.00 h');
+  await expect(part(page, 'billable-hours')).toHaveText('8.00 h');
   await expect(text(page, '2 shifts overlap another of the same person.')).toBeVisible();
 
-  await button(page, '1 shift is still open and adds no hours.').click();
+  await button(page, '2 shifts overlap another of the same person.').click();
   await expectRows(page, 'shift-row', [
-    /Driver 1.* Open$/,
-    /4.00 h Driver 1.* Overlapping No tracking$/,
+    /3.00 h Driver 1.* Overlapping No tracking$/,
     /5.00 h Driver 1.* Overlapping$/,
   ]);
+  await button(page, 'Back').click();
+  await button(page, '1 shift is still open and adds no hours.').click();
+  await expectRows(page, 'shift-row', [/Driver 1.* Open$/]);
 
   await part(page, 'shift-row').filter({ hasText: 'Open' }).click();
   await button(page, /^Route/).click();
@@ -253,7 +259,7 @@ test('billing counts open and overlapping shifts, and leads to the list that mar
   await button(page, 'Back').click();
   await field(page, 'End').fill('15:00');
   await button(page, 'Save').click();
-  await expectRows(page, 'shift-row', [/8.00 h Driver 1/, /4.00 h/, /5.00 h/]);
+  await expect(text(page, 'No shifts match')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(part(page, 'billable-hours')).toHaveText('17.00 h');
+  await expect(part(page, 'billable-hours')).toHaveText('16.00 h');
 });

@@ -38,6 +38,11 @@
       #root {
         display: flex;
       }
+      /* The router collapses a covered screen. A list in it would measure its rows as 0 high, and lose its place. */
+      [aria-hidden='true'][style*='display: none']:has([data-testid='list']) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -68,7 +68,7 @@ const fi: Words = {
   break: 'Tauko',
   mark: 'Huomio',
   shiftId: 'Vuoron tunnus',
-  open: 'auki',
+  open: 'käynnissä',
   overlapping: 'päällekkäinen',
   in: 'sisään',
   out: 'ulos',

@@ -20,6 +20,8 @@ export function List<T>({ header, footer, ...props }: Props<T>): ReactElement {
   return (
     <FlashList
       {...props}
+      // public/index.html finds lists by this.
+      testID="list"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FOLLOW_TOP}
       ListHeaderComponent={

@@ -1,21 +1,17 @@
 import { TEXT_LIMITS, type NewCompany } from '@earthworks/shared';
-import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, SelectField } from '@/components/ui';
 import { UnitField } from '@/features/pickers/unit-field';
+import { zoneOptions } from './zone-options';
 
 /** Name, time zone and default unit, inside a `FormProvider` whose form has those fields. */
 export function CompanyFields(): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { control } = useFormContext<NewCompany>();
   const zone = useController({ control, name: 'timeZone' });
   const unit = useController({ control, name: 'defaultUnit' });
-  const zones = [...new Set([zone.field.value, ...zoneNames])].map((name) => ({
-    value: name,
-    label: name.replaceAll('_', ' '),
-  }));
 
   return (
     <>
@@ -30,7 +26,7 @@ export function CompanyFields(): ReactElement {
         label={t('company.timeZone')}
         hint={t('company.timeZoneHint')}
         error={zone.fieldState.invalid ? t('company.timeZoneUnknown') : null}
-        options={zones}
+        options={zoneOptions(zone.field.value, i18n.language)}
         value={zone.field.value}
         onChange={zone.field.onChange}
       />

@@ -3,10 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/ui';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { UnitField } from '@/features/pickers/unit-field';
 import { useMember } from '@/store/session';
-import { RegisterForm } from './register-form';
+import { KEEP_TYPING, RegisterForm } from './register-form';
 
 const materialFormSchema = materialSchema.pick({ name: true, defaultUnit: true });
 
@@ -16,7 +16,7 @@ export function MaterialForm({ material }: { material?: Material }): ReactElemen
   const form = useForm({
     resolver: zodResolver(materialFormSchema),
     values: { name: material?.name ?? '', defaultUnit: material?.defaultUnit ?? company.defaultUnit },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: KEEP_TYPING,
   });
   const { control } = form;
   const { field: unit } = useController({ control, name: 'defaultUnit' });

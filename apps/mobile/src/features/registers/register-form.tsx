@@ -1,46 +1,96 @@
 import type { Draft, Payloads, RegisterEntity } from '@earthworks/shared';
+import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, ErrorBanner, Screen, signal, Text, useLeaveGuard } from '@/components/ui';
+import { Banner, Button, ErrorBanner, Screen, signal, useLeaveGuard } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
-import { addRecord, newId } from '@/store/records';
+import { REGISTER_KEYS, registerName } from '@/features/pickers/register-options';
+import { addRecord, editRecord, newId, useRecords } from '@/store/records';
+import { ArchiveButton } from './archive-button';
+import { findDuplicate, IDENTITY } from './duplicates';
 
-type Status = Payloads[RegisterEntity]['status'];
+type Item = Payloads[RegisterEntity];
 type Details<E extends RegisterEntity> = Omit<Draft<E>, 'id' | 'status'>;
+
+/** For `useForm`: a version that arrives meanwhile fills only the fields that the user has left alone. */
+export const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true } as const;
+
+export const openItemForm = (entity: RegisterEntity, id?: string): void =>
+  router.push({ pathname: '/office/register/[entity]', params: { entity, id } });
 
 interface Props<E extends RegisterEntity, Values extends FieldValues> {
   entity: E;
   /** Absent while adding. */
   item: Payloads[E] | undefined;
   form: UseFormReturn<Values, unknown, Details<E>>;
+  /** Finishes what is half entered. */
+  beforeSave?: () => void;
   children: ReactNode;
 }
 
-/** What the site, vehicle and material forms share: saving to the queue, archiving and restoring. */
+interface SaveOptions {
+  status?: Item['status'];
+  mayGoOn?: () => Promise<boolean>;
+  then?: (name: string) => void;
+}
+
+/** What the site, vehicle and material forms share: refusing duplicates, saving, archiving and restoring. */
 export function RegisterForm<E extends RegisterEntity, Values extends FieldValues>({
   entity,
   item,
   form,
+  beforeSave,
   children,
 }: Props<E, Values>): ReactElement {
   const { t } = useTranslation();
   const kind: RegisterEntity = entity;
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted } = useFormState({ control: form.control });
   const leave = useLeaveGuard(isDirty);
   const { run, isRunning, error } = useAction();
-  // Chosen once, so that a second press while the page closes cannot add a second item.
-  const [id] = useState(() => item?.id ?? newId());
-  const status = item?.status ?? 'active';
+  // Chosen ahead, so that a second press while the page closes cannot add a second item.
+  const [id, setId] = useState(() => item?.id ?? newId());
+  const [added, setAdded] = useState<string | null>(null);
+  const register: ReadonlyMap<string, Item> = useRecords((state) => state[REGISTER_KEYS[kind]]);
+  const typed: FieldValues = useWatch({ control: form.control });
+  const duplicate = findDuplicate(kind, register, id, typed);
+  const isArchived = item?.status === 'archived';
 
-  const saveAs = (next: Status): void =>
+  const save = ({ status, mayGoOn, then = leave }: SaveOptions = {}): void => {
+    beforeSave?.();
     run(
       form.handleSubmit(async (details) => {
-        await addRecord(entity, { ...details, id, status: next } as Draft<E>);
+        if (duplicate) return signal('failed', t('registers.duplicate', { name: registerName(duplicate) }));
+        if (mayGoOn && !(await mayGoOn())) return;
+        const draft = { ...details, id, status: status ?? item?.status ?? 'active' } as Draft<E>;
+        // Untouched fields follow `item`, so only what the user changed differs from it and is sent.
+        await (item ? editRecord(entity, item, draft) : addRecord(entity, draft));
         signal('saved');
-        leave();
+        then(String(typed[IDENTITY[kind][0]]).trim());
       }),
     );
+  };
+
+  function startAnother(name: string): void {
+    setAdded(name);
+    setId(newId());
+    form.reset(undefined, {
+      keepDirtyValues: false,
+      keepErrors: false,
+      keepIsSubmitted: false,
+      keepFieldsRef: true,
+    });
+    form.setFocus(IDENTITY[kind][0] as Path<Values>);
+  }
+
+  function takeUp(other: Item): void {
+    if (other.status === 'active') return openItemForm(kind, other.id);
+    run(async () => {
+      await editRecord(kind, other, { status: 'active' });
+      signal('saved');
+      if (!item) leave();
+    });
+  }
 
   return (
     <Screen
@@ -48,25 +98,45 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button label={t('common.save')} busy={isRunning} onPress={() => saveAs(status)} />
+          {isSubmitted && duplicate && (
+            <Banner
+              tone="danger"
+              text={t(duplicate.status === 'active' ? 'registers.duplicate' : 'registers.duplicateArchived', {
+                name: registerName(duplicate),
+              })}
+              action={
+                <Button
+                  kind="plain"
+                  size="small"
+                  label={t(duplicate.status === 'active' ? 'registers.openIt' : 'registers.restoreIt')}
+                  onPress={() => takeUp(duplicate)}
+                />
+              }
+            />
+          )}
+          <Button label={t('common.save')} busy={isRunning} onPress={() => save()} />
         </>
       }
     >
-      {status === 'archived' && <Banner icon="archive" text={t('common.archived')} />}
+      {isArchived && <Banner icon="archive" text={t('common.archived')} />}
+      {added !== null && <Banner tone="accent" text={t('registers.added', { name: added })} />}
       {children}
-      {item && (
-        <Column gap="sm">
-          <Button
-            kind="secondary"
-            icon={status === 'active' ? 'archive-outline' : 'arrow-undo-outline'}
-            label={status === 'active' ? t('registers.archive') : t('registers.restore')}
-            disabled={isRunning}
-            onPress={() => saveAs(status === 'active' ? 'archived' : 'active')}
-          />
-          <Text variant="caption" tone="secondary">
-            {t('registers.archiveHint')}
-          </Text>
-        </Column>
+      {item ? (
+        <ArchiveButton
+          entity={kind}
+          id={id}
+          isArchived={isArchived}
+          disabled={isRunning}
+          onPress={(mayGoOn) => save({ status: isArchived ? 'active' : 'archived', mayGoOn })}
+        />
+      ) : (
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t('registers.saveAndAdd')}
+          disabled={isRunning}
+          onPress={() => save({ then: startAnother })}
+        />
       )}
     </Screen>
   );

@@ -1,11 +1,12 @@
 import {
+  matchesSearch,
+  nameOrder,
   REGISTER_ENTITIES,
   type Material,
   type RegisterEntity,
   type Site,
   type Vehicle,
 } from '@earthworks/shared';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,33 +15,24 @@ import {
   Button,
   EmptyState,
   List,
-  matchesSearch,
   Row,
   Screen,
   SearchField,
   Segmented,
   type IconName,
 } from '@/components/ui';
-import {
-  byName,
-  isActive,
-  REGISTER_KEYS,
-  registerDetail,
-  registerName,
-} from '@/features/pickers/register-options';
+import { isActive, REGISTER_KEYS, registerDetail, registerName } from '@/features/pickers/register-options';
 import { PendingBadge } from '@/features/sync/pending-badge';
-import { dotted } from '@/i18n/format';
+import { dotted, useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
 import { useSyncStatus } from '@/store/sync-status';
+import { openItemForm } from './register-form';
 
 const ICONS: Record<RegisterEntity, IconName> = {
   site: 'location-outline',
   vehicle: 'bus-outline',
   material: 'layers-outline',
 };
-
-const openForm = (entity: RegisterEntity, id?: string): void =>
-  router.push({ pathname: '/office/register/[entity]', params: { entity, id } });
 
 function ItemRow({
   entity,
@@ -57,8 +49,8 @@ function ItemRow({
       testID="register-row"
       title={registerName(item)}
       detail={dotted(
-        'type' in item && t(`registers.types.${item.type}`),
-        'defaultUnit' in item && t(`units.${item.defaultUnit}`),
+        entity === 'vehicle' && t(`registers.types.${(item as Vehicle).type}`),
+        entity === 'material' && t(`units.${(item as Material).defaultUnit}`),
         registerDetail(item),
       )}
       marks={
@@ -69,7 +61,7 @@ function ItemRow({
           </>
         )
       }
-      onPress={() => openForm(entity, item.id)}
+      onPress={() => openItemForm(entity, item.id)}
     />
   );
 }
@@ -80,9 +72,10 @@ export function RegistersScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
   const hasSyncedOnce = useSyncStatus((status) => status.hasSyncedOnce);
+  const order = nameOrder(useFormat().language);
   const found = [...register.values()]
     .filter((item) => matchesSearch(query, registerName(item), registerDetail(item)))
-    .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || byName(a, b));
+    .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || order(registerName(a), registerName(b)));
 
   function show(next: RegisterEntity): void {
     setEntity(next);
@@ -94,7 +87,7 @@ export function RegistersScreen(): ReactElement {
       title={t('office.registers')}
       width="list"
       scroll={false}
-      footer={<Button icon="add" label={t(`registers.${entity}.add`)} onPress={() => openForm(entity)} />}
+      footer={<Button icon="add" label={t(`registers.${entity}.add`)} onPress={() => openItemForm(entity)} />}
     >
       <List
         data={found}

@@ -1,11 +1,12 @@
 import { TEXT_LIMITS, type Site } from '@earthworks/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/ui';
-import { RegisterForm } from './register-form';
-import { siteFormSchema } from './site-form-schema';
+import { TextField } from '@/components/ui';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { KEEP_TYPING, RegisterForm } from './register-form';
+import { siteFormSchema, splitPosition } from './site-form-schema';
 
 // A decimal pad has no minus sign.
 const DEGREES_INPUT = { keyboardType: 'numbers-and-punctuation', autoCorrect: false } as const;
@@ -21,11 +22,29 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
       lat: String(site?.lat ?? ''),
       lon: String(site?.lon ?? ''),
     },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: KEEP_TYPING,
   });
   const { control } = form;
+  const {
+    field: { ref: latitudeRef, ...latitude },
+    fieldState,
+  } = useController({ control, name: 'lat' });
+
+  function takePosition(typed: string): void {
+    const position = splitPosition(typed);
+    if (!position) return;
+    latitude.onChange(position.lat);
+    form.setValue('lon', position.lon, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function changeLatitude(typed: string): void {
+    latitude.onChange(typed);
+    // A position that is typed key by key is split when the field is left, once it is whole.
+    if (!typed.startsWith(latitude.value) || typed.length > latitude.value.length + 1) takePosition(typed);
+  }
+
   return (
-    <RegisterForm entity="site" item={site} form={form}>
+    <RegisterForm entity="site" item={site} form={form} beforeSave={() => takePosition(latitude.value)}>
       <FormTextField
         control={control}
         name="name"
@@ -45,12 +64,15 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
         label={t('registers.address')}
         rule={t('rules.optionalText', { max: TEXT_LIMITS.address })}
       />
-      <FormTextField
+      <TextField
         {...DEGREES_INPUT}
-        control={control}
-        name="lat"
+        ref={latitudeRef}
         label={t('registers.latitude')}
-        rule={t('registers.degreesRule', { max: 90 })}
+        hint={t('registers.positionHint')}
+        error={fieldState.invalid ? t('registers.degreesRule', { max: 90 }) : null}
+        value={latitude.value}
+        onChangeText={changeLatitude}
+        onBlur={() => takePosition(latitude.value)}
       />
       <FormTextField
         {...DEGREES_INPUT}

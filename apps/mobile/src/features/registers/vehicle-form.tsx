@@ -3,8 +3,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips, Field, FormTextField } from '@/components/ui';
-import { RegisterForm } from './register-form';
+import { Chips, Field } from '@/components/ui';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { KEEP_TYPING, RegisterForm } from './register-form';
 
 const vehicleFormSchema = vehicleSchema.pick({ registration: true, label: true, type: true });
 
@@ -17,7 +18,7 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
       label: vehicle?.label ?? '',
       type: vehicle?.type ?? 'truck',
     },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: KEEP_TYPING,
   });
   const { control } = form;
   const { field: type } = useController({ control, name: 'type' });

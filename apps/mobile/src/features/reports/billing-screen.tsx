@@ -1,125 +1,157 @@
 import {
+  addDays,
+  addWorked,
   PERIODS,
+  reportFiltersSchema,
+  SHIFT_MARKS,
   SUMMARY_MODES,
   totalsByUnit,
-  type DayRange,
-  type Period,
-  type Summary,
-  type SummaryMode,
+  type ContractRow,
+  type HoursRow,
 } from '@earthworks/shared';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, FilterPill, Screen, Segmented, Stat } from '@/components/ui';
+import { z } from 'zod';
+import { Banner, EmptyState, FilterPill, Segmented } from '@/components/ui';
 import { QueryStatus } from '@/features/queries/query-status';
-import { useFormat } from '@/i18n/format';
+import { dotted, useFormat } from '@/i18n/format';
 import { backend } from '@/store/session';
-import { BillingRow } from './billing-row';
-import { sumWorked, withWorkerSums } from './billing-sums';
-import { ExportButton } from './export-button';
-import { Figures, UnitTotals } from './figures';
-import { Filters } from './filters';
+import { billingLinks } from './billing-links';
+import { SiteRow, WorkerRow } from './billing-rows';
+import { ContractTable, HoursTable } from './billing-tables';
+import { HourTotals, UnitTotals } from './figures';
+import { CommonPills } from './filters';
 import { PeriodList } from './period-list';
-import { useReportDates } from './use-report-dates';
+import { ReportScreen } from './report-screen';
+import { useAddress } from './use-address';
+import { rangeText, useReportDates } from './use-report-dates';
 
-function Overview({ summary, range }: { summary: Summary; range: DayRange }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { hours, minutes } = sumWorked(summary.rows);
-  const loadTotals = summary.rows.flatMap((row) => ('materials' in row ? row.materials : []));
-  return (
-    <>
-      <Figures>
-        <Stat
-          testID="billable-hours"
-          label={t('billing.billableHours')}
-          value={format.hours(hours)}
-          unit="h"
-        />
-        <Stat label={t('billing.exactTime')} value={format.number(minutes)} unit="min" />
-        <UnitTotals totals={totalsByUnit(loadTotals)} />
-      </Figures>
-      {(['openShifts', 'overlappingShifts'] as const)
-        .filter((doubt) => summary[doubt] > 0)
-        .map((doubt) => (
-          <Banner
-            key={doubt}
-            tone="warning"
-            text={t(`billing.${doubt}`, { count: summary[doubt] })}
-            onPress={() => router.push({ pathname: '/office/shifts', params: { ...range } })}
-          />
-        ))}
-    </>
-  );
-}
+const PARAMS = {
+  ...reportFiltersSchema.omit({ from: true, to: true }).shape,
+  mode: z.enum(SUMMARY_MODES),
+  period: z.enum(PERIODS),
+};
+
+type SummaryRow = HoursRow | ContractRow;
 
 export function BillingScreen(): ReactElement {
   const { t } = useTranslation();
-  const dates = useReportDates('thisMonth');
-  const [mode, setMode] = useState<SummaryMode>('hours');
-  const [period, setPeriod] = useState<Period>('week');
+  const format = useFormat();
+  const dates = useReportDates('thisMonth', { offersAll: false });
+  const address = useAddress(PARAMS);
+  const { mode = 'hours', period = 'range', ...filters } = address.values;
+  const links = billingLinks(filters);
 
-  const asked = { ...dates.range, mode, period };
-  const query = useQuery({
-    queryKey: ['summary', asked],
+  const query = { ...dates.range, ...filters, mode, period, lang: format.language };
+  const answer = useQuery({
+    queryKey: ['summary', query],
     enabled: !dates.error,
-    queryFn: () => backend().getSummary(asked),
+    queryFn: () => backend().getSummary(query),
   });
-  const summary = query.isSuccess ? query.data : null;
+  const summary = answer.isSuccess ? answer.data : null;
+  const rows = summary?.rows ?? [];
+  const workers = mode === 'hours' ? (rows as HoursRow[]) : [];
+  const sites = mode === 'contract' ? (rows as ContractRow[]) : [];
+
+  function weekText(row: SummaryRow): string {
+    const [year, week] = row.period.split('-W');
+    const isWhole = row.to === addDays(row.from, 6);
+    return dotted(t('common.week', { week: Number(week) }), isWhole ? year : rangeText(row, format));
+  }
+  const periodText = { day: (row: SummaryRow) => format.day(row.from), week: weekText, range: undefined }[
+    period
+  ];
 
   return (
-    <Screen
+    <ReportScreen
       title={t('office.billing')}
-      subtitle={dates.text}
-      width="list"
-      scroll={false}
-      footer={
-        <ExportButton
-          name={t(`billing.modes.${mode}`)}
-          range={dates.range}
-          disabled={!summary?.rows.length}
-          fetchCsv={(lang) => backend().summaryCsv({ ...asked, lang })}
+      dates={dates}
+      mode={
+        <Segmented
+          label={t('billing.mode')}
+          options={SUMMARY_MODES.map((value) => ({ value, label: t(`billing.modes.${value}`) }))}
+          value={mode}
+          onChange={(value) => address.set({ mode: value })}
         />
       }
-    >
-      <PeriodList
-        rows={withWorkerSums(summary?.rows ?? [])}
-        periodOf={(row) => row.period}
-        keyOf={(row) => `${row.period} ${'siteId' in row ? row.siteId : row.userId}`}
-        renderRow={(row) => <BillingRow row={row} />}
-        header={
+      pills={
+        <>
+          <FilterPill
+            label={t('billing.period')}
+            options={PERIODS.map((value) => ({ value, label: t(`billing.periods.${value}`) }))}
+            value={period}
+            onChange={(value) => address.set({ period: value })}
+          />
+          <CommonPills address={address} />
+        </>
+      }
+      figures={
+        summary && (
           <>
-            <Segmented
-              label={t('billing.mode')}
-              options={SUMMARY_MODES.map((value) => ({ value, label: t(`billing.modes.${value}`) }))}
-              value={mode}
-              onChange={setMode}
+            <HourTotals worked={addWorked(rows)} />
+            <UnitTotals totals={totalsByUnit(sites.flatMap(({ totals }) => totals))} />
+          </>
+        )
+      }
+      warnings={SHIFT_MARKS.map((mark) => {
+        const count = summary?.[`${mark}Shifts`] ?? 0;
+        const text = t(`billing.${mark}Shifts`, { count });
+        return (
+          count > 0 && (
+            <Banner
+              key={mark}
+              tone="warning"
+              text={text}
+              onPress={() => links.shifts(dates.range, { mark })}
             />
-            <Filters dates={dates}>
-              <FilterPill
-                label={t('billing.period')}
-                options={PERIODS.map((value) => ({ value, label: t(`billing.periods.${value}`) }))}
-                value={period}
-                onChange={setPeriod}
-              />
-            </Filters>
-            {summary && <Overview summary={summary} range={dates.range} />}
-          </>
-        }
-        footer={
-          <>
-            {summary?.rows.length === 0 && (
-              <EmptyState
-                icon="receipt-outline"
-                title={t('billing.empty')}
-                message={t('billing.emptyMessage')}
-              />
-            )}
-            {!dates.error && <QueryStatus query={query} />}
-          </>
-        }
-      />
-    </Screen>
+          )
+        );
+      })}
+      file={{
+        name: t(`billing.modes.${mode}`),
+        query,
+        shown: rows.length > 0 && summary,
+        refresh: async () => (await answer.refetch({ throwOnError: true })).data,
+        fetchCsv: () => backend().summaryCsv(query),
+      }}
+      status={
+        <>
+          {summary?.rows.length === 0 && (
+            <EmptyState
+              icon="receipt-outline"
+              title={t('billing.empty')}
+              message={t('billing.emptyMessage')}
+            />
+          )}
+          {!dates.error && <QueryStatus query={answer} />}
+        </>
+      }
+      table={
+        rows.length > 0 &&
+        (mode === 'hours' ? (
+          <HoursTable rows={workers} periodText={periodText} links={links} />
+        ) : (
+          <ContractTable rows={sites} periodText={periodText} links={links} />
+        ))
+      }
+      list={(ends) => (
+        <PeriodList
+          {...ends}
+          rows={rows}
+          headingOf={(row) => periodText?.(row) ?? null}
+          keyOf={(row) =>
+            `${row.period} ${mode === 'hours' ? (row as HoursRow).userId : (row as ContractRow).siteId}`
+          }
+          renderRow={(row) =>
+            mode === 'hours' ? (
+              <WorkerRow row={row as HoursRow} links={links} />
+            ) : (
+              <SiteRow row={row as ContractRow} links={links} />
+            )
+          }
+        />
+      )}
+    />
   );
 }

@@ -1,9 +1,9 @@
-import type { Total } from '@earthworks/shared';
+import type { Total, Worked } from '@earthworks/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Inline, Stat } from '@/components/ui';
-import { useFormat, type Format } from '@/i18n/format';
+import { duration, useFormat, type Format } from '@/i18n/format';
 import { space } from '@/theme';
 
 /** A report's `Stat`s, side by side. */
@@ -35,6 +35,23 @@ export function UnitTotals({ totals }: { totals: readonly Total[] }): ReactEleme
       unit={t(`units.${unit}`)}
     />
   ));
+}
+
+/** The rounded hours, and the exact time beside them. */
+export function HourTotals({ worked }: { worked: Worked }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      <Stat
+        testID="billable-hours"
+        label={t('billing.billableHours')}
+        value={format.hours(worked.hours)}
+        unit="h"
+      />
+      <Stat testID="exact-time" label={t('billing.exactTime')} value={duration(worked.minutes)} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,99 +1,141 @@
-import type { RegisterEntity, User } from '@earthworks/shared';
-import type { ReactElement, ReactNode } from 'react';
+import { nameOrder, NO_VEHICLE, TEXT_LIMITS, type RegisterEntity } from '@earthworks/shared';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, DateTimeField, Fill, FilterPill, Inline, type Option } from '@/components/ui';
-import { byName, isActive, REGISTER_KEYS, toOption } from '@/features/pickers/register-options';
-import { dotted } from '@/i18n/format';
+import { FilterPill, Input, type Option } from '@/components/ui';
+import { isActive, REGISTER_KEYS, toOption } from '@/features/pickers/register-options';
+import { standingOf } from '@/features/team/standing';
+import { useTeam } from '@/features/team/use-team';
+import { dotted, useFormat } from '@/i18n/format';
 import { useRecords } from '@/store/records';
-import { QUICK_RANGES, type QuickRange } from './day-ranges';
-import type { ReportDates } from './use-report-dates';
+import type { Address } from './use-address';
+import { useLabels } from './use-labels';
 
-const DATE_FIELD_WIDTH = 156;
+const TYPING_PAUSE_MS = 300;
 
-/** The dates and a report's other pills, with a word on what the server has not seen. */
-export function Filters({ dates, children }: { dates: ReportDates; children?: ReactNode }): ReactElement {
-  const { t } = useTranslation();
-  const { choice, choose, range } = dates;
-  const unsent = useRecords((state) => state.pending.size);
-  const shown = typeof choice === 'string' ? choice : 'custom';
-  return (
-    <>
-      <Inline wrap>
-        <FilterPill<QuickRange | 'custom'>
-          label={t('reports.dates')}
-          options={[...QUICK_RANGES, 'custom' as const].map((value) => ({
-            value,
-            label: t(`reports.ranges.${value}`),
-          }))}
-          value={shown}
-          onChange={(value) => choose(value === 'custom' ? range : value)}
-        />
-        {children}
-      </Inline>
-      {shown === 'custom' && (
-        <Inline wrap top>
-          <Fill min={DATE_FIELD_WIDTH}>
-            <DateTimeField
-              mode="date"
-              label={t('reports.from')}
-              value={range.from}
-              onChange={(from) => choose({ ...range, from })}
-            />
-          </Fill>
-          <Fill min={DATE_FIELD_WIDTH}>
-            <DateTimeField
-              mode="date"
-              label={t('reports.to')}
-              value={range.to}
-              onChange={(to) => choose({ ...range, to })}
-              error={dates.error}
-            />
-          </Fill>
-        </Inline>
-      )}
-      {unsent > 0 && <Banner tone="warning" text={t('reports.unsent', { count: unsent })} />}
-    </>
-  );
+interface Choice<T> {
+  value: T | undefined;
+  onChange: (value: T | undefined) => void;
 }
 
-interface IdChoice {
-  value: string | undefined;
-  onChange: (id: string | undefined) => void;
+export const choiceOf = <Values, Name extends keyof Values>(
+  { values, set }: Address<Values>,
+  name: Name,
+): Choice<NonNullable<Values[Name]>> => ({
+  value: values[name] ?? undefined,
+  onChange: (value) => set({ [name]: value } as Partial<Values>),
+});
+
+interface PillProps<T> extends Choice<T> {
+  label: string;
+  options: Option<T>[];
+  /** What choosing nothing is called, if not "All". */
+  noneLabel?: string;
 }
 
-function IdPill({
-  label,
-  options,
-  value,
-  onChange,
-}: IdChoice & { label: string; options: Option<string>[] }): ReactElement {
+/** A choice that can be cleared. One from a link shows even if it is not among the options, since it still filters. */
+export function ClearablePill<T>({ label, options, noneLabel, value, onChange }: PillProps<T>): ReactElement {
   const { t } = useTranslation();
+  const isListed = value === undefined || options.some((option) => option.value === value);
   return (
-    <FilterPill
+    <FilterPill<T | null>
       label={label}
-      options={[{ value: null, label: t('reports.all') }, ...options]}
+      options={[
+        { value: null, label: noneLabel ?? t('reports.all') },
+        ...options,
+        ...(isListed ? [] : [{ value, label: t('common.unknown') }]),
+      ]}
       value={value ?? null}
-      onChange={(id) => onChange(id ?? undefined)}
+      onChange={(chosen) => onChange(chosen ?? undefined)}
     />
   );
 }
 
-export function RegisterPill({ entity, ...choice }: IdChoice & { entity: RegisterEntity }): ReactElement {
-  const { t } = useTranslation();
-  const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
-  const options = [...register.values()].sort(byName).map((item) => {
-    const option = toOption(item);
-    return { ...option, detail: dotted(!isActive(item) && t('common.archived'), option.detail) };
-  });
-  return <IdPill {...choice} label={t(`entities.${entity}`)} options={options} />;
+function NamePill({
+  options,
+  last = [],
+  ...pill
+}: PillProps<string> & { last?: Option<string>[] }): ReactElement {
+  const order = nameOrder(useFormat().language);
+  return (
+    <ClearablePill {...pill} options={[...options].sort((a, b) => order(a.label, b.label)).concat(last)} />
+  );
 }
 
-export function PersonPill({ people = [], ...choice }: IdChoice & { people?: User[] }): ReactElement {
+interface RegisterPillProps extends Choice<string> {
+  entity: RegisterEntity;
+  label?: string;
+  offersNoVehicle?: boolean;
+}
+
+export function RegisterPill({ entity, label, offersNoVehicle, ...choice }: RegisterPillProps): ReactElement {
   const { t } = useTranslation();
-  const options = people.map(({ id, displayName, email, active }) => ({
-    value: id,
-    label: displayName,
-    detail: dotted(!active && t('team.deactivated'), email),
+  const labels = useLabels();
+  const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
+  const options = [...register.values()].map((item) => {
+    const option = toOption(item);
+    return {
+      value: item.id,
+      label: entity === 'site' ? labels.site(item.id) : option.label,
+      detail: dotted(!isActive(item) && t('common.archived'), option.detail),
+    };
+  });
+  const last = offersNoVehicle ? [{ value: NO_VEHICLE, label: t('reports.noVehicle') }] : [];
+  return <NamePill {...choice} label={label ?? t(`entities.${entity}`)} options={options} last={last} />;
+}
+
+/** The filters that every report has. */
+export function CommonPills({
+  address,
+}: {
+  address: Address<Record<'siteId' | 'customer' | 'userId', string | undefined>>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const labels = useLabels();
+  const sites = useRecords((state) => state.sites);
+  const customers = new Set([...sites.values()].flatMap(({ customerName }) => customerName ?? []));
+  const people = (useTeam().data ?? []).map((user) => ({
+    value: user.id,
+    label: labels.person(user.id),
+    detail: dotted(
+      !user.active && t(`team.standings.${standingOf(user) === 'left' ? 'left' : 'deactivated'}`),
+      user.email,
+    ),
   }));
-  return <IdPill {...choice} label={t('reports.person')} options={options} />;
+  return (
+    <>
+      <NamePill
+        {...choiceOf(address, 'customer')}
+        label={t('reports.customer')}
+        options={[...customers].map((name) => ({ value: name, label: name }))}
+      />
+      <RegisterPill {...choiceOf(address, 'siteId')} entity="site" />
+      <NamePill {...choiceOf(address, 'userId')} label={t('reports.person')} options={people} />
+    </>
+  );
+}
+
+/** Searches once the typing pauses. */
+export function TextFilter({
+  label,
+  value = '',
+  onChange,
+}: Choice<string> & { label: string }): ReactElement {
+  const [typed, setTyped] = useState(value);
+  const search = useEffectEvent(() => typed.trim() !== value && onChange(typed.trim() || undefined));
+  useEffect(() => {
+    const timer = setTimeout(() => search(), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return (
+    <Input
+      label={label}
+      placeholder={label}
+      inputMode="search"
+      autoCorrect={false}
+      autoCapitalize="none"
+      maxLength={TEXT_LIMITS.note}
+      value={typed}
+      onChangeText={setTyped}
+    />
+  );
 }

@@ -1,136 +1,168 @@
 import {
   dayOf,
+  DIRECTIONS,
   GROUPINGS,
-  type Grouping,
+  loadFiltersSchema,
+  UNITS,
   type Load,
   type LoadGroup,
-  type LoadsQuery,
 } from '@earthworks/shared';
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FilterPill, Row, Screen } from '@/components/ui';
-import { useWording } from '@/features/wording/use-wording';
+import { z } from 'zod';
+import { EmptyState, Table } from '@/components/ui';
 import { LoadRow } from '@/features/loads/load-row';
+import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
 import { backend, useMember } from '@/store/session';
-import { ExportButton } from './export-button';
-import { countOf, Figures, stacked, UnitTotals } from './figures';
-import { Filters, PersonPill, RegisterPill } from './filters';
+import { UnitTotals } from './figures';
+import { choiceOf, ClearablePill, CommonPills, RegisterPill, TextFilter } from './filters';
+import { useLoadColumns } from './load-columns';
+import { GroupRow, GroupTable } from './load-groups';
 import { PeriodList } from './period-list';
+import { ReportScreen } from './report-screen';
+import { useAddress } from './use-address';
+import { useLabels } from './use-labels';
 import { useReportDates } from './use-report-dates';
 import { useSearch } from './use-search';
 
-type Ids = Pick<LoadsQuery, 'siteId' | 'userId' | 'vehicleId' | 'materialId'>;
+const PARAMS = {
+  ...loadFiltersSchema.omit({ from: true, to: true, shiftId: true }).shape,
+  groupBy: z.enum(GROUPINGS).optional(),
+};
 
 const FILTER_OF = { site: 'siteId', person: 'userId', vehicle: 'vehicleId', material: 'materialId' } as const;
+
+function LoadPills(): ReactElement {
+  const { t } = useTranslation();
+  const address = useAddress(PARAMS);
+  return (
+    <>
+      <CommonPills address={address} />
+      <RegisterPill entity="vehicle" {...choiceOf(address, 'vehicleId')} />
+      <RegisterPill entity="material" {...choiceOf(address, 'materialId')} />
+      <RegisterPill entity="site" label={t('reports.otherEnd')} {...choiceOf(address, 'otherSiteId')} />
+      {/* These two come only with a line of Billing. */}
+      {address.values.direction && (
+        <ClearablePill
+          {...choiceOf(address, 'direction')}
+          label={t('columns.direction')}
+          options={DIRECTIONS.map((value) => ({ value, label: t(`directions.${value}`) }))}
+        />
+      )}
+      {address.values.unit && (
+        <ClearablePill
+          {...choiceOf(address, 'unit')}
+          label={t('columns.unit')}
+          options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+        />
+      )}
+      <ClearablePill
+        {...choiceOf(address, 'groupBy')}
+        label={t('reports.groupBy')}
+        noneLabel={t('reports.noGrouping')}
+        options={GROUPINGS.map((value) => ({ value, label: t(`reports.groupings.${value}`) }))}
+      />
+    </>
+  );
+}
 
 export function LoadsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
+  const labels = useLabels();
+  const columns = useLoadColumns();
   const { timeZone } = useMember().company;
-  const dates = useReportDates('thisWeek');
-  const [ids, setIds] = useState<Ids>({});
-  const [groupBy, setGroupBy] = useState<Grouping>();
+  const dates = useReportDates('thisWeek', { offersAll: true });
+  const address = useAddress(PARAMS);
+  const { groupBy } = address.values;
 
-  const filters = { ...dates.range, ...ids };
-  const search = useSearch({
-    key: ['loads', filters, groupBy],
+  const query = { ...dates.bounds, ...address.values, lang: format.language };
+  const { first, entries, loadMore, refresh, status } = useSearch({
+    key: ['loads', query],
     enabled: !dates.error,
-    fetchPage: (cursor) => backend().searchLoads({ ...filters, groupBy, cursor }),
+    fetchPage: (cursor) => backend().searchLoads({ ...query, cursor }),
+    entriesOf: ({ loads }) => loads,
   });
-  const [first] = search.pages;
-  const hasLoads = Boolean(first?.loads.length);
-  const rows: (Load | LoadGroup)[] = groupBy
-    ? (first?.groups ?? [])
-    : search.pages.flatMap(({ loads }) => loads);
-
-  const choiceOf = (filter: keyof Ids): { value: string | undefined; onChange: (id?: string) => void } => ({
-    value: ids[filter],
-    onChange: (id) => setIds({ ...ids, [filter]: id }),
-  });
+  const hasLoads = entries.length > 0;
+  const groups = first?.groups ?? [];
 
   function showLoadsOf({ key }: LoadGroup): void {
     if (groupBy === 'day') dates.choose({ from: key, to: key });
-    else if (groupBy) choiceOf(FILTER_OF[groupBy]).onChange(key);
-    setGroupBy(undefined);
+    address.set({ groupBy: undefined, ...(groupBy && groupBy !== 'day' && { [FILTER_OF[groupBy]]: key }) });
   }
-
-  const groupRow = (group: LoadGroup): ReactElement => (
-    <Row
-      testID="group-row"
-      title={groupBy === 'day' ? format.day(group.key) : group.label}
-      detail={t('common.loads', { count: countOf(group.totals) })}
-      value={stacked(group.totals, format)}
-      onPress={() => showLoadsOf(group)}
-    />
-  );
 
   const loadRow = (load: Load): ReactElement => (
     <LoadRow
       load={load}
       detail={dotted(
-        search.nameOf(load.userId),
+        labels.person(load.userId),
         wording.name('vehicle', load.vehicleId),
-        wording.name('site', load.siteId),
+        labels.site(load.siteId),
       )}
     />
   );
 
   return (
-    <Screen
+    <ReportScreen
       title={t('office.loads')}
-      subtitle={dates.text}
-      width="list"
-      scroll={false}
-      footer={
-        <ExportButton
-          name={t('office.loads')}
-          range={dates.range}
-          disabled={!hasLoads}
-          fetchCsv={(lang) => backend().loadsCsv({ ...filters, lang })}
-        />
+      dates={dates}
+      pills={<LoadPills />}
+      tool={<TextFilter label={t('reports.ticketOrNote')} {...choiceOf(address, 'text')} />}
+      figures={first && <UnitTotals totals={first.totals} />}
+      file={{
+        name: [t('office.loads'), groupBy && t(`reports.groupings.${groupBy}`)].join(' ').trim(),
+        query,
+        shown: hasLoads && first,
+        refresh,
+        fetchCsv: () => backend().loadsCsv({ ...query, totals: groupBy && '1' }),
+      }}
+      status={
+        <>
+          {first && !hasLoads && (
+            <EmptyState icon="search" title={t('reports.noLoads')} message={t('reports.widen')} />
+          )}
+          {status}
+        </>
       }
-    >
-      <PeriodList
-        rows={rows}
-        periodOf={(row) => ('key' in row ? null : dayOf(row.at, timeZone))}
-        keyOf={(row) => ('key' in row ? row.key : row.id)}
-        renderRow={(row) => ('key' in row ? groupRow(row) : loadRow(row))}
-        onEndReached={groupBy ? undefined : search.loadMore}
-        header={
-          <>
-            <Filters dates={dates}>
-              <RegisterPill entity="site" {...choiceOf('siteId')} />
-              <PersonPill people={search.people} {...choiceOf('userId')} />
-              <RegisterPill entity="vehicle" {...choiceOf('vehicleId')} />
-              <RegisterPill entity="material" {...choiceOf('materialId')} />
-              <FilterPill
-                label={t('reports.groupBy')}
-                options={[
-                  { value: null, label: t('reports.noGrouping') },
-                  ...GROUPINGS.map((value) => ({ value, label: t(`reports.groupings.${value}`) })),
-                ]}
-                value={groupBy ?? null}
-                onChange={(value) => setGroupBy(value ?? undefined)}
-              />
-            </Filters>
-            {first && (
-              <Figures>
-                <UnitTotals totals={first.totals} />
-              </Figures>
-            )}
-          </>
-        }
-        footer={
-          <>
-            {first && !hasLoads && (
-              <EmptyState icon="search" title={t('reports.noLoads')} message={t('reports.widen')} />
-            )}
-            {search.status}
-          </>
-        }
-      />
-    </Screen>
+      table={
+        hasLoads &&
+        (groupBy ? (
+          <GroupTable grouping={groupBy} groups={groups} onOpen={showLoadsOf} />
+        ) : (
+          <Table
+            label={t('office.loads')}
+            columns={columns}
+            rows={entries}
+            keyOf={({ id }) => id}
+            onPress={({ id }) => router.push(`/load/${id}`)}
+            onEndReached={loadMore}
+            rowTestID="load-row"
+          />
+        ))
+      }
+      list={(ends) =>
+        groupBy ? (
+          <PeriodList
+            {...ends}
+            rows={groups}
+            headingOf={() => null}
+            keyOf={({ key }) => key}
+            renderRow={(group) => <GroupRow grouping={groupBy} group={group} onOpen={showLoadsOf} />}
+          />
+        ) : (
+          <PeriodList
+            {...ends}
+            rows={entries}
+            headingOf={({ at }) => format.day(dayOf(at, timeZone))}
+            keyOf={({ id }) => id}
+            renderRow={loadRow}
+            onEndReached={loadMore}
+          />
+        )
+      }
+    />
   );
 }
