@@ -67,7 +67,7 @@ test('acceptance 3: checking in opens a shift, and Check in is then unavailable'
   company,
 }) => {
   await signIn(page, server, (await company.invite('worker')).email);
-  await expect(text(page, 'Example Earthworks')).toBeVisible();
+  await expect(text(page, /^Example Earthworks$/)).toBeVisible();
   await checkIn(page);
   await expect(part(page, 'open-shift')).toContainText('North Road Culvert');
   await expect(button(page, 'Check in')).toBeHidden();

@@ -83,10 +83,7 @@ test('a second open shift is refused with a way out, and its loads follow it', a
   await expect(text(page, /Another shift is open from a different device/)).toBeVisible();
   await expect(part(page, 'waiting-row')).toHaveCount(1);
   await button(page, 'Fix').click();
-  await button(page, /^Quarry/).click();
-  const [hour, minute] = (await field(page, 'Start').inputValue()).split(':');
-  await field(page, 'End').fill(`${String((Number(hour) + 2) % 24).padStart(2, '0')}:${minute}`);
-  await button(page, 'Save').click();
+  await button(page, 'Same work: join them').click();
 
   await expect(text(page, 'Nothing is waiting')).toBeVisible();
   expect((await worker.api.loads()).loads).toHaveLength(1);
