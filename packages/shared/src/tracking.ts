@@ -44,24 +44,73 @@ export function thinBuffer<T>(points: readonly T[]): readonly T[] {
   return thinBuffer(points.filter((_, index) => index % 2 === 0 || index >= points.length / 2));
 }
 
-const MIN_STEP_M = 30;
+type RoutePoint = Position & { accuracyM: number; at: string };
+
+/** About 200 km/h. */
+const FASTEST_M_PER_MS = 0.055;
+const LOOK_BACK = 50;
+
+interface Chain<T> {
+  point: T;
+  time: number;
+  length: number;
+  before: Chain<T> | undefined;
+}
+
+/** The longest run of points that a vehicle could have driven. Any point may be a stray, the first one too. */
+function withoutJumps<T extends RoutePoint>(points: readonly T[]): T[] {
+  const chains: Chain<T>[] = [];
+  let longest: Chain<T> | undefined;
+  for (const point of points) {
+    const time = Date.parse(point.at);
+    const leadsHere = ({ point: from, time: since }: Chain<T>): boolean =>
+      metresBetween(from, point) <= FASTEST_M_PER_MS * (time - since) + from.accuracyM + point.accuracyM;
+    const [before] =
+      longest && leadsHere(longest)
+        ? [longest]
+        : chains
+            .slice(-LOOK_BACK)
+            .filter(leadsHere)
+            .sort((a, b) => b.length - a.length);
+    const chain = { point, time, length: (before?.length ?? 0) + 1, before };
+    chains.push(chain);
+    if (chain.length > (longest?.length ?? 0)) longest = chain;
+  }
+  const kept: T[] = [];
+  for (let link = longest; link; link = link.before) kept.push(link.point);
+  return kept.reverse();
+}
+
+const MIN_START_M = 30;
+const MIN_STEP_M = 12;
 // A stated accuracy holds two times in three, so a resting phone often strays past it.
 const JITTER_MARGIN = 2.5;
 
-/** Counts a step only once it is too long to be jitter. `points` is oldest first. */
-export function routeDistanceM(points: readonly (Position & { accuracyM: number })[]): number {
-  let [anchor] = points;
-  if (!anchor) return 0;
-  let distance = 0;
-  for (const point of points) {
-    const step = metresBetween(anchor, point);
-    if (step >= Math.max(MIN_STEP_M, JITTER_MARGIN * (anchor.accuracyM + point.accuracyM))) {
-      distance += step;
-      anchor = point;
-    } else if (point.accuracyM < anchor.accuracyM / 2 && step <= anchor.accuracyM) {
-      // A vague first fix would otherwise hide the short moves after it.
-      anchor = point;
+/** Where the phone is taken to have been: the points less impossible jumps, held still through jitter. Oldest first. */
+export function steadyRoute(points: readonly RoutePoint[]): (Position & { at: string })[] {
+  const stays: { place: RoutePoint; times: string[] }[] = [];
+  for (const point of withoutJumps(points)) {
+    const stay = stays.at(-1);
+    if (stay) {
+      const step = metresBetween(stay.place, point);
+      const doubt = stay.place.accuracyM + point.accuracyM;
+      // Setting off takes a clear step. Under way a short one counts too, or every trip would lose its last part.
+      const isUnderWay = stays.length > 1 && stay.times.length === 1;
+      if (step < (isUnderWay ? Math.max(MIN_STEP_M, doubt) : Math.max(MIN_START_M, JITTER_MARGIN * doubt))) {
+        // A vague fix would otherwise hide the short moves after it.
+        if (point.accuracyM < stay.place.accuracyM / 2 && step <= stay.place.accuracyM) stay.place = point;
+        stay.times.push(point.at);
+        continue;
+      }
     }
+    stays.push({ place: point, times: [point.at] });
   }
-  return Math.round(distance);
+  return stays.flatMap(({ place: { lat, lon }, times }) => times.map((at) => ({ lat, lon, at })));
+}
+
+export function routeDistanceM(points: readonly RoutePoint[]): number {
+  const route = steadyRoute(points);
+  return Math.round(
+    route.reduce((sum, place, index) => sum + metresBetween(route[index - 1] ?? place, place), 0),
+  );
 }

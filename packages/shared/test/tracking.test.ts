@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { metresBetween, routeDistanceM, shouldSample, thinBuffer, toInstant } from '../src';
+import { metresBetween, routeDistanceM, shouldSample, steadyRoute, thinBuffer, toInstant } from '../src';
 import { publicData } from './support';
 
 const METRES_PER_DEGREE = 111_195;
@@ -69,7 +69,10 @@ describe('distance', () => {
   });
 
   test('counts short moves after a vague first fix', () => {
-    const fixes = [fixAt({ accuracyM: 90 }), ...[0, 100, 0].map((north) => fixAt({ north }))];
+    const fixes = [
+      fixAt({ accuracyM: 90 }),
+      ...[0, 100, 0].map((north, step) => fixAt({ north, seconds: 60 * (step + 1) })),
+    ];
     expect(routeDistanceM(fixes)).toBe(200);
   });
 
@@ -98,6 +101,62 @@ describe('distance', () => {
       expect(routeDistanceM(sampled(fixes)), `seed ${seed}`).toBeLessThan(100);
     }
   });
+});
+
+describe('impossible jumps', () => {
+  const haul = Array.from({ length: 41 }, (_, step) => fixAt({ seconds: 5 * step, north: 50 * step }));
+  const aside = (east, ...steps) =>
+    haul.map((fix, step) => (steps.includes(step) ? fixAt({ seconds: 5 * step, east }) : fix));
+
+  test.each([
+    ['one fix 30 km aside', aside(30_000, 20)],
+    ['a first fix 12 km off', aside(12_000, 0)],
+    ['a last fix 12 km off', aside(12_000, 40)],
+    ['three fixes 5 km aside', aside(5000, 9, 10, 11)],
+    ['a fix 12 km off after a long gap', [fixAt({ seconds: -1800 }), ...aside(12_000, 0)]],
+  ])('leave a haul of 2,000 m with %s within a tenth, and out of the drawing', (_, points) => {
+    expect(Math.abs(routeDistanceM(points) - 2000)).toBeLessThan(200);
+    expect(steadyRoute(points).every(({ lon }) => lon === 25)).toBe(true);
+  });
+
+  test('do not include a drive at 120 km/h, or one made while no points were taken', () => {
+    const points = [0, 2, 4].map((seconds) => fixAt({ seconds, north: 33.5 * seconds }));
+    expect(routeDistanceM([...points, fixAt({ seconds: 1800, north: 30_000 })])).toBe(30_000);
+  });
+});
+
+describe('a day of 150 m shuttles', () => {
+  const lengthOf = (points) =>
+    points.slice(1).reduce((sum, point, index) => sum + metresBetween(points[index], point), 0);
+
+  test.each([
+    [1, 0],
+    [2, 75],
+    [3, 0],
+    [3, 100],
+    [5, 120],
+    [8, 30],
+    [8, 131],
+  ])('at %d m/s with stops of %d s is within 15%% of the sampled path', (speed, stop) => {
+    const leg = 150 / speed + stop;
+    const wobble = fc.sample(fc.noBias(fc.integer({ min: -7, max: 7 })), { seed: 1, numRuns: 997 });
+    for (const noise of [0, 1]) {
+      const fixes = Array.from({ length: Math.floor(96 * leg) }, (_, index) => {
+        const seconds = 2 * index;
+        const driven = Math.min(150, (seconds % leg) * speed);
+        const north = Math.floor(seconds / leg) % 2 === 0 ? driven : 150 - driven;
+        const [off, east] = [index, index + 500].map((at) => noise * wobble[at % wobble.length]);
+        return fixAt({ seconds, north: north + off, east });
+      });
+      const points = sampled(fixes);
+      expect(Math.abs(routeDistanceM(points) / lengthOf(points) - 1), `noise ${noise}`).toBeLessThan(0.15);
+    }
+  });
+});
+
+test('a resting phone keeps its times in the drawing, so that a wait is not a gap', () => {
+  const points = [0, 6, -4, 3].map((north, minute) => fixAt({ north, seconds: 60 * minute }));
+  expect(steadyRoute(points)).toEqual(points.map(({ at }) => ({ lat: 60, lon: 25, at })));
 });
 
 describe('recorded tracks', () => {

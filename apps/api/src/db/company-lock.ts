@@ -6,7 +6,7 @@ import { watchWrite } from './write-watch';
 
 type LockedCompany = Pick<
   typeof companies.$inferSelect,
-  'id' | 'editWindowDays' | 'trackingPolicy' | 'lastChange'
+  'id' | 'editWindowDays' | 'trackingPolicy' | 'earlierPolicies' | 'lastChange'
 >;
 
 const RUN_ID = randomUUID();
@@ -27,6 +27,6 @@ export function withCompanyLock<T>(
       on conflict (company_id, run_id) do update set last_change = excluded.last_change
     )
     select id, edit_window_days as "editWindowDays", tracking_policy as "trackingPolicy",
-      last_change::float8 as "lastChange" from locked`;
+      earlier_policies as "earlierPolicies", last_change::float8 as "lastChange" from locked`;
   return watchWrite(db.transaction(async (tx) => work(tx, await queryRow<LockedCompany>(tx, lock))));
 }

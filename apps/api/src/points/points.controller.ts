@@ -1,6 +1,7 @@
 import {
   pointsReplySchema,
   pointsRequestSchema,
+  pointTimesSchema,
   routeSchema,
   type LocationPoint,
   type PointsReply,
@@ -31,5 +32,14 @@ export class PointsController {
   @Route('GET /shifts/:id/points', { summary: 'A shift’s route', access: 'foreman', reply: routeSchema })
   readRoute(@Caller() member: Member, @PathId() id: string): Promise<ShiftRoute> {
     return this.points.routeOf(member, id);
+  }
+
+  @Route('GET /shifts/:id/point-times', {
+    summary: 'When a shift’s points were taken, to tell what a correction would erase',
+    access: 'worker',
+    reply: pointTimesSchema,
+  })
+  async readTimes(@Caller() member: Member, @PathId() id: string): Promise<{ times: string[] }> {
+    return { times: await this.points.timesOf(member, id) };
   }
 }

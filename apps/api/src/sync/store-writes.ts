@@ -43,9 +43,10 @@ function upsert(table: PgTable, rows: Record<string, unknown>[]): SQL {
     on conflict (id, company_id) do update set ${sql.raw(assignments.join(', '))}`;
 }
 
+/** The shared `keepsPointAt`, for the points that are stored already. */
 const DROP_STRAY_POINTS = sql`delete from ${points} using stored_shift shift
   where ${points.shiftId} = shift.id and ${points.companyId} = shift.company_id
-    and (shift.deleted or ${points.at} < shift.start_at or ${points.at} > shift.end_at)`;
+    and (shift.deleted or ${points.at} < shift.start_at or ${points.at} >= shift.end_at + interval '1 minute')`;
 
 interface Commit {
   companyId: string;

@@ -4,6 +4,7 @@ import {
   emptyRecordMaps,
   lookupsFor,
   withCountedHours,
+  withTrackingMarks,
   type CheckedWrite,
   type UncheckedWrite,
   type WriteResult,
@@ -16,6 +17,7 @@ import { BatchQueue } from './batch-queue';
 import { readLedgers } from './read-ledgers';
 import { storeWrites } from './store-writes';
 import { countUncountedShifts, recountAround } from './stretch-hours';
+import { markShiftsWithoutPoints } from './tracking-marks';
 
 const MAX_CALLS_PER_COMMIT = 8;
 
@@ -57,11 +59,12 @@ export class SyncService implements OnModuleInit {
         userId: writer.id,
         ...applyWrites(checked, ledgerOf(writer.id), { writer, company, now }, changed),
       }));
+      const marked = await markShiftsWithoutPoints(tx, company, changed.shift);
       const recounted = await recountAround(tx, companyId, shiftsBefore, changed.shift.values());
       const { lastChange } = company;
       const firstChange = lastChange - writes.length + 1;
       await storeWrites(tx, decided, { companyId, now, firstChange, lastChange, changed, recounted });
-      return decided.map(({ results }) => withCountedHours(results, recounted));
+      return decided.map(({ results }) => withTrackingMarks(withCountedHours(results, recounted), marked));
     });
   }
 }

@@ -107,6 +107,7 @@ const TABLE: Record<string, [number[], (() => Request | Promise<Request>)?]> = {
   ],
   'POST /points': [[401, 403, 200, 403, 403, 403, 200, 401], () => ({ body: { points: [point] } })],
   'GET /shifts/{id}/points': [ourId(FOREMEN), () => ({ id: shift.id })],
+  'GET /shifts/{id}/point-times': [ourId(MEMBERS), () => ({ id: shift.id })],
   'GET /team': [FOREMEN],
   'POST /team': [ADMINS, () => ({ body: { email: uniqueEmail('driver'), role: 'worker' } })],
   'PATCH /team/{id}': [ourId(ADMINS), async () => ({ id: await invitee(), body: { role: 'foreman' } })],

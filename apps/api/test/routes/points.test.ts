@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, MAX_POINTS_PER_SHIFT, shouldSample, type Fix } from '@earthworks/shared';
+import { addMinutes, MAX_POINTS_PER_SHIFT, shouldSample, toInstant, type Fix } from '@earthworks/shared';
 import { publicData } from '@earthworks/shared/testing';
 import { eq, sql } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { points } from '../../src/db/schema';
 import { createCompany, edited, write } from '../support/client';
 import { serveHere } from '../support/harness';
@@ -96,16 +96,84 @@ it('erases the points that a check-out, a correction or a deletion leaves outsid
   expect(await storedAfter({ deleted: true })).toBe(0);
 });
 
-it('marks an untracked shift by the policy at its arrival', async () => {
-  const [required, optional] = [
-    await onShift({ trackingPolicy: 'required', tracking: false }),
-    await onShift({ tracking: false }),
-  ];
-  await required.admin.patch('/company', { trackingPolicy: 'off' });
-  await optional.admin.patch('/company', { trackingPolicy: 'required' });
-  expect((await required.admin.get('/shifts')).shifts).toMatchObject([{ noTracking: true }]);
-  expect((await optional.admin.get('/shifts')).shifts).toMatchObject([{ noTracking: false }]);
-  expect(await required.route()).toMatchObject({ points: [], distanceM: 0 });
+it('keeps the last 44 s of a drive that is checked out at 11:23:44', async () => {
+  const { admin, open, point, send, stored } = await onShift();
+  const after = (seconds: number) => point(30 + seconds / 60);
+  await send(after(0), after(20), after(60));
+  await admin.save([write('shift', edited(open, { state: 'closed', endAt: addMinutes(START, 30) }))]);
+  expect(await send(after(44), after(60))).toEqual({ accepted: 1, dropped: 1 });
+  expect(await stored()).toBe(3);
+});
+
+it('tells when a shift’s points were taken', async () => {
+  const { admin, open, point, send } = await onShift();
+  await send(point(9), point(2));
+  expect(await admin.get(`/shifts/${open.id}/point-times`)).toEqual({ times: [point(2).at, point(9).at] });
+});
+
+describe('the mark "No tracking"', () => {
+  it.each([
+    ['required', true],
+    ['optional', false],
+  ])(
+    'under policy %s is %s on a closed shift for as long as it has no point',
+    async (trackingPolicy, mark) => {
+      const { admin, open, point, send } = await onShift({ trackingPolicy });
+      const isMarked = async () => (await admin.get('/shifts')).shifts[0].noTracking;
+      expect(await isMarked()).toBe(false);
+
+      const closed = edited(open, { state: 'closed', endAt: addMinutes(START, 30) });
+      const { results } = await admin.post('/sync', { writes: [write('shift', closed)] });
+      expect([results[0].record.noTracking, await isMarked()]).toEqual([mark, mark]);
+
+      const { cursor } = await admin.get('/changes');
+      await send(point(5));
+      expect(await isMarked()).toBe(false);
+      const { changes } = await admin.get(`/changes?cursor=${cursor}`);
+      expect(changes).toMatchObject(mark ? [{ record: { id: open.id, noTracking: false } }] : []);
+
+      await admin.save([write('shift', edited(closed, { startAt: addMinutes(START, 10) }))]);
+      expect(await isMarked()).toBe(mark);
+    },
+  );
+
+  it('stays as it was when the policy changes later', async () => {
+    const { admin } = await onShift({ trackingPolicy: 'required', tracking: false });
+    await admin.patch('/company', { trackingPolicy: 'off' });
+    expect((await admin.get('/shifts')).shifts).toMatchObject([{ noTracking: true }]);
+  });
+});
+
+describe('a policy that changes while the phone is offline', () => {
+  /** Checks in under one policy, and sends the shift an hour later under the next. */
+  async function sentLate(before: string, after: string, tracking: boolean) {
+    const { admin, shift } = await createCompany(server);
+    await admin.patch('/company', { trackingPolicy: before });
+    const startAt = addMinutes(toInstant(Date.now()), 1);
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.parse(addMinutes(startAt, 60)) });
+    onTestFinished(() => void vi.useRealTimers());
+    await admin.patch('/company', { trackingPolicy: after });
+    const sent = shift(admin, { startAt, tracking, updatedAt: startAt });
+    await admin.save([write('shift', sent)]);
+    return { admin, sent };
+  }
+
+  it.each([
+    ['optional', 'required', false],
+    ['off', 'required', false],
+    ['required', 'off', true],
+  ])('from %s to %s marks an untracked shift: %s', async (before, after, noTracking) => {
+    const { admin } = await sentLate(before, after, false);
+    expect((await admin.get('/shifts')).shifts).toMatchObject([{ noTracking }]);
+  });
+
+  it('to off keeps the points taken before, and drops those after', async () => {
+    const { admin, sent } = await sentLate('required', 'off', true);
+    const [early, late] = [59, 61].map((minute) => addMinutes(sent.startAt, minute));
+    const fix = { shiftId: sent.id, lat: 60, lon: 25, accuracyM: 5 };
+    await admin.post('/points', { points: [early, late].map((at) => ({ ...fix, id: randomUUID(), at })) });
+    expect((await admin.get(`/shifts/${sent.id}/points`)).points).toMatchObject([{ at: early }]);
+  });
 });
 
 const drive = publicData('drive-b.csv');

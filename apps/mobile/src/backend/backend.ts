@@ -60,6 +60,7 @@ export interface CoreBackend {
   sync: (writes: readonly Write[]) => Promise<WriteResult[]>;
   getChanges: (query: ChangesQuery) => Promise<ChangesPage>;
   sendPoints: (points: readonly LocationPoint[]) => Promise<PointsReply>;
+  getPointTimes: (shiftId: string) => Promise<string[]>;
   searchLoads: (query: LoadsQuery) => Promise<LoadsPage>;
   searchShifts: (query: ShiftsQuery) => Promise<ShiftsPage>;
   getLoad: (id: string) => Promise<Records['load']>;

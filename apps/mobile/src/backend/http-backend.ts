@@ -8,6 +8,7 @@ import {
   pointsReplySchema,
   profileSchema,
   registersSchema,
+  pointTimesSchema,
   routeSchema,
   shiftReplySchema,
   shiftsPageSchema,
@@ -87,6 +88,8 @@ export function createHttpBackend(options: BackendOptions): Backend {
     loadsCsv: (query) => csv('/loads', query),
     shiftsCsv: (query) => csv('/shifts', query),
     summaryCsv: (query) => csv('/summary', query),
+    getPointTimes: async (shiftId) =>
+      (await json(pointTimesSchema, get(`${item('/shifts', shiftId)}/point-times`))).times,
     getRoute: (shiftId) => json(routeSchema, get(`${item('/shifts', shiftId)}/points`)),
 
     getTeam: async () => (await json(teamSchema, get('/team'))).users,

@@ -8,7 +8,7 @@ import { readSecret, removeSecret, writeSecret } from './secret';
 export interface StoredSession extends Account, Partial<Pick<Profile, 'invitations' | 'justJoined'>> {
   serverUrl: string;
   token: string;
-  /** Tracking was accepted on this device, and the server has not heard yet. */
+  /** Consent to tracking was given or withdrawn on this device, and the server has not heard yet. */
   consentUnsent: boolean;
 }
 

@@ -151,8 +151,9 @@ export async function changeAccount(session: ActiveSession, patch: Partial<Store
 export async function takeProfile(session: ActiveSession, profile: Profile): Promise<void> {
   const { user, company, invitations, justJoined } = profile;
   if (isSameCompany(session.stored, profile)) {
-    const consentUnsent = session.stored.consentUnsent && !user.trackingConsent;
-    const shownUser = consentUnsent ? { ...user, trackingConsent: true } : user;
+    const { trackingConsent } = session.stored.user;
+    const consentUnsent = session.stored.consentUnsent && user.trackingConsent !== trackingConsent;
+    const shownUser = consentUnsent ? { ...user, trackingConsent } : user;
     const patch = { user: shownUser, company, invitations, consentUnsent };
     return changeAccount(session, patch).catch(() => undefined);
   }
@@ -164,13 +165,13 @@ export async function takeProfile(session: ActiveSession, profile: Profile): Pro
   });
 }
 
-/** Also delivers a tracking consent that was given offline. */
+/** Also delivers a tracking consent that was given or withdrawn offline. */
 export async function readProfile(session: ActiveSession): Promise<void> {
   const before = session.stored;
   let profile = await session.backend.getAccount();
   // The consent was given to this company, and goes to no other.
   if (before.consentUnsent && isSameCompany(before, profile)) {
-    profile = await session.backend.updateProfile({ trackingConsent: true });
+    profile = await session.backend.updateProfile({ trackingConsent: before.user.trackingConsent });
   }
   // A change made while this was on its way is the newer one.
   if (session.stored === before) await takeProfile(session, profile);

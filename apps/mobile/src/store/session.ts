@@ -134,9 +134,9 @@ export function setCompany(company: Company): void {
 }
 
 /** Works offline. The next sync tells the server. */
-export async function acceptTrackingConsent(): Promise<void> {
+export async function setTrackingConsent(trackingConsent: boolean): Promise<void> {
   const session = activeSession();
   if (!session) return;
-  const user = { ...session.stored.user, trackingConsent: true };
+  const user = { ...session.stored.user, trackingConsent };
   await changeAccount(session, { user, consentUnsent: true });
 }

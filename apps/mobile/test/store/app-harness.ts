@@ -50,8 +50,14 @@ function mockPlatform(platform: ReturnType<typeof createPlatform>, standIn) {
   vi.doMock('expo-network', () => ({
     addNetworkStateListener: (listener) => subscribe(platform.networkListeners, listener),
   }));
+  vi.doMock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: async () => {},
+    deactivateKeepAwake: async () => {},
+  }));
   vi.doMock('expo-location', () => ({
     Accuracy: { High: 4 },
+    hasServicesEnabledAsync: async () => true,
+    getForegroundPermissionsAsync: async () => ({ granted: platform.mayLocate }),
     requestForegroundPermissionsAsync: async () => ({ granted: platform.mayLocate }),
     watchPositionAsync: async (_, listener) => {
       if (!platform.mayLocate) throw new Error('Not authorized');

@@ -36,7 +36,7 @@ describe('a change of company', () => {
       await invitedElsewhere();
     const { token } = await signInAs(server, driver.email);
     await server.connect(token).acceptInvitation(invitationId);
-    await app.acceptTrackingConsent();
+    await app.setTrackingConsent(true);
     await app.logLoad(registers);
     await wait(2);
     expect(app.currentMember().company.id).toBe(other.admin.company.id);

@@ -123,7 +123,7 @@ describe('the account', () => {
   it('keeps a consent given offline through a restart, and then tells the server', async () => {
     const { app, relaunch, standIn, driver } = await signedInDriver();
     standIn.isUnreachable = true;
-    await app.acceptTrackingConsent();
+    await app.setTrackingConsent(true);
     const again = await relaunch();
     expect(again.currentMember().user.trackingConsent).toBe(true);
 

@@ -20,11 +20,12 @@ describe('the tracker', () => {
   function start(position) {
     const gps = { position, listener: null };
     const takenAt = [];
+    const statuses = [];
     const stop = trackShift({
       shiftId: nextId(),
       now: Date.now,
       newId: nextId,
-      onActive: () => {},
+      onStatus: (status) => status !== statuses.at(-1) && statuses.push(status),
       onPoint: ({ at }) => takenAt.push(Date.parse(at) / 1000),
       watchPosition: (listener) => {
         gps.listener = listener;
@@ -36,7 +37,7 @@ describe('the tracker', () => {
       vi.advanceTimersByTime(seconds * 1000);
       gps.listener.onPosition((gps.position = to));
     };
-    return { gps, takenAt, moveAfter, stop };
+    return { gps, takenAt, statuses, moveAfter, stop };
   }
 
   it('takes a point every 60 s from a phone that stands still and is sent no new fix', () => {
@@ -67,6 +68,16 @@ describe('the tracker', () => {
     moveAfter(1, { lat: 0, lon: 0, accuracyM: 5 });
     moveAfter(1, { ...HERE, accuracyM: 100 });
     expect(takenAt).toEqual([3]);
+  });
+
+  it('says "tracking" only while usable fixes arrive', () => {
+    const { gps, statuses, moveAfter } = start(HERE);
+    vi.advanceTimersByTime(600_000);
+    expect(statuses).toEqual(['locating', 'tracking']);
+    gps.position = null;
+    moveAfter(80, { ...HERE, accuracyM: 2000 });
+    moveAfter(120, HERE);
+    expect(statuses.slice(2)).toEqual(['noFix', 'approximate', 'tracking']);
   });
 
   it('ignores a fix that arrives after it was stopped', () => {

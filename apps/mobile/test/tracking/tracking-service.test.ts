@@ -9,7 +9,7 @@ async function checkedIn({ tracking = true, consents = true, mayLocate = true } 
   platform.mayLocate = mayLocate;
   await office.updateCompany({ trackingPolicy: 'optional' });
   await app.syncNow();
-  if (consents) await app.acceptTrackingConsent();
+  if (consents) await app.setTrackingConsent(true);
   const { shift } = await app.logLoad(registers, { tracking });
   await wait(1);
 
@@ -23,9 +23,10 @@ async function checkedIn({ tracking = true, consents = true, mayLocate = true } 
 
 it('records a tracked shift, passes over a stale cached fix, and uploads with the next sync', async () => {
   const { app, fixAt, log } = await checkedIn();
-  expect(app.useTracking.getState().active).toBe(true);
   await fixAt(61, Date.now() - 600_000);
+  expect(app.useTracking.getState().status).toBe('locating');
   await fixAt(60.17);
+  expect(app.useTracking.getState().status).toBe('tracking');
   await fixAt(60.18);
   expect(app.useSyncStatus.getState().waitingPoints).toBe(2);
   await app.syncNow();
@@ -33,13 +34,12 @@ it('records a tracked shift, passes over a stale cached fix, and uploads with th
 });
 
 it.each([
-  ['the shift is untracked', { tracking: false }],
-  ['the user has not consented', { consents: false }],
-  ['permission is denied', { mayLocate: false }],
-])('does not track when %s', async (_, options) => {
+  ['the shift is untracked', { tracking: false }, null],
+  ['the user has not consented', { consents: false }, 'withdrawn'],
+  ['permission is denied', { mayLocate: false }, 'denied'],
+])('does not track when %s', async (_, options, status) => {
   const { app, platform } = await checkedIn(options);
-  expect([app.useTracking.getState().active, platform.positionListeners.size]).toEqual([false, 0]);
-  expect(await app.requestLocationPermission()).toBe(platform.mayLocate);
+  expect([app.useTracking.getState().status, platform.positionListeners.size]).toEqual([status, 0]);
 });
 
 it.each([
@@ -58,9 +58,25 @@ it.each([
   const world = await checkedIn();
   expect(world.platform.positionListeners.size).toBe(1);
   await happen(world);
-  expect(world.app.useTracking.getState().active).toBe(false);
+  expect(world.app.useTracking.getState().status).toBeNull();
   await wait(120);
   expect(world.platform.positionListeners.size).toBe(0);
+});
+
+it('stops when consent is withdrawn offline, and tells the server after a restart', async () => {
+  const { app, platform, standIn, driver, relaunch } = await checkedIn();
+  await app.syncNow();
+  expect(standIn.people.users.get(driver.id).trackingConsent).toBe(true);
+  standIn.isUnreachable = true;
+  await app.setTrackingConsent(false);
+  await wait(1);
+  expect([app.useTracking.getState().status, platform.positionListeners.size]).toEqual(['withdrawn', 0]);
+
+  standIn.isUnreachable = false;
+  const again = await relaunch();
+  await again.syncNow();
+  expect(standIn.people.users.get(driver.id).trackingConsent).toBe(false);
+  expect(again.useTracking.getState().status).toBe('withdrawn');
 });
 
 it('stores the latest points when the app goes to the background', async () => {
@@ -74,11 +90,11 @@ it('stores the latest points when the app goes to the background', async () => {
 
 it('resumes when the app reopens, but not on the same user’s other device', async () => {
   const { relaunch, standIn, driver, shift } = await checkedIn();
-  expect((await relaunch()).useTracking.getState().active).toBe(true);
+  expect((await relaunch()).useTracking.getState().status).toBe('locating');
 
   const other = await launchApp(createPlatform(), standIn);
   await other.signInAs(driver.email);
   await other.syncNow();
   expect(other.useRecords.getState().shifts).toMatchObject([{ id: shift.id, tracking: true }]);
-  expect(other.useTracking.getState().active).toBe(false);
+  expect(other.useTracking.getState().status).toBeNull();
 });

@@ -145,6 +145,8 @@ export const summarySchema = z.object({
   overlappingShifts: z.int(),
 });
 
+export const pointTimesSchema = z.object({ times: z.array(z.string()) });
+
 export const routeSchema = z.object({
   points: z.array(pointSchema.extend({ userId: idSchema, accuracyM: z.number() })),
   distanceM: z.number(),

@@ -2,6 +2,7 @@ import type { Company } from '../schemas/accounts';
 import type { Entity, Payloads } from '../schemas/records';
 import type { Synced } from '../schemas/trail';
 import type { Role } from '../schemas/values';
+import type { PolicyHistory } from './points';
 
 export type RecordMaps = { [E in Entity]: Map<string, Synced[E]> };
 
@@ -23,7 +24,7 @@ export interface Ledger {
 
 export interface WriteContext {
   writer: { id: string; displayName: string; role: Role };
-  company: Pick<Company, 'id' | 'editWindowDays' | 'trackingPolicy'>;
+  company: Pick<Company, 'id' | 'editWindowDays'> & PolicyHistory;
   now: number;
 }
 

@@ -4,6 +4,7 @@ import type { Synced } from '../schemas/trail';
 import { claimsOf, withClaims, type Contest } from './claims';
 import { agreeOn, isDeleted, nextStamp, sameContent, valuesOf, type Values } from './fields';
 import type { WriteContext } from './ledger';
+import { wasTrackingRequired } from './points';
 import { NO_TRAIL, trailAfter } from './trail';
 
 export interface Merge {
@@ -34,7 +35,7 @@ function created(write: Write, { writer, company, now, isDecided }: MergeContext
   const added = { updatedAt, companyId: company.id, editedBy: null, trail };
   if (write.entity === 'load') return { ...write.payload, ...added, enteredBy: isForOther ? by : null };
   if (write.entity !== 'shift') return { ...write.payload, ...added };
-  const noTracking = !write.payload.tracking && company.trackingPolicy === 'required';
+  const noTracking = !write.payload.tracking && wasTrackingRequired(write.payload, company);
   const uncounted = { hours: null, minutes: null };
   return { ...write.payload, ...added, ...uncounted, noTracking, enteredBy: isForOther ? by : null };
 }

@@ -50,7 +50,13 @@ export const verdict = (result) =>
 
 /** A company with its registers. Like a database, it shows each call only what `lookupsFor` asks for. */
 export function newCompany(settings = {}) {
-  const company = { id: randomUUID(), editWindowDays: 7, trackingPolicy: 'off', ...settings };
+  const company = {
+    id: randomUUID(),
+    editWindowDays: 7,
+    trackingPolicy: 'off',
+    earlierPolicies: [],
+    ...settings,
+  };
   const memberIds = [driver, otherDriver, foreman, admin].map(({ id }) => id);
   const records = emptyRecordMaps();
   const log = [];

@@ -1,10 +1,11 @@
-import type { Role, TrackingPolicy, Unit } from '@earthworks/shared';
+import type { EarlierPolicy, Role, TrackingPolicy, Unit } from '@earthworks/shared';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -19,6 +20,7 @@ export const companies = pgTable('companies', {
   timeZone: text('time_zone').notNull(),
   defaultUnit: text('default_unit').$type<Unit>().notNull(),
   trackingPolicy: text('tracking_policy').$type<TrackingPolicy>().notNull().default('off'),
+  earlierPolicies: json('earlier_policies').$type<readonly EarlierPolicy[]>().notNull().default([]),
   editWindowDays: integer('edit_window_days').notNull().default(7),
   createdAt: instant('created_at')
     .notNull()

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, confirm, ErrorBanner, Row, Screen, Section } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
 import { QueueStatus } from '@/features/sync/queue-status';
+import { ConsentToggle } from '@/features/tracking/consent-toggle';
 import { useRecords } from '@/store/records';
 import { signOut, useMember } from '@/store/session';
 import { Invitations } from './invitations';
@@ -45,6 +46,7 @@ export function ProfileScreen(): ReactElement {
       </Section>
       <Invitations />
       <QueueStatus onShowQueue={() => router.push('/queue')} />
+      <ConsentToggle />
       <LanguageField />
       <ErrorBanner error={action.error} />
       <Button

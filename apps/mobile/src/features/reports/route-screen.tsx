@@ -1,4 +1,4 @@
-import { dayOf, type Shift, type ShiftRoute } from '@earthworks/shared';
+import { dayOf, steadyRoute, type Shift, type ShiftRoute } from '@earthworks/shared';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { Column, EmptyState, Screen, Stat, Text } from '@/components/ui';
 import { QueryStatus } from '@/features/queries/query-status';
 import { useWording } from '@/features/wording/use-wording';
 import { useTeam } from '@/features/team/use-team';
+import { NoTrackingBanner } from '@/features/tracking/no-tracking-mark';
 import { dotted, duration, useFormat } from '@/i18n/format';
 import { backend, useMember } from '@/store/session';
 import { Figures } from './figures';
@@ -30,7 +31,7 @@ function ShiftHeading({ shift }: { shift: Shift }): ReactElement {
 function RouteDetails({ route: { points, distanceM, minutesOnSite } }: { route: ShiftRoute }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const outline = outlineRoute(points);
+  const outline = outlineRoute(steadyRoute(points));
   if (!outline) {
     return (
       <EmptyState
@@ -69,6 +70,7 @@ export function RouteScreen({ shiftId }: { shiftId: string }): ReactElement {
       {query.isSuccess && (
         <>
           <ShiftHeading shift={query.data[0]} />
+          {query.data[0].noTracking && <NoTrackingBanner />}
           <RouteDetails route={query.data[1]} />
         </>
       )}

@@ -17,6 +17,7 @@ import { EntryStatus } from '@/features/entries/entry-status';
 import { EntryVersions } from '@/features/entries/entry-versions';
 import { useEditRights } from '@/features/entries/use-edit-rights';
 import { ShiftLoads } from '@/features/loads/shift-loads';
+import { NoTrackingMark } from '@/features/tracking/no-tracking-mark';
 import { useWording } from '@/features/wording/use-wording';
 import { duration, useFormat } from '@/i18n/format';
 import type { Local } from '@/store/records';
@@ -109,6 +110,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
       footer={<EntryActions action={action} isLocked={isLocked || isLoading} save={save} remove={remove} />}
     >
       <EntryStatus entity="shift" entry={shift} />
+      <NoTrackingMark shift={shift} />
       {isPartial && <Banner tone="warning" text={t('shift.othersUnknown')} />}
       <OverlapNotice sheet={sheet} shifts={[shift]} onSettled={hasChanges ? undefined : leave} />
       <ShiftHours shift={shift} plan={plan} />

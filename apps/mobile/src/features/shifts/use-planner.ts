@@ -11,6 +11,7 @@ import {
 } from '@earthworks/shared';
 import { useTranslation } from 'react-i18next';
 import { ask, confirm, signal } from '@/components/ui';
+import { agreesToErasePoints } from '@/features/tracking/erased-points';
 import { saveAll, useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
 import { spareFromQuestion } from './forgotten-shift';
@@ -95,6 +96,7 @@ export function usePlanner(sheet: Timesheet): Planner {
       return false;
     }
     if (!(await agreesToShorten(shown))) return false;
+    if (!(await agreesToErasePoints(editedShifts(shown.saves)))) return false;
 
     const full = planDay(await withLoadsOf(sheet, shiftsConcerned(sheet, change, shown)), change);
     const isOpenToUser = (each: Save): boolean =>

@@ -2,12 +2,12 @@ import type { Shift } from '@earthworks/shared';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Button, Column, Fill, Inline, Stat, Text } from '@/components/ui';
+import { Banner, Button, Column, Fill, Inline, Stat, Text } from '@/components/ui';
 import { useMinutesSince } from '@/features/time/clock';
 import { useWording } from '@/features/wording/use-wording';
 import { useTrackingDenial } from '@/features/shifts/new-shift';
 import { useOpenStretch } from '@/features/shifts/open-shift';
-import { useTracking } from '@/features/tracking/tracking-service';
+import { TrackingBadge, TrackingNotice } from '@/features/tracking/tracking-status';
 import { duration, useFormat } from '@/i18n/format';
 import { useMember } from '@/store/session';
 
@@ -23,7 +23,6 @@ export function ShiftPanel({ shift, loadCount }: { shift: Shift; loadCount: numb
   const format = useFormat();
   const wording = useWording();
   const { timeZone } = useMember().company;
-  const isTracking = useTracking((state) => state.active);
   const wasTrackingDenied = useTrackingDenial(({ shiftId }) => shiftId === shift.id);
   const { startAt } = useOpenStretch()[0] ?? shift;
 
@@ -34,7 +33,7 @@ export function ShiftPanel({ shift, loadCount }: { shift: Shift; loadCount: numb
           <Text variant="heading">{wording.name('site', shift.siteId)}</Text>
           <Inline wrap>
             {shift.vehicleId && <Text tone="secondary">{wording.name('vehicle', shift.vehicleId)}</Text>}
-            {isTracking && <Badge tone="accent" icon="navigate" text={t('tracking.badge')} />}
+            <TrackingBadge />
           </Inline>
         </Fill>
         <Button
@@ -55,6 +54,7 @@ export function ShiftPanel({ shift, loadCount }: { shift: Shift; loadCount: numb
           <Stat testID="load-count" label={t('today.loads')} value={String(loadCount)} />
         </Fill>
       </Inline>
+      <TrackingNotice />
       {wasTrackingDenied && (
         <Banner
           tone="warning"

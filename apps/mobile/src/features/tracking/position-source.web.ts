@@ -15,10 +15,10 @@ export function requestLocationPermission(): Promise<boolean> {
   });
 }
 
-export const watchPosition: WatchPosition = ({ onPosition, onDenied }) => {
+export const watchPosition: WatchPosition = ({ onPosition, onObstacle }) => {
   const watchId = navigator.geolocation.watchPosition(
     ({ coords }) => onPosition({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
-    (error) => isDenial(error) && onDenied(),
+    (error) => isDenial(error) && onObstacle('denied'),
     { enableHighAccuracy: true, maximumAge: 0 },
   );
   return () => navigator.geolocation.clearWatch(watchId);

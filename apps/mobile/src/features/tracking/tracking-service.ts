@@ -4,15 +4,21 @@ import { activeSession, type ActiveSession } from '@/store/active-session';
 import { isForeground, watchForeground } from '@/store/foreground';
 import { useRecords } from '@/store/records';
 import { useSession } from '@/store/session';
+import { keepScreenAwake } from './keep-awake';
 import { watchPosition } from './position-source';
-import { trackShift } from './tracker';
+import { trackShift, type TrackerStatus } from './tracker';
 
-export { requestLocationPermission } from './position-source';
+type TrackingStatus = TrackerStatus | 'withdrawn';
 
-export const useTracking = create<{ active: boolean }>(() => ({ active: false }));
+/** Null when this device has no shift to track. */
+export const useTracking = create<{ status: TrackingStatus | null }>(() => ({ status: null }));
 
-function shiftToTrack({ stored: { user, company }, replica }: ActiveSession): string | undefined {
-  if (!company || company.trackingPolicy === 'off' || !user.trackingConsent) return undefined;
+function showStatus(status: TrackingStatus | null): void {
+  if (status !== useTracking.getState().status) useTracking.setState({ status });
+}
+
+function shiftToTrack({ stored: { company }, replica }: ActiveSession): string | undefined {
+  if (!company || company.trackingPolicy === 'off') return undefined;
   // Only where the check-in was made: the same user's office computer is not on the site.
   return replica.records
     .getState()
@@ -22,6 +28,7 @@ function shiftToTrack({ stored: { user, company }, replica }: ActiveSession): st
 }
 
 function track({ replica }: ActiveSession, shiftId: string): () => void {
+  const letScreenSleep = keepScreenAwake();
   const stop = trackShift({
     shiftId,
     watchPosition,
@@ -29,12 +36,11 @@ function track({ replica }: ActiveSession, shiftId: string): () => void {
     newId: replica.newId,
     // The sync status reports a full device.
     onPoint: (point) => void replica.points.add(point).catch(ignoreStorageError),
-    onActive(active) {
-      if (active !== useTracking.getState().active) useTracking.setState({ active });
-    },
+    onStatus: showStatus,
   });
   return () => {
     stop();
+    letScreenSleep();
     // An app that has gone to the background may be killed without warning.
     replica.points.flush().catch(ignoreStorageError);
   };
@@ -48,7 +54,9 @@ export function startTracking(): () => void {
 
   function reconsider(): void {
     const session = activeSession();
-    const shiftId = session && isInFront ? shiftToTrack(session) : undefined;
+    const dueShiftId = session && isInFront ? shiftToTrack(session) : undefined;
+    const shiftId = session?.stored.user.trackingConsent ? dueShiftId : undefined;
+    if (!shiftId) showStatus(dueShiftId ? 'withdrawn' : null);
     if (shiftId === trackedShiftId) return;
     trackedShiftId = shiftId;
     stopTracker?.();

@@ -1,6 +1,33 @@
 export const tracking = {
   tracking: {
-    badge: 'Tracking',
+    status: {
+      tracking: 'Tracking',
+      locating: 'Locating',
+      noFix: 'No fix',
+      approximate: 'Approximate location',
+      locationOff: 'Location off',
+      denied: 'Permission withdrawn',
+      withdrawn: 'Consent withdrawn',
+    },
+    advice: {
+      noFix: 'No route is being recorded. Put the phone where it can see the sky.',
+      approximate: 'No route is being recorded. Allow precise location in the phone’s settings.',
+      locationOff: 'No route is being recorded. Switch location on in the phone’s settings.',
+      denied: 'No route is being recorded. Allow this app to use location in the settings.',
+      withdrawn: 'No route is being recorded. You can allow it again on Profile.',
+    },
+    consent: 'Allow location tracking',
+    consentDetail: 'Switching this off stops tracking at once.',
+    consentRequired: 'Without it, your shifts are marked “No tracking”.',
+    marked: 'No tracking: it was required at check-in, and this shift has no route.',
+    eraseTitle_one: 'Erase {{count}} point of the route?',
+    eraseTitle_other: 'Erase {{count}} points of the route?',
+    eraseMessage:
+      'Only the points inside a shift’s times are kept. Changing it back does not bring them back.',
+    eraseUnknownTitle: 'Erase part of the route?',
+    eraseUnknownMessage:
+      'Any points outside the shift’s new times are erased for good. They cannot be counted while the server is out of reach.',
+    erase: 'Erase and save',
     toggle: 'Track my location',
     toggleDetail: 'Until check-out, while the app is open',
     required: 'Your company records your location while you are checked in.',
@@ -9,7 +36,7 @@ export const tracking = {
       'From check-in to check-out, your position is recorded every minute or 50 metres, and only while this app is open. Your company’s foremen and admins can see it as the shift’s route. You can work and log loads either way.',
     consentAccept: 'Allow tracking',
     consentDecline: 'Go on without',
-    denied: 'Location was not allowed, so this shift is not tracked.',
+    denied: 'Location was not allowed or is switched off, so this shift is not tracked.',
   },
   shiftRoute: {
     title: 'Shift route',

@@ -1,6 +1,32 @@
 export const tracking = {
   tracking: {
-    badge: 'Seuranta',
+    status: {
+      tracking: 'Seuranta',
+      locating: 'Paikannetaan',
+      noFix: 'Ei sijaintia',
+      approximate: 'Likimääräinen sijainti',
+      locationOff: 'Sijainti pois päältä',
+      denied: 'Lupa peruttu',
+      withdrawn: 'Suostumus peruttu',
+    },
+    advice: {
+      noFix: 'Reitti ei tallennu. Siirrä puhelin paikkaan, josta näkyy taivas.',
+      approximate: 'Reitti ei tallennu. Salli tarkka sijainti puhelimen asetuksista.',
+      locationOff: 'Reitti ei tallennu. Kytke sijainti päälle puhelimen asetuksista.',
+      denied: 'Reitti ei tallennu. Salli sovellukselle sijainnin käyttö asetuksista.',
+      withdrawn: 'Reitti ei tallennu. Voit sallia seurannan uudelleen Profiilissa.',
+    },
+    consent: 'Salli sijainnin seuranta',
+    consentDetail: 'Kun kytket tämän pois, seuranta loppuu heti.',
+    consentRequired: 'Ilman sitä vuoroihisi tulee merkintä ”Ei seurantaa”.',
+    marked: 'Ei seurantaa: se oli pakollinen vuoron alkaessa, eikä vuorolla ole reittiä.',
+    eraseTitle_one: 'Poistetaanko reitiltä {{count}} piste?',
+    eraseTitle_other: 'Poistetaanko reitiltä {{count}} pistettä?',
+    eraseMessage: 'Vain vuoron ajalle osuvat pisteet säilyvät. Muutoksen peruminen ei palauta poistettuja.',
+    eraseUnknownTitle: 'Poistetaanko osa reitistä?',
+    eraseUnknownMessage:
+      'Vuoron uusien aikojen ulkopuolelle jäävät pisteet poistetaan pysyvästi. Niitä ei voi laskea, kun palvelimeen ei saada yhteyttä.',
+    erase: 'Poista ja tallenna',
     toggle: 'Seuraa sijaintiani',
     toggleDetail: 'Vuoron loppuun, kun sovellus on auki',
     required: 'Yrityksesi tallentaa sijaintisi vuoron aikana.',
@@ -9,7 +35,7 @@ export const tracking = {
       'Vuoron alusta loppuun sijaintisi tallennetaan minuutin tai 50 metrin välein ja vain, kun tämä sovellus on auki. Yrityksesi työnjohtajat ja pääkäyttäjät näkevät sen vuoron reittinä. Voit tehdä töitä ja kirjata kuormia, valitsitpa kummin tahansa.',
     consentAccept: 'Salli seuranta',
     consentDecline: 'Jatka ilman',
-    denied: 'Sijaintia ei sallittu, joten tätä vuoroa ei seurata.',
+    denied: 'Sijaintia ei sallittu tai se on pois päältä, joten tätä vuoroa ei seurata.',
   },
   shiftRoute: {
     title: 'Vuoron reitti',
