@@ -35,6 +35,23 @@ const DEVICE_STORAGE = {
   message: 'Only storage/ touches the device’s storage.',
 };
 
+const ON_PHONES = [`${APP}/**`, 'packages/shared/src/**'];
+const IN_BROWSERS_ONLY = [`${APP}/**/*.web.{ts,tsx}`, `${APP}/storage/browser/**`];
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...[
+    'supportedValuesOf',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'DisplayNames',
+    'Segmenter',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'crypto' },
+  { object: 'globalThis', property: 'crypto' },
+].map((missing) => ({ ...missing, message: 'Hermes, which runs the app on phones, lacks this.' }));
+
 function layerConfig([layer, allowed]) {
   const barred = Object.keys(LAYERS).filter((other) => other !== layer && !allowed.includes(other));
   const wrongWay = {
@@ -102,6 +119,11 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   Object.entries(LAYERS).map(layerConfig),
+  {
+    files: ON_PHONES,
+    ignores: IN_BROWSERS_ONLY,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
   { files: ['apps/api/src/**'], rules: { 'no-restricted-imports': ['error', { patterns: [NO_TEST_CODE] }] } },
   API_FOLDERS.map(apiFolderConfig),
   {

@@ -52,6 +52,11 @@ describe.each([
 test.each([
   [app('features/loads'), "export { Alert } from 'react-native';", 'no-restricted-imports'],
   [app('store'), 'localStorage.clear();', 'no-restricted-globals'],
+  [SHARED, 'export const sorted = [2, 1].toSorted();', 'no-restricted-properties'],
+  [app('store'), 'export const groups = Object.groupBy([], String);', 'no-restricted-properties'],
+  [app('store'), 'export const id = crypto.randomUUID();', 'no-restricted-properties'],
+  [app('i18n'), "export const rules = new Intl.PluralRules('fi');", 'no-restricted-properties'],
+  [app('i18n'), "export const zones = Intl.supportedValuesOf('timeZone');", 'no-restricted-properties'],
   [SHARED, 'export const now = Date.now();', 'no-restricted-syntax'],
   [SHARED, 'export const now = new Date();', 'no-restricted-syntax'],
   ['apps/api/src', 'export function one() { return 1; }', '@typescript-eslint/explicit-function-return-type'],

@@ -15,3 +15,9 @@ export function parseServerUrl(typed: string): string | null {
     return null;
   }
 }
+
+/** A release build fails on plain HTTP as if there were no signal: Android's always, and iOS's beyond the local network. */
+export function needsHttps(url: string | null, build: { os: string; isDebug: boolean }): boolean {
+  if (!url?.startsWith('http:') || build.isDebug) return false;
+  return build.os === 'android' || (build.os === 'ios' && !LOCAL_HOST.test(new URL(url).hostname));
+}

@@ -4,9 +4,18 @@ import { DAY_MS, MINUTE_MS, toInstant } from './instants';
 // The only zone-aware code. date-fns-tz is asked for offsets alone, because its other
 // conversions pass through the device's own zone and go wrong near a clock change.
 
-export function isTimeZone(name: string): boolean {
-  // Intl also takes abbreviations, and reads BST as Bangladesh.
-  if (!/^(UTC$|GMT$|[a-z]+\/)/i.test(name)) return false;
+/** Names that an older phone lacks, each with an older one whose clocks now read the same. */
+const OLDER_NAMES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Qostanay', 'Asia/Qyzylorda'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
+function isKnown(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone: name });
     return true;
@@ -15,14 +24,24 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+function nameOnDevice(zone: string): string {
+  const older = OLDER_NAMES.get(zone);
+  return older && !isKnown(zone) ? older : zone;
+}
+
+export function isTimeZone(name: string): boolean {
+  // Intl also takes abbreviations, and reads BST as Bangladesh.
+  return /^(UTC$|GMT$|[a-z]+\/)/i.test(name) && isKnown(nameOnDevice(name));
+}
+
 export function properlyCased(zone: string): string {
-  const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions();
+  const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: nameOnDevice(zone) }).resolvedOptions();
   // Where Intl prefers an older name, such as Europe/Kiev, the given one stays.
   return timeZone.toLowerCase() === zone.toLowerCase() ? timeZone : zone;
 }
 
 function lookUpOffset(ms: number, zone: string): number {
-  const offset = formatInTimeZone(ms, zone, 'xx');
+  const offset = formatInTimeZone(ms, nameOnDevice(zone), 'xx');
   const minutes = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(3));
   return (offset.startsWith('-') ? -minutes : minutes) * MINUTE_MS;
 }

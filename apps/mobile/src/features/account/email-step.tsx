@@ -1,11 +1,11 @@
 import { codeRequestSchema } from '@earthworks/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { parseServerUrl } from '@/backend/server-url';
+import { needsHttps, parseServerUrl } from '@/backend/server-url';
 import { Banner, Button, ErrorBanner, FormTextField, Screen } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
 import { rememberCodeRequest, requestCode, setServerUrl, useSession } from '@/store/session';
@@ -13,7 +13,12 @@ import { LanguageField } from './language-field';
 import { UnsentList } from './unsent-list';
 import { Welcome } from './welcome';
 
-const formSchema = codeRequestSchema.extend({ server: z.string().refine((typed) => parseServerUrl(typed)) });
+const isBlocked = (typed: string): boolean =>
+  needsHttps(parseServerUrl(typed), { os: Platform.OS, isDebug: __DEV__ });
+
+const formSchema = codeRequestSchema.extend({
+  server: z.string().refine((typed) => parseServerUrl(typed) && !isBlocked(typed)),
+});
 
 export function EmailStep({ lastEmail }: { lastEmail: string }): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +29,7 @@ export function EmailStep({ lastEmail }: { lastEmail: string }): ReactElement {
     resolver: zodResolver(formSchema),
     defaultValues: { email: lastEmail, server: serverUrl },
   });
+  const typedServer = useWatch({ control, name: 'server' });
 
   const goOn = (toCodeStep: (email: string) => Promise<void>): void =>
     action.run(
@@ -71,7 +77,7 @@ export function EmailStep({ lastEmail }: { lastEmail: string }): ReactElement {
           control={control}
           name="server"
           label={t('signIn.server')}
-          rule={t('signIn.serverRule')}
+          rule={t(isBlocked(typedServer) ? 'signIn.httpsNeeded' : 'signIn.serverRule')}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -21,6 +21,7 @@ export const account = {
     email: 'E-mail',
     emailHint: 'If your company invited you, use the address that it invited.',
     server: 'Server address',
+    httpsNeeded: 'HTTPS is needed. This phone does not connect to an address that starts with http://.',
     serverRule: 'Enter your company’s server, such as log.example.com.',
     sendCode: 'Send code',
     codeTitle: 'Enter your code',

@@ -23,6 +23,7 @@ export const account = {
     email: 'Sähköposti',
     emailHint: 'Jos sait yritykseltä kutsun, käytä kutsuttua osoitetta.',
     server: 'Palvelimen osoite',
+    httpsNeeded: 'Tarvitaan HTTPS. Tämä puhelin ei yhdistä osoitteeseen, jonka alussa on http://.',
     serverRule: 'Kirjoita yrityksesi palvelin, esimerkiksi loki.example.com.',
     sendCode: 'Lähetä koodi',
     codeTitle: 'Anna koodi',
