@@ -21,7 +21,6 @@ export * from './status';
 export * from './table';
 export * from './text';
 export * from './text-field';
-export { matchesSearch } from '@earthworks/shared';
 export * from './toggle';
 export * from './touchable';
 export * from './use-leave-guard';

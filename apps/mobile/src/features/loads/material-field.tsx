@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chips, Field, Fill, OptionSheet } from '@/components/ui';
 import { EmptyRegister } from '@/features/pickers/empty-register';
-import { isActive, pickableOptions } from '@/features/pickers/register-options';
+import { isActive } from '@/features/pickers/register-options';
+import { usePickableOptions } from '@/features/pickers/use-pickable-options';
 import { useRecords } from '@/store/records';
 import { recentMaterialIds } from './recent-loads';
 
@@ -24,7 +25,7 @@ export function MaterialField({ error, mayPick, ...choice }: Props): ReactElemen
   const [isListOpen, setListOpen] = useState(false);
   const label = t('entities.material');
 
-  const options = pickableOptions(materials, { recentIds, mayPick, archivedMark: t('common.archived') });
+  const options = usePickableOptions('material', { recentIds, mayPick });
   const chosen = options.filter(({ value }) => value === choice.value);
   const active = options.filter(({ value }) => isActive(materials.get(value)));
   const isShort = active.length <= CELLS_SHOWN;

@@ -2,8 +2,7 @@ import type { RegisterEntity } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField, type Option } from '@/components/ui';
-import { useRecords } from '@/store/records';
-import { pickableOptions, REGISTER_KEYS } from './register-options';
+import { usePickableOptions } from './use-pickable-options';
 
 interface Props {
   entity: RegisterEntity;
@@ -29,21 +28,13 @@ export function RegisterField({
   ...field
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
+  const options = usePickableOptions(entity, { recentIds, mayPick, keepId: field.value });
   const none: Option<string | null>[] = onClear ? [{ value: null, label: t('common.none') }] : [];
   return (
     <SelectField
       {...field}
       label={label ?? t(`entities.${entity}`)}
-      options={[
-        ...none,
-        ...pickableOptions(register, {
-          recentIds,
-          mayPick,
-          keepId: field.value,
-          archivedMark: t('common.archived'),
-        }),
-      ]}
+      options={[...none, ...options]}
       onChange={(id) => (id === null ? onClear?.() : onChange(id))}
     />
   );

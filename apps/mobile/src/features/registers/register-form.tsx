@@ -60,7 +60,8 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
     beforeSave?.();
     run(
       form.handleSubmit(async (details) => {
-        if (duplicate) return signal('failed', t('registers.duplicate', { name: registerName(duplicate) }));
+        if (duplicate)
+          return signal('failed', t('registers.duplicate', { name: registerName(entity, duplicate) }));
         if (mayGoOn && !(await mayGoOn())) return;
         const draft = { ...details, id, status: status ?? item?.status ?? 'active' } as Draft<E>;
         // Untouched fields follow `item`, so only what the user changed differs from it and is sent.
@@ -102,7 +103,7 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
             <Banner
               tone="danger"
               text={t(duplicate.status === 'active' ? 'registers.duplicate' : 'registers.duplicateArchived', {
-                name: registerName(duplicate),
+                name: registerName(entity, duplicate),
               })}
               action={
                 <Button

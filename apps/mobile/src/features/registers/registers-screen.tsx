@@ -47,11 +47,11 @@ function ItemRow({
   return (
     <Row
       testID="register-row"
-      title={registerName(item)}
+      title={registerName(entity, item)}
       detail={dotted(
         entity === 'vehicle' && t(`registers.types.${(item as Vehicle).type}`),
         entity === 'material' && t(`units.${(item as Material).defaultUnit}`),
-        registerDetail(item),
+        registerDetail(entity, item),
       )}
       marks={
         (isArchived || isPending) && (
@@ -74,8 +74,11 @@ export function RegistersScreen(): ReactElement {
   const hasSyncedOnce = useSyncStatus((status) => status.hasSyncedOnce);
   const order = nameOrder(useFormat().language);
   const found = [...register.values()]
-    .filter((item) => matchesSearch(query, registerName(item), registerDetail(item)))
-    .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || order(registerName(a), registerName(b)));
+    .filter((item) => matchesSearch(query, registerName(entity, item), registerDetail(entity, item)))
+    .sort(
+      (a, b) =>
+        Number(isActive(b)) - Number(isActive(a)) || order(registerName(entity, a), registerName(entity, b)),
+    );
 
   function show(next: RegisterEntity): void {
     setEntity(next);

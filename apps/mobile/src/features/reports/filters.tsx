@@ -72,7 +72,7 @@ export function RegisterPill({ entity, label, offersNoVehicle, ...choice }: Regi
   const labels = useLabels();
   const register = useRecords((state) => state[REGISTER_KEYS[entity]]);
   const options = [...register.values()].map((item) => {
-    const option = toOption(item);
+    const option = toOption(entity, item);
     return {
       value: item.id,
       label: entity === 'site' ? labels.site(item.id) : option.label,

@@ -2,7 +2,8 @@ import { startOffered, type DayChange, type NewShift } from '@earthworks/shared'
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, Screen, signal, Text, Toggle, useLeaveGuard } from '@/components/ui';
-import { firstActiveId, onlyActiveId, pickableOptions } from '@/features/pickers/register-options';
+import { firstActiveId, onlyActiveId } from '@/features/pickers/register-options';
+import { usePickableOptions } from '@/features/pickers/use-pickable-options';
 import { useAction } from '@/features/actions/use-action';
 import { useClock } from '@/features/time/clock';
 import { ClockOffer } from '@/features/time/clock-notice';
@@ -22,7 +23,7 @@ const MATERIALS_NAMED = 5;
 /** Lets a driver see, while there is still signal, that the day's material is on the phone. */
 function MaterialsAtHand(): ReactElement | null {
   const { t } = useTranslation();
-  const names = pickableOptions(useRecords((state) => state.materials)).map(({ label }) => label);
+  const names = usePickableOptions('material').map(({ label }) => label);
   if (names.length === 0) return null;
   const shown = [...names.slice(0, MATERIALS_NAMED), ...(names.length > MATERIALS_NAMED ? ['…'] : [])];
   return (

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List, Row, SearchField, SectionLabel } from '@/components/ui';
 import { EmptyRegister } from '@/features/pickers/empty-register';
-import { pickableOptions } from '@/features/pickers/register-options';
+import { usePickableOptions } from '@/features/pickers/use-pickable-options';
 import { useRecords } from '@/store/records';
 
 interface Props {
@@ -17,10 +17,9 @@ interface Props {
 /** The sites to check in at, the worker's recent ones first. */
 export function SiteList({ value, onChange, children, footer }: Props): ReactElement {
   const { t } = useTranslation();
-  const sites = useRecords((state) => state.sites);
   const shifts = useRecords((state) => state.shifts);
   const [query, setQuery] = useState('');
-  const options = pickableOptions(sites, { recentIds: shifts.map((shift) => shift.siteId) });
+  const options = usePickableOptions('site', { recentIds: shifts.map((shift) => shift.siteId) });
   const found = options.filter(({ label, detail }) => matchesSearch(query, label, detail));
 
   return (

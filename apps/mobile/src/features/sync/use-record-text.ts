@@ -22,7 +22,10 @@ export function useRecordText(): (entity: Entity, record: Payloads[Entity]) => R
     const kind = dotted(t(`entities.${entity}`), isDeleted(record) && t('sync.deleted'));
     if (entity !== 'shift' && entity !== 'load') {
       const archived = record.status === 'archived' && t('common.archived');
-      return { title: registerName(record), detail: dotted(kind, registerDetail(record), archived) };
+      return {
+        title: registerName(entity, record),
+        detail: dotted(kind, registerDetail(entity, record), archived),
+      };
     }
     const site = wording.name('site', record.siteId);
     const vehicle = record.vehicleId && wording.name('vehicle', record.vehicleId);

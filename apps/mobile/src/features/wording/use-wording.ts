@@ -36,7 +36,7 @@ export function useWording(): Wording {
 
   const name: Wording['name'] = (entity, id) => {
     const item = registers[entity].get(id);
-    return item ? registerName(item) : t('common.unknown');
+    return item ? registerName(entity, item) : t('common.unknown');
   };
   const otherEnd: Wording['otherEnd'] = ({ direction, otherSiteId }) =>
     otherSiteId ? ` ${direction === 'out' ? '→' : '←'} ${name('site', otherSiteId)}` : '';
