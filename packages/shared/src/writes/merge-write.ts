@@ -28,7 +28,14 @@ function created(write: Write, { writer, company, now, isDecided }: MergeContext
   let trail = null;
   if (isForOther || write.edits?.length) {
     // After a restore, another device may yet send an older copy of the same record.
-    const contest = { write, stored: payload, marks: [], writerId: writer.id, now, isDecided };
+    const contest = {
+      write,
+      stored: { ...payload, deleted: false },
+      marks: [],
+      writerId: writer.id,
+      now,
+      isDecided,
+    };
     const claims = write.edits ? claimsOf(contest, []) : [];
     trail = trailAfter(NO_TRAIL, claims, contest, { writer: by, since: updatedAt, storedBy: null });
   }

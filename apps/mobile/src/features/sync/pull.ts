@@ -83,17 +83,17 @@ async function fetchPage(pull: Pull, cursor: string | null): Promise<ChangesPage
 }
 
 /** The new cursor is stored last, so an interrupted recovery starts again from the old one. */
-async function recover(pull: Pull, first: ChangesPage): Promise<void> {
+async function recover(pull: Pull, first: ChangesPage, isFilling: boolean): Promise<void> {
   const { replica, backend, isForeman } = pull;
   const changes = [...asChanges(await backend.getRegisters()), ...first.changes];
   let page = first;
   while (page.hasMore) {
     page = await fetchPage(pull, page.cursor);
-    if (page.restarted) return recover(pull, page);
+    if (page.restarted) return recover(pull, page, isFilling);
     changes.push(...page.changes);
   }
-  await requeueLostRecords(replica, changes, readerOf(replica, true), isForeman);
-  await storeChanges(replica, changes, true);
+  await requeueLostRecords(replica, changes, readerOf(replica, isFilling), isForeman);
+  await storeChanges(replica, changes, isFilling);
   await replica.updateProgress({ cursor: page.cursor });
 }
 
@@ -114,14 +114,15 @@ export async function pullChanges(pull: Pull): Promise<boolean> {
     await replica.updateProgress({ hasRegisters: true });
   }
 
+  const isFilling = progress.lastSyncedAt === null;
   let { cursor } = progress;
   for (;;) {
     const page = await fetchPage(pull, cursor);
     if (page.restarted || isUnchecked) {
-      await recover(pull, page);
+      await recover(pull, page, isFilling);
       return true;
     }
-    await storeChanges(replica, page.changes, progress.lastSyncedAt === null);
+    await storeChanges(replica, page.changes, isFilling);
     if (page.cursor !== cursor) await replica.updateProgress({ cursor: page.cursor });
     if (!page.hasMore) return false;
     cursor = page.cursor;

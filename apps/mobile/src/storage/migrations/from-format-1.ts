@@ -71,8 +71,8 @@ async function carryPoints({ owner, storage, table }: MigrationTarget): Promise<
 }
 
 /**
- * Of two cursors the one from the earlier sync stays. The feed then repeats itself, which is harmless,
- * or tells that the server was restored and has lost some of the carried records.
+ * The cursor stays behind. Release 0.1.0 stored records without the fields that it did not know, so the
+ * feed is read again, and that also shows whether a restore has lost some of the carried records.
  */
 function carryProgress({ owner, table }: MigrationTarget): Promise<void> {
   const [from, to] = [format1KeysOf(owner), keysOf(owner)];
@@ -80,8 +80,7 @@ function carryProgress({ owner, table }: MigrationTarget): Promise<void> {
     const [text] = await stored.read([from.progress]);
     if (!text) return [];
     const [old, held] = [await readProgress(stored, from), await readProgress(stored, to)];
-    const isEarlier = held.lastSyncedAt === null || (old.lastSyncedAt ?? '') < held.lastSyncedAt;
-    const progress = held.hasRegisters ? { ...held, cursor: (isEarlier ? old : held).cursor } : old;
+    const progress = { ...(held.hasRegisters ? held : old), cursor: null };
     return [removalOf(from.progress), [to.progress, encode(progress)]];
   });
 }
