@@ -9,23 +9,9 @@ export interface ShiftTimes {
 
 export interface Worked {
   minutes: number;
-  /** To the nearest quarter, halves up. Summaries add these, not the minutes. */
+  /** Its share of the stretch's hours, in quarters. Summaries add these, not the minutes. */
   hours: number;
 }
-
-export function workedTime({ startAt, endAt, breakMinutes }: ShiftTimes): Worked {
-  const minutes = minutesBetween(startAt, endAt) - breakMinutes;
-  return { minutes, hours: Math.round(minutes / 15) / 4 };
-}
-
-/** Null while the shift is open. */
-export function workedOn(shift: Omit<ShiftTimes, 'endAt'> & { endAt: string | null }): Worked | null {
-  return shift.endAt === null ? null : workedTime({ ...shift, endAt: shift.endAt });
-}
-
-/** Adds the rounded shifts. An open one adds nothing. */
-export const totalHours = (shifts: readonly Parameters<typeof workedOn>[0][]): number =>
-  shifts.reduce((sum, shift) => sum + (workedOn(shift)?.hours ?? 0), 0);
 
 export type ShiftTimesProblem = 'end_before_start' | 'shift_too_long' | 'break_too_long';
 

@@ -6,8 +6,6 @@ import { DAY_MS } from '../time/instants';
 export const hasRole = (role: Role | null, least: Role): boolean =>
   role !== null && ROLES.indexOf(role) >= ROLES.indexOf(least);
 
-export const entryTime = (entry: Shift | Load): string => ('at' in entry ? entry.at : entry.startAt);
-
 /** Where an entry lies in time: a shift at its start. */
 export const timeOf = <E extends EntryEntity>(entity: E, entry: Payloads[E]): string =>
   entity === 'shift' ? (entry as Shift).startAt : (entry as Load).at;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { countHours, overlapsOf, shiftTimesProblem, stretchOf, workedTime } from '../../src';
+import { countHours, overlapsOf, shiftTimesProblem, stretchOf } from '../../src';
 import { hoursByTheMinute, minutesIn, playDays, randomDays } from './random-days';
 
 const CREW = { userId: 'driver', siteIds: ['road', 'quarry', 'tip'], vehicleId: 'abc' };
@@ -9,7 +9,7 @@ const closed = (shifts) => shifts.filter(({ endAt }) => endAt !== null);
 const sum = (worked, figure) => worked.reduce((total, each) => total + each[figure], 0);
 
 const byStretch = (shifts) => [...countHours(shifts).values()];
-const eachShiftAlone = (shifts) => closed(shifts).map(workedTime);
+const eachShiftAlone = (shifts) => closed(shifts).flatMap((shift) => byStretch([shift]));
 
 const paysTheTimeWorked = (count) =>
   fc.property(randomDays, (days) => {

@@ -1,13 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import {
+  countHours,
   dayOf,
   endAtClockTime,
   floorToMinute,
   instantsAt,
   shiftTimesProblem,
   withWallClock,
-  workedOn,
-  workedTime,
 } from '../../src';
 
 const ZONE = 'Europe/Helsinki';
@@ -16,6 +15,8 @@ function shift(day, start, end, breakMinutes = 0) {
   const [startAt] = instantsAt({ day, time: start }, ZONE);
   return { startAt, endAt: endAtClockTime(startAt, end, ZONE), breakMinutes };
 }
+
+const workedTime = (times) => countHours([{ id: 'alone', deleted: false, ...times }]).get('alone');
 
 describe('hours', () => {
   test('07:00–15:40 with a 30 minute break is 8.25 h and 490 min', () => {
@@ -53,8 +54,8 @@ describe('hours', () => {
 
   test('only a closed shift has hours', () => {
     const closed = shift('2026-03-16', '07:00', '15:00');
-    expect(workedOn(closed)).toEqual({ hours: 8, minutes: 480 });
-    expect(workedOn({ ...closed, endAt: null })).toBeNull();
+    expect(workedTime(closed)).toEqual({ hours: 8, minutes: 480 });
+    expect(workedTime({ ...closed, endAt: null })).toBeUndefined();
   });
 
   test('a shift time is a whole minute, never a later one', () => {
