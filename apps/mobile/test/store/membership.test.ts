@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { foundCompany, signInAs } from '../sync/support/servers';
 import { signedInDriver, wait } from './signed-in-driver';
 
@@ -103,10 +103,15 @@ it('awaits a code after a restart for as long as the code works', async () => {
   const { app, relaunch, driver } = await signedInDriver();
   await app.signOut();
   await app.requestCode(driver.email);
-  await wait(9 * 60);
-  expect((await relaunch()).useSession.getState().codeSentTo).toBe(driver.email);
-  await wait(11 * 60);
-  expect((await relaunch()).useSession.getState().codeSentTo).toBeNull();
+  const askedAt = Date.now();
+  // A relaunch sets the fake timers' own clock back.
+  const clock = vi.spyOn(Date, 'now');
+  onTestFinished(() => clock.mockRestore());
+  async function awaitedAfter(minutes: number) {
+    clock.mockReturnValue(askedAt + minutes * 60_000);
+    return (await relaunch()).useSession.getState().codeSentTo;
+  }
+  expect([await awaitedAfter(9), await awaitedAfter(11)]).toEqual([driver.email, null]);
 });
 
 describe('what a deactivated person had not sent', () => {

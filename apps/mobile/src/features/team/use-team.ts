@@ -19,4 +19,4 @@ export const useTeam = (): UseQueryResult<User[]> => useQuery({ ...teamQuery, se
 export const refreshTeam = (): Promise<void> => queryClient.invalidateQueries({ queryKey: TEAM_KEY });
 
 /** Asks the server now, and shows its answer on every open screen. */
-export const refetchTeam = (): Promise<User[]> => queryClient.fetchQuery(teamQuery);
+export const refetchTeam = (): Promise<User[]> => queryClient.query(teamQuery);
