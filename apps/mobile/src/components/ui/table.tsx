@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { space, themedStyles, touchSize, useIsWide, type Tone } from '@/theme';
 import { List } from './list';
 import { Text } from './text';
@@ -29,6 +29,9 @@ interface Props<T> {
 
 // A table's filters and headings do not scroll, and would fill a phone that is held sideways.
 const MIN_WINDOW_HEIGHT = 560;
+
+// On average. A table that has less room scrolls sideways.
+const MIN_COLUMN_WIDTH = 80;
 
 export function useHasRoomForTable(): boolean {
   const { height } = useWindowDimensions();
@@ -62,48 +65,54 @@ export function Table<T>({
 }: Props<T>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="table" aria-label={label} style={styles.table}>
-      <View role="row" style={styles.row}>
-        {columns.map((column) => (
-          <Cell key={column.heading} role="columnheader" column={column}>
-            <Text variant="tag" tone="secondary" style={styles.text}>
-              {column.heading}
-            </Text>
-          </Cell>
-        ))}
+    <ScrollView horizontal contentContainerStyle={styles.grown}>
+      <View
+        role="table"
+        aria-label={label}
+        style={[styles.grown, { width: columns.length * MIN_COLUMN_WIDTH }]}
+      >
+        <View role="row" style={styles.row}>
+          {columns.map((column) => (
+            <Cell key={column.heading} role="columnheader" column={column}>
+              <Text variant="tag" tone="secondary" style={styles.text}>
+                {column.heading}
+              </Text>
+            </Cell>
+          ))}
+        </View>
+        <List
+          data={rows}
+          keyExtractor={keyOf}
+          onEndReached={onEndReached}
+          renderItem={({ item }) => (
+            <Touchable
+              role="row"
+              testID={rowTestID}
+              onPress={() => onPress(item)}
+              style={[styles.row, styles.ruled]}
+            >
+              {columns.map((column) => (
+                <Cell key={column.heading} role="cell" column={column}>
+                  <Text
+                    variant={column.isFigure ? 'tag' : 'caption'}
+                    tone={column.tone}
+                    numberOfLines={column.maxLines}
+                    style={[styles.text, column.isFigure && styles.figure]}
+                  >
+                    {column.text(item)}
+                  </Text>
+                </Cell>
+              ))}
+            </Touchable>
+          )}
+        />
       </View>
-      <List
-        data={rows}
-        keyExtractor={keyOf}
-        onEndReached={onEndReached}
-        renderItem={({ item }) => (
-          <Touchable
-            role="row"
-            testID={rowTestID}
-            onPress={() => onPress(item)}
-            style={[styles.row, styles.ruled]}
-          >
-            {columns.map((column) => (
-              <Cell key={column.heading} role="cell" column={column}>
-                <Text
-                  variant={column.isFigure ? 'tag' : 'caption'}
-                  tone={column.tone}
-                  numberOfLines={column.maxLines}
-                  style={[styles.text, column.isFigure && styles.figure]}
-                >
-                  {column.text(item)}
-                </Text>
-              </Cell>
-            ))}
-          </Touchable>
-        )}
-      />
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  table: { flex: 1 },
+  grown: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,6 +23,7 @@ import { saveCsv } from './save-csv';
 import type { ReportDates } from './use-report-dates';
 
 const FIELDS_WIDTH = 330;
+const FIGURES_WIDTH = 250;
 
 interface Props {
   title: string;
@@ -105,13 +106,13 @@ export function ReportScreen({
         <Column gap="sm" style={styles.padded}>
           {exportError}
           {allPills}
-          <Inline gap="lg" style={styles.summary}>
+          <Inline wrap gap="lg" style={styles.summary}>
             {dateFields && (
               <Fill min={FIELDS_WIDTH} style={styles.fixed}>
                 {dateFields}
               </Fill>
             )}
-            <Fill>
+            <Fill min={FIGURES_WIDTH}>
               <Figures>{figures}</Figures>
             </Fill>
             {tool}
