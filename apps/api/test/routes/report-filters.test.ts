@@ -1,5 +1,6 @@
+import { addMinutes } from '@earthworks/shared';
 import { expect, it } from 'vitest';
-import { clientOf, createCompany, idsOf, newRecord, write } from '../support/client';
+import { clientOf, createCompany, idsOf, newRecord, times, write } from '../support/client';
 import { parseCsv } from '../support/csv';
 import { serveHere } from '../support/harness';
 
@@ -80,4 +81,22 @@ it.each(['loads', 'shifts', 'registers'])('refuses a filter on the %s feed', asy
   const reader = clientOf(server, (await issueKey()).key);
   const { status, body } = await reader.request('GET', `/integration/${feed}?from=2026-01-01`);
   expect([status, body.error.field]).toEqual([422, 'from']);
+});
+
+it('pages, totals and exports more shifts than one statement reads', async () => {
+  const company = await createCompany(server);
+  const many = times(2300, (index) => {
+    const startAt = addMinutes('2025-01-01T05:00:00Z', index * 120);
+    return company.shift(company.admin, { startAt, endAt: addMinutes(startAt, 60) });
+  });
+  await company.admin.save(many.map((each) => write('shift', each)));
+
+  expect(idsOf((await company.admin.readAll('/shifts?limit=1000')).items).reverse()).toEqual(idsOf(many));
+  expect((await company.admin.get('/shifts')).totals).toEqual({ hours: 2300, minutes: 138_000, count: 2300 });
+  const timesheet = parseCsv(await company.admin.get('/shifts?format=csv'));
+  expect(timesheet.map((line) => line['Shift id'])).toEqual(idsOf(many));
+  const { rows } = await company.admin.get(
+    '/summary?from=2025-01-01&to=2025-12-31&period=range&mode=contract',
+  );
+  expect(rows).toMatchObject([{ hours: 2300, vehicles: [{ hours: 2300 }] }]);
 });

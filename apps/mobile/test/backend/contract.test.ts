@@ -152,6 +152,7 @@ describe.each([
   it('takes the deletion of a load whose shift and site it never had', async () => {
     const results = await driver.sync([write('load', { ...load, siteId: nextId(), deleted: true })]);
     expect(results).toMatchObject([{ outcome: 'applied', record: { deleted: true } }]);
+    await expect(driver.getLoad(load.id)).rejects.toMatchObject(refusal(404));
   });
 
   it('ignores a write that was replaced before it arrived', async () => {
