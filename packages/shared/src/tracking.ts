@@ -50,34 +50,59 @@ type RoutePoint = Position & { accuracyM: number; at: string };
 const FASTEST_M_PER_MS = 0.055;
 const LOOK_BACK = 50;
 
+/** Harder than any truck brakes or sets off. */
+const FASTEST_M_PER_S2 = 3;
+
+/** Whether the route darts out to `tip` and back, faster than a vehicle could stop there and turn round. */
+function isSpike(before: RoutePoint | undefined, tip: RoutePoint, after: RoutePoint | undefined): boolean {
+  if (!before || !after) return false;
+  const shorterLeg = Math.min(metresBetween(before, tip), metresBetween(tip, after));
+  if (metresBetween(before, after) >= shorterLeg / 2) return false;
+  return [before, after].some((end) => {
+    const seconds = (Date.parse(end.at) - Date.parse(tip.at)) / 1000;
+    return metresBetween(end, tip) > (FASTEST_M_PER_S2 * seconds ** 2) / 2 + end.accuracyM + tip.accuracyM;
+  });
+}
+
+const withoutSpikes = <T extends RoutePoint>(points: readonly T[]): T[] =>
+  points.filter((point, index) => !isSpike(points[index - 1], point, points[index + 1]));
+
 interface Chain<T> {
   point: T;
   time: number;
   length: number;
+  metres: number;
   before: Chain<T> | undefined;
 }
 
-/** The longest run of points that a vehicle could have driven. Any point may be a stray, the first one too. */
+const bestFirst = <T>(a: Chain<T>, b: Chain<T>): number => b.length - a.length || a.metres - b.metres;
+
+/**
+ * The longest run of points that a vehicle could have driven, and of equal runs the one of least distance.
+ * Any point may be a stray, the first one too.
+ */
 function withoutJumps<T extends RoutePoint>(points: readonly T[]): T[] {
   const chains: Chain<T>[] = [];
-  let longest: Chain<T> | undefined;
+  let longest: Chain<T>[] = [];
   for (const point of points) {
     const time = Date.parse(point.at);
-    const leadsHere = ({ point: from, time: since }: Chain<T>): boolean =>
-      metresBetween(from, point) <= FASTEST_M_PER_MS * (time - since) + from.accuracyM + point.accuracyM;
-    const [before] =
-      longest && leadsHere(longest)
-        ? [longest]
-        : chains
-            .slice(-LOOK_BACK)
-            .filter(leadsHere)
-            .sort((a, b) => b.length - a.length);
-    const chain = { point, time, length: (before?.length ?? 0) + 1, before };
+    const leadHere = (before: Chain<T>): Chain<T>[] => {
+      const step = metresBetween(before.point, point);
+      const reach = FASTEST_M_PER_MS * (time - before.time) + before.point.accuracyM + point.accuracyM;
+      return step > reach
+        ? []
+        : [{ point, time, length: before.length + 1, metres: before.metres + step, before }];
+    };
+    const bestOf = (ends: Chain<T>[]): Chain<T> | undefined =>
+      ends.slice(-LOOK_BACK).flatMap(leadHere).sort(bestFirst)[0];
+    const chain = bestOf(longest) ??
+      bestOf(chains) ?? { point, time, length: 1, metres: 0, before: undefined };
     chains.push(chain);
-    if (chain.length > (longest?.length ?? 0)) longest = chain;
+    if (chain.length > (longest[0]?.length ?? 0)) longest = [chain];
+    else if (chain.length === longest[0]?.length) longest.push(chain);
   }
   const kept: T[] = [];
-  for (let link = longest; link; link = link.before) kept.push(link.point);
+  for (let link = longest.sort(bestFirst)[0]; link; link = link.before) kept.push(link.point);
   return kept.reverse();
 }
 
@@ -89,7 +114,7 @@ const JITTER_MARGIN = 2.5;
 /** Where the phone is taken to have been: the points less impossible jumps, held still through jitter. Oldest first. */
 export function steadyRoute(points: readonly RoutePoint[]): (Position & { at: string })[] {
   const stays: { place: RoutePoint; times: string[] }[] = [];
-  for (const point of withoutJumps(points)) {
+  for (const point of withoutJumps(withoutSpikes(points))) {
     const stay = stays.at(-1);
     if (stay) {
       const step = metresBetween(stay.place, point);

@@ -119,6 +119,27 @@ describe('impossible jumps', () => {
     expect(steadyRoute(points).every(({ lon }) => lon === 25)).toBe(true);
   });
 
+  // The sampler takes such a fix at once, so up to a minute may have passed since the point before it.
+  test.each([
+    [60, 630],
+    [300, 630],
+    [2500, 658],
+    [1000, 0],
+    [1000, 1196],
+  ])('add nothing to a parked truck that has one fix %d m aside, at %d s', (east, strayAt) => {
+    const fixes = Array.from({ length: 600 }, (_, index) =>
+      fixAt({ seconds: 2 * index, east: 2 * index === strayAt ? east : 0 }),
+    );
+    expect(routeDistanceM(sampled(fixes))).toBe(0);
+  });
+
+  test('do not include turning round at the end of a haul', () => {
+    const back = haul
+      .slice(0, -1)
+      .map((_, step) => fixAt({ seconds: 210 + 5 * step, north: 1950 - 50 * step }));
+    expect(routeDistanceM([...haul, ...back])).toBe(4000);
+  });
+
   test('do not include a drive at 120 km/h, or one made while no points were taken', () => {
     const points = [0, 2, 4].map((seconds) => fixAt({ seconds, north: 33.5 * seconds }));
     expect(routeDistanceM([...points, fixAt({ seconds: 1800, north: 30_000 })])).toBe(30_000);
