@@ -14,13 +14,17 @@ export interface OpenShiftProps {
 interface Props {
   title: string;
   page: (props: OpenShiftProps) => ReactElement;
+  /** Stands in while none is open, for a page that has work to finish on it. It stays once given. */
+  unfinished?: Shift;
 }
 
 /** Shows a page only while a shift is open, so that it cannot overwrite one that was closed elsewhere. */
-export function WithOpenShift({ title, page: Page }: Props): ReactElement {
+export function WithOpenShift({ title, page: Page, unfinished }: Props): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
-  const open = useOpenShift();
+  const [standIn, setStandIn] = useState(unfinished);
+  if (unfinished && unfinished !== standIn) setStandIn(unfinished);
+  const open = useOpenShift() ?? standIn;
   // A page that is itself ending the shift keeps it until that is done.
   const [shift, setShift] = useState(open);
   if (shift !== open && !action.isRunning) setShift(open);
