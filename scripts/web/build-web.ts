@@ -6,6 +6,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesIn, remove, scratchDir } from '../lib/files';
 import { expo } from '../lib/run';
 import { flattenAssets } from './flatten-assets';
+import { preloadFonts } from './preload-fonts';
 import { addServiceWorker } from './service-worker';
 
 // The top level takes many times as long for a few per cent.
@@ -23,6 +24,7 @@ export async function buildWeb(outDir: string): Promise<void> {
   await expo('export', '--platform', 'web', '--output-dir', dir);
   rmSync(join(dir, 'metadata.json'));
   flattenAssets(dir);
+  preloadFonts(dir);
   await addServiceWorker(dir);
   await Promise.all(
     filesIn(dir)

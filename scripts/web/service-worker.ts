@@ -25,8 +25,8 @@ export async function addServiceWorker(dir: string): Promise<void> {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api([/?]|$)/],
-    // A build takes over once all of it is stored. An open page is never reloaded: it holds its
-    // whole bundle, so it runs on with its half-filled form, and the next start is the new build.
+    // A build takes over once all of it is stored. An open page is never reloaded: it holds both
+    // of its scripts, so it runs on with its half-filled form, and the next start is the new build.
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

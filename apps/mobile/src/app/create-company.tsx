@@ -1,1 +1,3 @@
-export { CreateCompanyScreen as default } from '@/features/account/create-company-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('CreateCompanyScreen');

@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/features/account/sign-in-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('SignInScreen');

@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './plural-rules';
 import { LANGUAGES, type Language } from '@earthworks/shared';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';

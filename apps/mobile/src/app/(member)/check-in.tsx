@@ -1,1 +1,3 @@
-export { CheckInScreen as default } from '@/features/shifts/check-in-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('CheckInScreen');

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useAction } from '@/features/actions/use-action';
-import { ForgotCheckOutScreen } from '@/features/shifts/forgot-check-out-screen';
+import { deferred } from '@/features/shell/deferred';
 import { useForgottenShift } from '@/features/shifts/forgotten-shift';
+
+const ForgotCheckOutScreen = deferred('ForgotCheckOutScreen');
 
 export default function ForgotCheckOutRoute(): ReactElement | null {
   const action = useAction();

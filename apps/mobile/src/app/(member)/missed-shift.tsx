@@ -1,8 +1,10 @@
 import { hasRole } from '@earthworks/shared';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MissedShiftScreen } from '@/features/shifts/missed-shift-screen';
+import { deferred } from '@/features/shell/deferred';
 import { useMember } from '@/store/session';
+
+const MissedShiftScreen = deferred('MissedShiftScreen');
 
 export default function MissedShiftRoute(): ReactElement {
   const { team } = useLocalSearchParams<{ team?: string }>();

@@ -1,1 +1,3 @@
-export { QueueScreen as default } from '@/features/sync/queue-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('QueueScreen');

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchScreen } from '@/features/shifts/switch-screen';
+import { deferred } from '@/features/shell/deferred';
 import { WithOpenShift } from '@/features/shifts/with-open-shift';
+
+const SwitchScreen = deferred('SwitchScreen');
 
 export default function SwitchRoute(): ReactElement {
   const { t } = useTranslation();

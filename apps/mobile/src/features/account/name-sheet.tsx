@@ -3,7 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorBanner, FormTextField, Sheet } from '@/components/ui';
+import { Button, ErrorBanner, Sheet } from '@/components/ui';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { useAction } from '@/features/actions/use-action';
 import { updateProfile, useMember } from '@/store/session';
 

@@ -5,16 +5,8 @@ import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import {
-  Button,
-  ErrorBanner,
-  FormTextField,
-  Row,
-  Screen,
-  Section,
-  signal,
-  useLeaveGuard,
-} from '@/components/ui';
+import { Button, ErrorBanner, Row, Screen, Section, signal, useLeaveGuard } from '@/components/ui';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { changedFields } from '@/features/account/changed-fields';
 import { CompanyFields } from '@/features/account/company-fields';
 import { useAction } from '@/features/actions/use-action';

@@ -17,6 +17,20 @@ export function NotFoundScreen(): ReactElement {
   );
 }
 
+export function NotLoadedScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.appName')}>
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('common.notLoaded')}
+        message={t('common.notLoadedMessage')}
+        action={<Button label={t('common.retry')} onPress={onRetry} />}
+      />
+    </Screen>
+  );
+}
+
 /** Drawn outside the app's frame, since that may be what failed. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();

@@ -8,9 +8,13 @@ import { startSync } from '@/features/sync/sync-service';
 import { startTracking } from '@/features/tracking/tracking-service';
 import { restoreLanguage } from '@/i18n';
 import { restoreSession, useSession } from '@/store/session';
-import { useAppFonts } from '@/theme/use-app-fonts';
+import { loadFonts } from '@/theme/load-fonts';
+import { loadLaterScreens } from './deferred';
 
 void SplashScreen.preventAutoHideAsync();
+
+// The disk works while the router starts. A font that fails to load must not keep a driver from the log.
+const restored = Promise.allSettled([restoreSession(), restoreLanguage(), loadFonts()]);
 
 /** The dialog sits above the screens, so it would otherwise outlast them at a sign-out. */
 const closeDialogWithSession = (): (() => void) =>
@@ -20,18 +24,17 @@ const closeDialogWithSession = (): (() => void) =>
 
 /** Starts the app's services, and turns true once the first screen can be drawn. It never waits for the network. */
 export function useStartUp(): boolean {
-  const hasFonts = useAppFonts();
-  const [isRestored, setRestored] = useState(false);
-  const isReady = hasFonts && isRestored;
+  const [isReady, setReady] = useState(false);
 
   useEffect(() => {
-    void Promise.allSettled([restoreLanguage(), restoreSession()]).then(() => setRestored(true));
+    void restored.then(() => setReady(true));
     return startClock();
   }, []);
 
   useEffect(() => {
     if (!isReady) return;
     void SplashScreen.hideAsync();
+    loadLaterScreens();
     const stops = [
       keepQueriesCurrent(),
       startSync(),

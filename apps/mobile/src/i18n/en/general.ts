@@ -26,6 +26,8 @@ export const general = {
     week: 'Week {{week}}',
     pageMissing: 'There is no such page',
     toToday: 'Go to Today',
+    notLoaded: 'This page could not be loaded',
+    notLoadedMessage: 'Your entries are safe. Check the connection and try again.',
     crashed: 'This screen stopped working',
     crashedMessage: 'Everything you saved is still on this device.',
   },

@@ -26,6 +26,8 @@ export const general = {
     week: 'Viikko {{week}}',
     pageMissing: 'Sivua ei ole',
     toToday: 'Siirry Tänään-näkymään',
+    notLoaded: 'Sivua ei voitu ladata',
+    notLoadedMessage: 'Kirjauksesi ovat tallessa. Tarkista yhteys ja yritä uudelleen.',
     crashed: 'Näkymä lakkasi toimimasta',
     crashedMessage: 'Kaikki tallentamasi on yhä tällä laitteella.',
   },

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/features/history/history-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('HistoryScreen');

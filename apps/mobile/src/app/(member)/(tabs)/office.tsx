@@ -1,1 +1,3 @@
-export { OfficeScreen as default } from '@/features/office/office-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('OfficeScreen');

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntryPage } from '@/features/entries/entry-page';
-import { EditLoadScreen } from '@/features/loads/edit-load-screen';
+import { deferred } from '@/features/shell/deferred';
+
+const EntryPage = deferred('EntryPage');
+const EditLoadScreen = deferred('EditLoadScreen');
 
 export default function LoadRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EntryPage } from '@/features/entries/entry-page';
-import { MissedLoadScreen } from '@/features/loads/missed-load-screen';
-import { NewLoadScreen } from '@/features/loads/new-load-screen';
+import { deferred } from '@/features/shell/deferred';
 import { WithOpenShift } from '@/features/shifts/with-open-shift';
+
+const EntryPage = deferred('EntryPage');
+const MissedLoadScreen = deferred('MissedLoadScreen');
+const NewLoadScreen = deferred('NewLoadScreen');
 
 /** A load on the open shift, or a missed one on the shift that the address names. */
 export default function NewLoadRoute(): ReactElement {

@@ -1,1 +1,3 @@
-export { BillingScreen as default } from '@/features/reports/billing-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('BillingScreen');

@@ -1,1 +1,3 @@
-export { KeysScreen as default } from '@/features/settings/keys-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('KeysScreen');

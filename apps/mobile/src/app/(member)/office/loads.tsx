@@ -1,1 +1,3 @@
-export { LoadsScreen as default } from '@/features/reports/loads-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('LoadsScreen');

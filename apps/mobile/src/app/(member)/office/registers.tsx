@@ -1,1 +1,3 @@
-export { RegistersScreen as default } from '@/features/registers/registers-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('RegistersScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('SettingsScreen');

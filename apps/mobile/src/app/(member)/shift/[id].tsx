@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntryPage } from '@/features/entries/entry-page';
-import { EditShiftScreen } from '@/features/shifts/edit-shift-screen';
+import { deferred } from '@/features/shell/deferred';
+
+const EntryPage = deferred('EntryPage');
+const EditShiftScreen = deferred('EditShiftScreen');
 
 export default function ShiftRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

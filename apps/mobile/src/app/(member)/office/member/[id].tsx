@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MemberScreen } from '@/features/team/member-screen';
+import { deferred } from '@/features/shell/deferred';
+
+const MemberScreen = deferred('MemberScreen');
 
 export default function MemberRoute(): ReactElement {
   return <MemberScreen id={useLocalSearchParams<{ id: string }>().id} />;

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RegisterItemScreen } from '@/features/registers/register-item-screen';
+import { deferred } from '@/features/shell/deferred';
+
+const RegisterItemScreen = deferred('RegisterItemScreen');
 
 export default function RegisterItemRoute(): ReactElement {
   const { entity, id } = useLocalSearchParams<{ entity: string; id?: string }>();
