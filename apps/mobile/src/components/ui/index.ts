@@ -4,7 +4,6 @@ export * from './date-time-field';
 export * from './dialog';
 export * from './empty-state';
 export * from './feedback';
-export * from './form-text-field';
 export * from './icon';
 export * from './keypad';
 export * from './layout';

@@ -2,7 +2,8 @@ import { TEXT_LIMITS, type NewCompany } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, SelectField } from '@/components/ui';
+import { SelectField } from '@/components/ui';
+import { FormTextField } from '@/components/ui/form-text-field';
 import { UnitField } from '@/features/pickers/unit-field';
 import { zoneOptions } from './zone-options';
 

@@ -4,7 +4,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, ErrorBanner, Screen, Section, SectionLabel, Text } from '@/components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorBanner,
+  Screen,
+  Section,
+  SectionLabel,
+  Text,
+} from '@/components/ui';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { QueryStatus } from '@/features/queries/query-status';
 import { useAction } from '@/features/actions/use-action';

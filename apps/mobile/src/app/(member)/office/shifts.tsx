@@ -1,1 +1,3 @@
-export { ShiftsScreen as default } from '@/features/reports/shifts-screen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ShiftsScreen');
