@@ -1,27 +1,8 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { notificationAsync } from 'expo-haptics';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { standIn } from '@/backend/http-backend';
 import { currentMember } from '@/store/session';
-
-const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-};
-const type = async (label, value) => fireEvent.changeText(await screen.findByLabelText(label), value);
-
-/** Through each platform's own picker: Android's dialog, or the wheel in a sheet on iOS. */
-async function pickTime(label, time) {
-  const date = new Date(`2001-01-01T${time}:00Z`);
-  if (Platform.OS === 'android') {
-    DateTimePickerAndroid.open.mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
-    return press(new RegExp(`^${label}:`));
-  }
-  await press(new RegExp(`^${label}:`));
-  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
-  await press('Done');
-}
+import { pickTime, press, type } from './app-driver';
 
 test('the core day runs from sign-in to check-out, through a spell with no signal', async () => {
   renderRouter('./src/app');

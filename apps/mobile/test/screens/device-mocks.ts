@@ -1,17 +1,15 @@
 // What a phone provides, in memory. Everything above it is the app's own code.
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
-jest.mock('expo-secure-store', () => {
-  const secrets = new Map();
-  return {
-    getItemAsync: async (key) => secrets.get(key) ?? null,
-    setItemAsync: async (key, value) => void secrets.set(key, value),
-    deleteItemAsync: async (key) => void secrets.delete(key),
-  };
-});
+jest.mock('@react-native-async-storage/async-storage', () => require('./fake-phone').asyncStorage);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: require('./fake-phone').appState,
+}));
+jest.mock('expo-secure-store', () => require('./fake-phone').secureStore);
+jest.mock('expo-location', () => require('./fake-phone').location);
+jest.mock('expo-keep-awake', () => require('./fake-phone').keepAwake);
+jest.mock('expo-file-system', () => require('./fake-phone').fileSystem);
+jest.mock('expo-sharing', () => require('./fake-phone').sharing);
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -31,5 +29,6 @@ jest.mock('expo-localization', () => ({
 
 jest.mock('@/backend/http-backend', () => {
   const standIn = new (require('@/backend/stand-in/stand-in-server').StandInServer)();
-  return { standIn, createHttpBackend: (options) => standIn.connect(options) };
+  const { withOffice } = require('./fake-office');
+  return { standIn, createHttpBackend: (options) => withOffice(standIn.connect(options), standIn) };
 });
