@@ -151,7 +151,7 @@ test('acceptance 9: with location denied the shift opens untracked, with a notic
   await button(page, 'Allow tracking').click();
 
   await expect(part(page, 'open-shift')).toContainText(
-    'Location was not allowed, so this shift is not tracked.',
+    'Location was not allowed or is switched off, so this shift is not tracked.',
   );
   await expect
     .poll(async () => (await company.admin.api.shifts()).shifts)

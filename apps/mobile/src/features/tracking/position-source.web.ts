@@ -5,14 +5,17 @@ import type { WatchPosition } from './tracker';
 const isDenial = (error: GeolocationPositionError): boolean => error.code === error.PERMISSION_DENIED;
 
 /** The timeout runs only once the user has answered, so this waits for the answer and not for a fix. */
-export function requestLocationPermission(): Promise<boolean> {
-  return new Promise((resolve) => {
+export async function requestLocationPermission(): Promise<boolean> {
+  const mayBeAllowed = await new Promise<boolean>((resolve) => {
     navigator.geolocation.getCurrentPosition(
       () => resolve(true),
       (error) => resolve(!isDenial(error)),
       { timeout: 1 },
     );
   });
+  // On a busy device the timeout can come before a standing denial. Safari before 16 cannot be asked.
+  const standing = await navigator.permissions?.query({ name: 'geolocation' }).catch(() => null);
+  return mayBeAllowed && standing?.state !== 'denied';
 }
 
 export const watchPosition: WatchPosition = ({ onPosition, onObstacle }) => {

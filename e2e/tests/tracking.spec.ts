@@ -1,0 +1,39 @@
+import { button, checkIn, part, signIn, tab, text } from '../support/app';
+import { expect, test } from '../support/fixtures';
+
+test('the browser holds a wake lock while tracking, and says why no route is recorded', async ({
+  page,
+  context,
+  server,
+  company,
+}) => {
+  await company.configure({ trackingPolicy: 'required' });
+  await company.admin.api.send('PATCH', '/me', { trackingConsent: true });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 60, longitude: 25, accuracy: 3000 });
+  // A headless browser has no screen to keep on.
+  await context.addInitScript(() => {
+    const show = (state: string) => (document.documentElement.dataset.screen = state);
+    navigator.wakeLock.request = () => {
+      show('awake');
+      return Promise.resolve({ release: () => show('free') } as unknown as WakeLockSentinel);
+    };
+  });
+  await page.clock.install();
+  await signIn(page, server, company.admin.email);
+  await checkIn(page);
+  await expect(page.locator('html')).toHaveAttribute('data-screen', 'awake');
+  await page.clock.fastForward(21_000);
+  await expect(part(page, 'tracking-notice')).toContainText('Allow precise location');
+
+  await context.setGeolocation({ latitude: 60, longitude: 25, accuracy: 10 });
+  await expect(text(page, /^Tracking$/)).toBeVisible();
+  await expect(part(page, 'tracking-notice')).toBeHidden();
+
+  await tab(page, 'Profile').click();
+  await page.getByRole('switch', { name: 'Allow location tracking' }).click();
+  await expect(page.locator('html')).toHaveAttribute('data-screen', 'free');
+  await tab(page, 'Today').click();
+  await expect(text(page, 'Consent withdrawn')).toBeVisible();
+  await expect(button(page, 'Check out')).toBeEnabled();
+});
