@@ -1,6 +1,7 @@
 import {
   addDays,
   maySee,
+  nameKey,
   NO_VEHICLE,
   seesEveryone,
   startOfDay,
@@ -9,7 +10,7 @@ import {
   type Records,
   type ShiftFilters,
 } from '@earthworks/shared';
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Member } from '../auth/caller';
 import type { Database } from '../db/database';
 import { LONGEST_SHIFT, readRecords } from '../db/record-tables';
@@ -32,10 +33,7 @@ export const IS_OVERLAPPING = sql`exists (
   where other.company_id = shifts.company_id and other.id <> shifts.id and not other.deleted
     and (other.end_at is null or other.end_at > shifts.start_at))`;
 
-const CONDITIONS: Record<
-  Exclude<keyof EntryFilters, 'from' | 'to'>,
-  (value: string, companyId: string) => SQL
-> = {
+const CONDITIONS: Record<Exclude<keyof EntryFilters, 'from' | 'to' | 'customer'>, (value: string) => SQL> = {
   siteId: (id) => sql`site_id = ${id}`,
   userId: (id) => sql`user_id = ${id}`,
   vehicleId: (id) => (id === NO_VEHICLE ? sql`vehicle_id is null` : sql`vehicle_id = ${id}`),
@@ -44,14 +42,25 @@ const CONDITIONS: Record<
   shiftId: (id) => sql`shift_id = ${id}`,
   direction: (direction) => sql`direction = ${direction}`,
   unit: (unit) => sql`unit = ${unit}`,
-  customer: (name, companyId) =>
-    sql`site_id = any(array(select id from ${sites} where company_id = ${companyId} and customer_name = ${name}))`,
   mark: (mark) => (mark === 'open' ? sql`state = 'open'` : IS_OVERLAPPING),
   text(text) {
     const pattern = textPattern(text);
     return sql`(ticket ~ ${pattern} or (note <> '' and note ~ ${pattern}))`;
   },
 };
+
+/** A customer is typed anew for each site, and a site that spells it another way belongs on the same invoice. */
+async function isForCustomer(db: Database, companyId: string, customer: string): Promise<SQL> {
+  const all = await db
+    .select({ id: sites.id, customerName: sites.customerName })
+    .from(sites)
+    .where(eq(sites.companyId, companyId));
+  const key = nameKey(customer);
+  const ids = all.flatMap(({ id, customerName }) =>
+    customerName && nameKey(customerName) === key ? id : [],
+  );
+  return sql`site_id = any(${sql.param(ids)}::uuid[])`;
+}
 
 /** The shifts or loads that a report is about. */
 export interface Matches extends EntryRange {
@@ -61,7 +70,12 @@ export interface Matches extends EntryRange {
 }
 
 /** Those that pass the filters, of those that this member may see. */
-export function matching(entity: EntryEntity, { company, user }: Member, filters: EntryFilters): Matches {
+export async function matching(
+  db: Database,
+  entity: EntryEntity,
+  { company, user }: Member,
+  filters: EntryFilters,
+): Promise<Matches> {
   const time = TIME_COLUMNS[entity];
   const from = filters.from && startOfDay(filters.from, company.timeZone);
   const until = filters.to && startOfDay(addDays(filters.to, 1), company.timeZone);
@@ -69,9 +83,10 @@ export function matching(entity: EntryEntity, { company, user }: Member, filters
   if (!seesEveryone(user)) conditions.push(sql`user_id = ${user.id}`);
   if (from) conditions.push(sql`${time} >= ${from}`);
   if (until) conditions.push(sql`${time} < ${until}`);
+  if (filters.customer) conditions.push(await isForCustomer(db, company.id, filters.customer));
   for (const [filter, condition] of Object.entries(CONDITIONS)) {
     const value = filters[filter as keyof typeof CONDITIONS];
-    if (value) conditions.push(condition(value, company.id));
+    if (value) conditions.push(condition(value));
   }
   const isFew = filters.shiftId !== undefined || filters.mark === 'open';
   return { entity, companyId: company.id, from, until, where: sql.join(conditions, sql` and `), isFew };

@@ -38,7 +38,7 @@ async function readPage<Key>(
 ): Promise<{ page: Omit<LoadsPage, 'groups'>; groups: [Key, Total[]][] }> {
   const { rows, sums, end } = await searchPage<Records['load'], Total & { key: Key }>(db, {
     ...query,
-    matches: matching('load', member, query),
+    matches: await matching(db, 'load', member, query),
     sums: (where) => sql`select ${key} as key, unit, sum(quantity) as quantity, count(*) as count
         from ${loads} where ${where} group by 1, 2`,
   });

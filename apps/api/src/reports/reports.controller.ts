@@ -50,7 +50,7 @@ export class ReportsController {
   ): Promise<LoadsPage | Readable> {
     if (query.format === 'json') return searchLoads(this.db, member, query);
     const grouping = query.totals && query.groupBy;
-    if (!grouping) return this.send(reply, loadsFile(this.db, member, query));
+    if (!grouping) return this.send(reply, await loadsFile(this.db, member, query));
     const { groups } = await searchLoads(this.db, member, { ...query, limit: 1 });
     return this.send(reply, groupsFile(groups, grouping, query));
   }
@@ -73,7 +73,7 @@ export class ReportsController {
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<ShiftsPage | Readable> {
     if (query.format === 'json') return searchShifts(this.db, member, query);
-    return this.send(reply, shiftsFile(this.db, member, query));
+    return this.send(reply, await shiftsFile(this.db, member, query));
   }
 
   @Route('GET /shifts/:id', { summary: 'One shift', access: 'worker', reply: shiftReplySchema })

@@ -12,7 +12,7 @@ export type ShiftSearch = z.output<typeof shiftsQuerySchema>;
 export async function searchShifts(db: Database, member: Member, query: ShiftSearch): Promise<ShiftsPage> {
   const { rows, sums, end } = await searchPage<ShiftRow, ShiftsPage['totals']>(db, {
     ...query,
-    matches: matching('shift', member, query),
+    matches: await matching(db, 'shift', member, query),
     extras: sql`${IS_OVERLAPPING} as overlapping`,
     sums: (where) => sql`
         select coalesce(sum(hours), 0) as hours, coalesce(sum(minutes), 0) as minutes, count(*) as count

@@ -36,7 +36,7 @@ export async function readSums(
     return cell;
   }
 
-  const shiftParts = await readMatches(db, matching('shift', member, query), (tx, where) => {
+  const shiftParts = await readMatches(db, await matching(db, 'shift', member, query), (tx, where) => {
     const worked = sql`
       select ${periods.numberOf(shifts.startAt)} as period, ${isContract ? shifts.siteId : shifts.userId} as id,
         ${isContract ? shifts.vehicleId : sql`null::uuid`} as "vehicleId", sum(hours) as hours, sum(minutes) as minutes
@@ -52,7 +52,7 @@ export async function readSums(
   for (const { worked } of shiftParts) for (const sum of worked) cellOf(sum).worked.push(sum);
 
   if (isContract) {
-    const loadParts = await readMatches(db, matching('load', member, query), (tx, where) => {
+    const loadParts = await readMatches(db, await matching(db, 'load', member, query), (tx, where) => {
       const hauled = sql`
         select ${periods.numberOf(loads.at)} as period, site_id as id, material_id as "materialId", direction, unit,
           sum(quantity) as quantity, count(*) as count

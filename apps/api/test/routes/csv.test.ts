@@ -68,6 +68,15 @@ it('writes a timesheet with the company’s clock times', async () => {
   );
 });
 
+it('gives a shift the marks that the screen does', async () => {
+  const company = await createCompany(server);
+  await company.admin.patch('/company', { trackingPolicy: 'required' });
+  await company.admin.save([write('shift', company.shift(company.admin))]);
+  expect(parseCsv(await company.admin.get('/shifts?format=csv'))).toMatchObject([
+    { Mark: 'open, no tracking' },
+  ]);
+});
+
 it('writes a grouping’s totals only when asked to', async () => {
   expect(await admin.get(`/loads?${RANGE}&groupBy=vehicle&totals=1&lang=fi`)).toBe(
     file('Ajoneuvo;Kuormia;Määrä;Yksikkö', 'ABC-123;1;18,5;m³'),
@@ -106,7 +115,7 @@ it('exports each load once though times are corrected during the download', asyn
   const open = company.shift(company.admin);
   const loads = times(2500, (index) => company.load(open, { at: ago((5000 - index) * MINUTE_MS) }));
   await company.admin.save([write('shift', open), ...loads.map((each) => write('load', each))]);
-  const everyLoad = matching('load', await company.admin.get('/me'), {});
+  const everyLoad = await matching(server.db, 'load', await company.admin.get('/me'), {});
 
   const exported: string[] = [];
   for await (const page of entryPages(server.db, everyLoad, {}, 'UTC')) {

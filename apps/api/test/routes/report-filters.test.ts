@@ -61,6 +61,28 @@ it('tells apart sites and people that share a name', async () => {
   }
 });
 
+it('takes every spelling of a customer for one, and no other customer', async () => {
+  const company = await createCompany(server);
+  const places = ['YIT Suomi Oy', 'yit suomi oy.', 'YIT-Suomi  Oy', 'YIT Suomi Oyj', null].map(
+    (customerName, index) => newRecord({ name: `Site ${index}`, customerName }),
+  );
+  const worked = places.map(({ id }, index) => {
+    const startAt = addMinutes(span.startAt, index * 120);
+    return company.shift(company.admin, { siteId: id, startAt, endAt: addMinutes(startAt, 60) });
+  });
+  await company.admin.save([
+    ...places.map((each) => write('site', each)),
+    ...worked.flatMap((each) => [write('shift', each), write('load', company.load(each))]),
+  ]);
+
+  const get = (path: string, customer = 'YIT Suomi Oy') =>
+    company.admin.get(`${path}${JANUARY}&customer=${encodeURIComponent(customer)}`);
+  expect(labels((await get('/summary?mode=contract&')).rows)).toEqual(['Site 0', 'Site 1', 'Site 2']);
+  expect((await get('/shifts?')).totals.hours).toBe(3);
+  expect(parseCsv(await get('/loads?format=csv&'))).toHaveLength(3);
+  expect((await get('/loads?', 'Acme')).loads).toEqual([]);
+});
+
 it('puts Ä last in Finnish', async () => {
   const file = await admin.get(`/summary?${JANUARY}&mode=contract&format=csv&lang=fi`);
   expect(parseCsv(file, ';').at(-1)).toMatchObject({ Työmaa: 'Äänekoski' });

@@ -40,8 +40,13 @@ const loadColumns = (words: Words): CsvColumn<Row>[] => [
   { heading: 'ticket', text: (row) => row.ticket },
 ];
 
-export function loadsFile(db: Database, member: Member, query: LoadSearch): CsvFile {
-  const pages = entryPages<Row>(db, matching('load', member, query), FIELDS, member.company.timeZone);
+export async function loadsFile(db: Database, member: Member, query: LoadSearch): Promise<CsvFile> {
+  const pages = entryPages<Row>(
+    db,
+    await matching(db, 'load', member, query),
+    FIELDS,
+    member.company.timeZone,
+  );
   return csvFile(['loads', query.from, query.to], loadColumns(WORDS[query.lang]), pages, query.lang);
 }
 

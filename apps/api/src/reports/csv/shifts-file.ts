@@ -8,8 +8,17 @@ import { csvFile, type CsvColumn, type CsvFile } from './csv-file';
 import { entryPages, inMilliseconds, type Exported } from './entry-pages';
 import { WORDS, type Words } from './words';
 
-const { userId, siteId, vehicleId, breakMinutes, minutes, hours } = shifts;
-const STORED = { userId, siteId, vehicleId, breakMinutes, minutes, hours, overlapping: IS_OVERLAPPING };
+const { userId, siteId, vehicleId, breakMinutes, minutes, hours, noTracking } = shifts;
+const STORED = {
+  userId,
+  siteId,
+  vehicleId,
+  breakMinutes,
+  minutes,
+  hours,
+  noTracking,
+  overlapping: IS_OVERLAPPING,
+};
 type Row = Exported & Pick<ShiftRow, keyof typeof STORED> & { endTime: number | null };
 
 const shiftColumns = (words: Words, zone: string): CsvColumn<Row>[] => [
@@ -26,16 +35,22 @@ const shiftColumns = (words: Words, zone: string): CsvColumn<Row>[] => [
   {
     heading: 'mark',
     text: (row) =>
-      [row.endTime === null && words.open, row.overlapping && words.overlapping].filter(Boolean).join(', '),
+      [
+        row.endTime === null && words.open,
+        row.overlapping && words.overlapping,
+        row.noTracking && words.noTracking,
+      ]
+        .filter(Boolean)
+        .join(', '),
   },
   { heading: 'personId', value: (row) => row.userId },
   { heading: 'shiftId', value: (row) => row.id },
 ];
 
 /** The timesheet. */
-export function shiftsFile(db: Database, member: Member, query: ShiftSearch): CsvFile {
+export async function shiftsFile(db: Database, member: Member, query: ShiftSearch): Promise<CsvFile> {
   const zone = member.company.timeZone;
   const fields = { ...STORED, endTime: inMilliseconds(shifts.endAt) };
-  const pages = entryPages<Row>(db, matching('shift', member, query), fields, zone);
+  const pages = entryPages<Row>(db, await matching(db, 'shift', member, query), fields, zone);
   return csvFile(['shifts', query.from, query.to], shiftColumns(WORDS[query.lang], zone), pages, query.lang);
 }
