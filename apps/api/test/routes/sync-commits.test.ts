@@ -9,7 +9,7 @@ import { serveHere } from '../support/harness';
 const server = await serveHere();
 
 it('takes as many statements for 500 writes as for one', async () => {
-  const { worker, open, load, shift } = await atWork(server);
+  const { worker, load, shift } = await atWork(server);
   const spies = [vi.spyOn(pg.Client.prototype, 'query'), vi.spyOn(PGlite.prototype, 'execProtocolRawSync')];
   async function callsFor(writes: unknown[]) {
     vi.clearAllMocks();
@@ -22,7 +22,7 @@ it('takes as many statements for 500 writes as for one', async () => {
     ...times(4, () => write('load', load(each))),
   ]);
 
-  const forOne = await callsFor([write('load', load(open))]);
+  const forOne = await callsFor([write('shift', shift(worker, { endAt: ago(0) }))]);
   expect(forOne).toBeGreaterThan(0);
   expect(await callsFor(mixed)).toBe(forOne);
   vi.restoreAllMocks();
