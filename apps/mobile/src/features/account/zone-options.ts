@@ -4,7 +4,7 @@ import { dotted } from '@/i18n/format';
 
 /** Every time zone and the chosen one, each with its country, so that a search finds it by that too. */
 export function zoneOptions(chosen: string, language: string): Option<string>[] {
-  // Hermes has no DisplayNames, and then the English name stands alone.
+  // eslint-disable-next-line no-restricted-properties -- Where it is missing, the English name stands alone.
   const countries = 'DisplayNames' in Intl ? new Intl.DisplayNames([language], { type: 'region' }) : null;
   const details = new Map(
     zones.map(({ name, countryCode, countryName }) => [
