@@ -4,10 +4,10 @@ import type { FastifyRequest } from 'fastify';
 import { DATABASE, type Database } from '../db/database';
 import { ApiError, conflict, forbidden } from '../http/api-error';
 import { requestOf, routeSpecOf } from '../http/route';
-import { AccountsService, deactivated } from './accounts.service';
+import { AccountsService, deactivated, type Standing } from './accounts.service';
 import { bearerOf, callers, identities, type KeyHolder } from './caller';
 import { findKeyHolder } from './key-holder';
-import { SESSIONS, type Sessions } from './sessions';
+import { SESSIONS, type Identity, type Sessions } from './sessions';
 
 /** A device asks for it once its queue is sent, so it marks the end of a sync. */
 const DEVICE_FEED = '/changes';
@@ -40,7 +40,7 @@ export class AccessGuard implements CanActivate {
     if (access === undefined) return false;
     const request = requestOf(context);
     if (access === 'key') callers.set(request, await this.admitKey(request));
-    else if (access === 'token' && !(await this.sessions.find(bearerOf(request)))) throw badToken();
+    else if (access === 'token') await this.holderOf(request);
     if (access === 'anyone' || access === 'key' || access === 'token') return true;
 
     const account = await this.admitUser(request);
@@ -57,11 +57,17 @@ export class AccessGuard implements CanActivate {
     return holder;
   }
 
-  private async admitUser(request: FastifyRequest): Promise<Account> {
-    const identity = await this.sessions.find(bearerOf(request));
+  private async holderOf(request: FastifyRequest): Promise<Standing & { identity: Identity }> {
+    const identity = await this.sessions.identify(bearerOf(request));
     if (!identity) throw badToken();
-    const { account, isDeactivated } = await this.accounts.read(identity);
-    if (identity.isEnded) throw isDeactivated ? deactivated() : badToken();
+    const standing = await this.accounts.read(identity);
+    if (standing.token === 'closed') throw badToken();
+    return { identity, ...standing };
+  }
+
+  private async admitUser(request: FastifyRequest): Promise<Account> {
+    const { identity, account, isDeactivated, token } = await this.holderOf(request);
+    if (token === 'ended') throw isDeactivated ? deactivated() : badToken();
     // A newer token lets a deactivated person choose among their invitations, for as long as they have any.
     if (isDeactivated) await this.accounts.profileOf(identity);
     identities.set(request, identity);

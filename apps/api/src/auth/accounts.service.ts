@@ -10,7 +10,7 @@ import {
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 import { DATABASE, onlyRow, type Database } from '../db/database';
-import { authUsers, companies, users } from '../db/schema';
+import { authSessions, authUsers, companies, users } from '../db/schema';
 import { ApiError } from '../http/api-error';
 import type { Identity } from './sessions';
 import { IS_INVITED, IS_PRESENT, nameFromEmail, rowOf, type Membership } from './standing';
@@ -22,7 +22,15 @@ export const COMPANY_FIELDS = { id, name, timeZone, defaultUnit, trackingPolicy,
 export const deactivated = (): ApiError =>
   new ApiError(403, { code: 'user_deactivated', message: 'This account has been deactivated.' });
 
+export interface Standing {
+  account: Account;
+  isDeactivated: boolean;
+  /** `ended` by `endTokens`, so that its holder can be told why, or `closed` by signing out. */
+  token: 'valid' | 'ended' | 'closed';
+}
+
 interface Person {
+  session: { id: string; endedAt: string | null } | null;
   ownName: string;
   place: Membership | null;
   company: Company | null;
@@ -30,12 +38,20 @@ interface Person {
 
 @Injectable()
 export class AccountsService {
-  private readonly person: { execute(values: { id: string; authId: string }): Promise<Person[]> };
+  private readonly person: {
+    execute(values: { id: string; authId: string; sessionId: string }): Promise<Person[]>;
+  };
 
   constructor(@Inject(DATABASE) private readonly db: Database) {
     this.person = db
-      .select({ ownName: authUsers.name, place: users, company: COMPANY_FIELDS })
+      .select({
+        ownName: authUsers.name,
+        place: users,
+        company: COMPANY_FIELDS,
+        session: { id: authSessions.id, endedAt: authSessions.endedAt },
+      })
       .from(authUsers)
+      .leftJoin(authSessions, eq(authSessions.id, sql.placeholder('sessionId')))
       .leftJoin(users, and(eq(users.id, sql.placeholder('id')), IS_PRESENT))
       .leftJoin(companies, eq(companies.id, users.companyId))
       .where(eq(authUsers.id, sql.placeholder('authId')))
@@ -43,18 +59,22 @@ export class AccountsService {
   }
 
   /** A deactivated person has no company. */
-  async read({ authId, email }: Identity): Promise<{ account: Account; isDeactivated: boolean }> {
+  async read({ authId, email, sessionId }: Identity): Promise<Standing> {
     const id = userIdOf(email);
-    const { ownName, place, company } = onlyRow(await this.person.execute({ id, authId }));
+    const { ownName, place, company, session } = onlyRow(
+      await this.person.execute({ id, authId, sessionId }),
+    );
+    const token = session === null ? 'closed' : session.endedAt === null ? 'valid' : 'ended';
     if (place?.active) {
       const { leftAt, mailFailedAt, lastSyncAt, ...user } = place;
-      return { account: { user, company }, isDeactivated: false };
+      return { account: { user, company }, isDeactivated: false, token };
     }
     const displayName = ownName || nameFromEmail(email);
     const user = { id, authId, email, displayName, companyId: null, role: null };
     return {
       account: { user: { ...user, active: true, trackingConsent: false }, company: null },
       isDeactivated: place !== null,
+      token,
     };
   }
 

@@ -4,7 +4,7 @@ import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { makeSignature } from 'better-auth/crypto';
 import { betterAuth } from 'better-auth/minimal';
 import { bearer } from 'better-auth/plugins/bearer';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { authAccounts, authSessions, authUsers, authVerifications } from '../db/schema';
 import type { Log } from '../log';
@@ -22,8 +22,8 @@ export interface Identity {
 /** Tokens. The only code that knows better-auth, whose own routes are never mounted. */
 export interface Sessions {
   open(email: string): Promise<{ identity: Identity; token: string }>;
-  /** Finds a token that `endTokens` has ended too, so that its holder can be told why. */
-  find(token: string): Promise<(Identity & { isEnded: boolean }) | null>;
+  /** Whom a token was given to. `AccountsService.read` tells whether it still holds. */
+  identify(token: string): Promise<Identity | null>;
   close(token: string): Promise<void>;
 }
 
@@ -80,13 +80,8 @@ export function createSessions(db: Database, secret: string, log: Log): Sessions
   // it is enough to read the session's row, which notices a sign-out through any process.
   const vouchedFor = new Map<string, Identity>();
   let vouchedInHour = 0;
-  const sessionRow = db
-    .select({ endedAt: authSessions.endedAt })
-    .from(authSessions)
-    .where(eq(authSessions.id, sql.placeholder('sessionId')))
-    .prepare('session_row');
 
-  async function vouchFor(token: string): Promise<Identity | null> {
+  async function identify(token: string): Promise<Identity | null> {
     const hour = Math.floor(Date.now() / HOUR_MS);
     if (hour !== vouchedInHour) vouchedFor.clear();
     vouchedInHour = hour;
@@ -102,12 +97,7 @@ export function createSessions(db: Database, secret: string, log: Log): Sessions
 
   return {
     open,
-    async find(token) {
-      const identity = await vouchFor(token);
-      if (!identity) return null;
-      const [row] = await sessionRow.execute({ sessionId: identity.sessionId });
-      return row ? { ...identity, isEnded: row.endedAt !== null } : null;
-    },
+    identify,
     close: async (token) => void (await api.signOut({ headers: asBearer(token) })),
   };
 }

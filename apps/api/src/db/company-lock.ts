@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { queryRow, type Database } from './database';
+import { onlyRow, type Database } from './database';
+import { KEEP_PLANS, queryPlanned } from './planned-query';
 import { companies, feedMarks } from './schema';
 import { watchWrite } from './write-watch';
 
@@ -27,6 +28,8 @@ export function withCompanyLock<T>(
       on conflict (company_id, run_id) do update set last_change = excluded.last_change
     )
     select id, edit_window_days as "editWindowDays", tracking_policy as "trackingPolicy",
-      earlier_policies as "earlierPolicies", last_change::float8 as "lastChange" from locked`;
-  return watchWrite(db.transaction(async (tx) => work(tx, await queryRow<LockedCompany>(tx, lock))));
+      earlier_policies as "earlierPolicies", last_change::float8 as "lastChange", ${KEEP_PLANS} from locked`;
+  return watchWrite(
+    db.transaction(async (tx) => work(tx, onlyRow(await queryPlanned<LockedCompany>(tx, lock)))),
+  );
 }

@@ -32,11 +32,21 @@ export const jsonValues = (query: SQL): SQL => sql`array_to_json(array(${query})
 
 export const uuidArray = (ids: Iterable<string>): SQL => sql`${sql.param([...ids])}::uuid[]`;
 
-/** An insert to which `on conflict` or `returning` may be added. */
-export function insertRows<T extends PgTable>(table: T, rows: readonly T['$inferSelect'][]): SQL {
+/** An insert to which `on conflict` or `returning` may be added. Every row gets the values in `common`. */
+export function insertRows<T extends PgTable, Common extends Partial<T['$inferSelect']>>(
+  table: T,
+  common: Common,
+  rows: readonly Omit<T['$inferInsert'], keyof Common>[],
+): SQL {
   const columns = Object.entries(getTableColumns<PgTable>(table));
   const names = columns.map(([, column]) => `"${column.name}"`).join(', ');
-  const shape = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join(', ');
+  const shape = columns
+    .filter(([field]) => !(field in common))
+    .map(([field, column]) => `"${field}" ${column.getSQLType()}`)
+    .join(', ');
+  const values = columns.map(([field, column]) =>
+    field in common ? sql`${common[field]}::${sql.raw(column.getSQLType())}` : sql.raw(`"${field}"`),
+  );
   return sql`insert into ${table} (${sql.raw(names)})
-    select * from json_to_recordset(${JSON.stringify(rows)}::json) as given(${sql.raw(shape)})`;
+    select ${sql.join(values, sql`, `)} from json_to_recordset(${JSON.stringify(rows)}::json) as given(${sql.raw(shape)})`;
 }

@@ -46,8 +46,7 @@ export function recordsById(
 ): SQL {
   const table = RECORD_TABLES[entity];
   return sql`select ${json[entity]} as record
-    from unnest(${uuidArray(ids)}) as wanted(id),
-      lateral (select * from ${table} where id = wanted.id offset 0) as ${table}
+    from (select * from ${table} where id = any(${uuidArray(ids)}) offset 0) as ${table}
     where ${table.companyId} = ${companyId}`;
 }
 

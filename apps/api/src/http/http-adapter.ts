@@ -49,7 +49,8 @@ export async function createHttpAdapter(settings: Settings, log: Log): Promise<F
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
   });
-  await fastify.register(compress, { globalDecompression: false });
+  // Replies are mostly ids, which a higher level makes little smaller.
+  await fastify.register(compress, { globalDecompression: false, zlibOptions: { level: 1 } });
   if (settings.CORS_ORIGINS.length > 0) {
     adapter.enableCors({
       origin: settings.CORS_ORIGINS,

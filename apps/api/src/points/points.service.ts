@@ -33,8 +33,8 @@ export class PointsService {
       const context = { senderId: user.id, company, now: Date.now() };
       const { kept, refusal } = decidePoints(sent, shiftsById, context);
       if (refusal) throw new ApiError(refusal.status, refusal.error);
-      const rows = (await fittingPoints(tx, companyId, kept)).map((point) => ({ ...point, companyId }));
-      await tx.execute(sql`${insertRows(points, rows)} on conflict do nothing`);
+      const rows = await fittingPoints(tx, companyId, kept);
+      await tx.execute(sql`${insertRows(points, { companyId }, rows)} on conflict do nothing`);
 
       // A device sends its points after the check-out. The feeds send the shift again without its mark.
       const cleared = named.filter(

@@ -9,8 +9,9 @@ import {
   type Synced,
 } from '@earthworks/shared';
 import { sql, type SQL } from 'drizzle-orm';
-import { queryRow, type Database } from '../db/database';
+import { onlyRow, type Database } from '../db/database';
 import { jsonRows, jsonValues, uuidArray } from '../db/json-rows';
+import { queryPlanned } from '../db/planned-query';
 import { IS_OPEN_SHIFT, LONGEST_SHIFT, recordsById, SYNCED_JSON } from '../db/record-tables';
 import { shifts, users, writeLog } from '../db/schema';
 
@@ -52,10 +53,9 @@ export async function readLedgers(
   const query = sql`select ${sql.join(recordColumns)}
     ${jsonValues(sql`select id from ${users} where id = any(${userIds}) and company_id = ${companyId}`)} as "memberIds",
     ${jsonRows(sql`select write_id as "writeId", user_id as "userId", record_id as "recordId", entity, outcome, payload
-      from unnest(${uuidArray(lookups.writeIds)}) as wanted(id),
-        lateral (select * from ${writeLog} where write_id = wanted.id offset 0) as logged
+      from (select * from ${writeLog} where write_id = any(${uuidArray(lookups.writeIds)}) offset 0) as logged
       where company_id = ${companyId}`)} as log`;
-  const found = await queryRow<Found>(tx, query);
+  const found = onlyRow(await queryPlanned<Found>(tx, query));
 
   const records = emptyRecordMaps();
   for (const entity of ENTITIES) addRecords(records, entity, found[entity]);

@@ -13,6 +13,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
 import { insertRows } from '../db/json-rows';
+import { queryPlanned } from '../db/planned-query';
 import { RECORD_TABLES } from '../db/record-tables';
 import { points, writeLog } from '../db/schema';
 import { storeRecounts } from './stretch-hours';
@@ -28,18 +29,15 @@ function correctedAt({ userId, trail }: Synced[EntryEntity]): string | undefined
 
 function toRow(entity: Entity, record: Synced[Entity], change: number): Record<string, unknown> {
   const isCorrectable = record.trail !== null && isEntry(entity);
-  return {
-    change,
-    ...record,
-    correctedAt: isCorrectable ? correctedAt(record as Synced[EntryEntity]) : undefined,
-  };
+  const corrected = isCorrectable ? correctedAt(record as Synced[EntryEntity]) : undefined;
+  return Object.assign({ change, correctedAt: corrected }, record);
 }
 
 function upsert(table: PgTable, rows: Record<string, unknown>[]): SQL {
   const assignments = Object.values(getTableColumns(table)).map(
     ({ name }) => `"${name}" = excluded."${name}"`,
   );
-  return sql`${insertRows(table, rows)}
+  return sql`${insertRows(table, {}, rows)}
     on conflict (id, company_id) do update set ${sql.raw(assignments.join(', '))}`;
 }
 
@@ -65,10 +63,7 @@ export async function storeWrites(
   calls: { userId: string; logRows: LogRow[] }[],
   { companyId, now, firstChange, lastChange, changed, recounted }: Commit,
 ): Promise<void> {
-  const receivedAt = toInstant(now);
-  const logRows = calls.flatMap(({ userId, logRows: own }) =>
-    own.map((row) => ({ companyId, userId, receivedAt, earlier: null, ...row })),
-  );
+  const logRows = calls.flatMap(({ userId, logRows: own }) => own.map((row) => ({ userId, ...row })));
   if (logRows.length === 0) return;
 
   let change = firstChange;
@@ -94,6 +89,6 @@ export async function storeWrites(
   const neighbours = [...recounted.values()].filter(({ id }) => !changed.shift.has(id));
   if (neighbours.length > 0) steps.push(storeRecounts(companyId, neighbours, lastChange));
 
-  const logged = insertRows(writeLog, logRows);
-  await tx.execute(steps.length > 0 ? sql`with ${sql.join(steps, sql`, `)} ${logged}` : logged);
+  const logged = insertRows(writeLog, { companyId, receivedAt: toInstant(now) }, logRows);
+  await queryPlanned(tx, steps.length > 0 ? sql`with ${sql.join(steps, sql`, `)} ${logged}` : logged);
 }

@@ -5,6 +5,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { withCompanyLock } from '../db/company-lock';
 import { queryRows, type Database } from '../db/database';
 import { rowJson } from '../db/json-rows';
+import { queryPlanned } from '../db/planned-query';
 import { LONGEST_SHIFT } from '../db/record-tables';
 import { companies, feedMarks, shifts } from '../db/schema';
 
@@ -30,7 +31,7 @@ async function readStretches(
     endAt && !deleted ? [{ userId, startAt, endAt }] : [],
   );
   if (spans.length === 0) return [];
-  const rows = await queryRows<{ shift: CountedShift }>(
+  const rows = await queryPlanned<{ shift: CountedShift }>(
     tx,
     sql`with recursive reached as (
       select null::uuid as id, "userId" as user_id, "startAt" as start_at, "endAt" as end_at,

@@ -36,7 +36,13 @@ export function textSchema(min: number, max: number): z.ZodString {
 /** Drops the fields that stand for "not given": null in a body, or blank in a query. */
 export function without(absent: null | '', fields: unknown): unknown {
   if (typeof fields !== 'object' || fields === null || Array.isArray(fields)) return fields;
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== absent));
+  // A loop, since this runs twice for every write of a sync.
+  const given: Record<string, unknown> = {};
+  for (const key in fields) {
+    const value = (fields as Record<string, unknown>)[key];
+    if (value !== absent && key !== '__proto__') given[key] = value;
+  }
+  return given;
 }
 
 /** Absent and null mean the same; both parse to null. */

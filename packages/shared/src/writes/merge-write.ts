@@ -40,11 +40,12 @@ function created(write: Write, { writer, company, now, isDecided }: MergeContext
     trail = trailAfter(NO_TRAIL, claims, contest, { writer: by, since: updatedAt, storedBy: null });
   }
   const added = { updatedAt, companyId: company.id, editedBy: null, trail };
-  if (write.entity === 'load') return { ...write.payload, ...added, enteredBy: isForOther ? by : null };
+  const enteredBy = isForOther ? by : null;
+  // Not a spread, after which V8 adds fields several times more slowly.
+  if (write.entity === 'load') return Object.assign({ enteredBy }, write.payload, added);
   if (write.entity !== 'shift') return { ...write.payload, ...added };
   const noTracking = !write.payload.tracking && wasTrackingRequired(write.payload, company);
-  const uncounted = { hours: null, minutes: null };
-  return { ...write.payload, ...added, ...uncounted, noTracking, enteredBy: isForOther ? by : null };
+  return Object.assign({ enteredBy, noTracking, hours: null, minutes: null }, write.payload, added);
 }
 
 /** What a write makes of the stored record. It checks no rights and changes nothing. */
