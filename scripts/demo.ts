@@ -9,7 +9,7 @@ The demo is running at ${address}
 
 Sign in with one of these addresses. The code appears here once you ask for it.
 
-  ${SIGN_INS.worker.padEnd(22)}a worker on shift now: log a load, check out, see History
+  ${SIGN_INS.worker.padEnd(22)}a worker on shift now, with a weighed haul; History has a switch and a night shift
   ${SIGN_INS.foreman.padEnd(22)}also Office: loads, billing, registers, and Driver 2's recent routes
   ${SIGN_INS.admin.padEnd(22)}also the team, company settings and integration keys
 

@@ -23,6 +23,7 @@ export const SIGN_INS = {
 
 const DAYS_OF_WORK = 28;
 const TRACKED_DAYS = 7;
+const STEPS_PER_JOB = 4;
 const NOTES = ['Wet load', 'Tipped at the east end', 'Waited at the gate'];
 
 interface Worker {
@@ -34,6 +35,12 @@ interface Worker {
 const nth = <T>(choices: readonly T[], step: number): T => choices[step % choices.length]!;
 
 const isWeekday = (day: string): boolean => new Date(day).getUTCDay() % 6 !== 0;
+
+const nightOf = (day: string): Partial<Shift> => ({
+  startAt: companyTime(day, '20:00'),
+  endAt: companyTime(addDays(day, 1), '04:10'),
+  breakMinutes: 30,
+});
 
 function loadsOf(shift: Shift, minutes: number, job: Job, step: number): Partial<Load>[] {
   const gap = nth([34, 41, 29, 47], step);
@@ -82,7 +89,7 @@ export async function seedDemo(server: ServerProcess, now: number): Promise<void
   await tracked.member.api.send('PATCH', '/me', { trackingConsent: true });
 
   async function work({ member, vehicle }: Worker, times: Partial<Shift>, step: number): Promise<void> {
-    const job = nth(jobs, Math.floor(step / 4));
+    const job = nth(jobs, Math.floor(step / STEPS_PER_JOB));
     const shift = await company.addShift(member, { siteId: job.site.id, vehicleId: vehicle.id, ...times });
     const minutes = minutesBetween(shift.startAt, shift.endAt ?? floorToMinute(now));
     if (vehicle.type === 'truck') await company.addLoads(member, shift, loadsOf(shift, minutes, job, step));
@@ -100,7 +107,13 @@ export async function seedDemo(server: ServerProcess, now: number): Promise<void
         breakMinutes: nth([30, 30, 45], step),
         tracking: worker === tracked && day >= addDays(today, -TRACKED_DAYS),
       };
-      await work(worker, times, step);
+      // The demo's own worker ends with a night shift, a day off, and then a day with a switch.
+      if (worker !== onShiftNow || dayIndex > 2) await work(worker, times, step);
+      else if (dayIndex === 0) {
+        const switchAt = companyTime(day, '11:53');
+        await work(worker, { ...times, endAt: switchAt }, step);
+        await work(worker, { ...times, startAt: switchAt, breakMinutes: 0 }, step + STEPS_PER_JOB);
+      } else if (dayIndex === 2) await work(worker, nightOf(day), step);
     }
   }
 
