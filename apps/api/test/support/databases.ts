@@ -7,11 +7,11 @@ export async function runOn(url: string, statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** A database of its own on the server that `superuserUrl` names. */
-export async function createPostgresDatabase(superuserUrl: string) {
+/** A database of its own on the server that `superuserUrl` names: empty, or a copy of `template`. */
+export async function createPostgresDatabase(superuserUrl: string, template = 'template1') {
   const name = `earthworks_${randomUUID().replaceAll('-', '')}`;
-  await runOn(superuserUrl, `create database ${name}`);
+  await runOn(superuserUrl, `create database ${name} template ${template}`);
   const url = new URL(superuserUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => runOn(superuserUrl, `drop database ${name} with (force)`) };
+  return { name, url: url.href, drop: () => runOn(superuserUrl, `drop database ${name} with (force)`) };
 }
