@@ -88,13 +88,18 @@ it('stores the latest points when the app goes to the background', async () => {
   expect((await relaunch()).useSyncStatus.getState().waitingPoints).toBe(1);
 });
 
-it('resumes when the app reopens, but not on the same user’s other device', async () => {
+it('resumes when the app reopens, and on the same user’s other device only when asked', async () => {
   const { relaunch, standIn, driver, shift } = await checkedIn();
   expect((await relaunch()).useTracking.getState().status).toBe('locating');
 
-  const other = await launchApp(createPlatform(), standIn);
+  const platform = createPlatform();
+  const other = await launchApp(platform, standIn);
   await other.signInAs(driver.email);
   await other.syncNow();
   expect(other.useRecords.getState().shifts).toMatchObject([{ id: shift.id, tracking: true }]);
-  expect(other.useTracking.getState().status).toBeNull();
+  expect([other.useTracking.getState().status, platform.positionListeners.size]).toEqual(['elsewhere', 0]);
+
+  await other.trackHere();
+  await other.syncNow();
+  expect([other.useTracking.getState().status, platform.positionListeners.size]).toEqual(['locating', 1]);
 });

@@ -1,3 +1,4 @@
+import { isOpenShift } from '@earthworks/shared';
 import { create } from 'zustand';
 import { ignoreStorageError } from '@/storage/errors';
 import { activeSession, type ActiveSession } from '@/store/active-session';
@@ -8,7 +9,7 @@ import { keepScreenAwake } from './keep-awake';
 import { watchPosition } from './position-source';
 import { trackShift, type TrackerStatus } from './tracker';
 
-type TrackingStatus = TrackerStatus | 'withdrawn';
+type TrackingStatus = TrackerStatus | 'withdrawn' | 'elsewhere';
 
 /** Null when this device has no shift to track. */
 export const useTracking = create<{ status: TrackingStatus | null }>(() => ({ status: null }));
@@ -17,14 +18,23 @@ function showStatus(status: TrackingStatus | null): void {
   if (status !== useTracking.getState().status) useTracking.setState({ status });
 }
 
-function shiftToTrack({ stored: { company }, replica }: ActiveSession): string | undefined {
+/** Only the device of the check-in tracks unasked: the same user's office computer is not on the site. */
+function shiftToTrack({
+  stored: { company },
+  replica,
+}: ActiveSession): { id: string; isHere: boolean } | undefined {
   if (!company || company.trackingPolicy === 'off') return undefined;
-  // Only where the check-in was made: the same user's office computer is not on the site.
-  return replica.records
-    .getState()
-    .shifts.find(
-      ({ id, state, tracking }) => state === 'open' && tracking && replica.slots.get(id)?.startedHere,
-    )?.id;
+  const open = replica.records.getState().shifts.filter(isOpenShift);
+  const own = open.find(({ id }) => replica.slots.get(id)?.startedHere);
+  const shift = own ?? open[0];
+  return shift?.tracking ? { id: shift.id, isHere: shift === own } : undefined;
+}
+
+/** Takes over a shift that was checked in elsewhere, as after a change of phone or joining two shifts. */
+export async function trackHere(): Promise<void> {
+  const session = activeSession();
+  const due = session && shiftToTrack(session);
+  if (due) await session.replica.update([[due.id, (slot) => slot && { ...slot, startedHere: true }]]);
 }
 
 function track({ replica }: ActiveSession, shiftId: string): () => void {
@@ -54,9 +64,10 @@ export function startTracking(): () => void {
 
   function reconsider(): void {
     const session = activeSession();
-    const dueShiftId = session && isInFront ? shiftToTrack(session) : undefined;
-    const shiftId = session?.stored.user.trackingConsent ? dueShiftId : undefined;
-    if (!shiftId) showStatus(dueShiftId ? 'withdrawn' : null);
+    const due = session && isInFront ? shiftToTrack(session) : undefined;
+    const shiftId = due?.isHere && session?.stored.user.trackingConsent ? due.id : undefined;
+    if (!due) showStatus(null);
+    else if (!shiftId) showStatus(due.isHere ? 'withdrawn' : 'elsewhere');
     if (shiftId === trackedShiftId) return;
     trackedShiftId = shiftId;
     stopTracker?.();

@@ -8,6 +8,7 @@ export const tracking = {
       locationOff: 'Location off',
       denied: 'Permission withdrawn',
       withdrawn: 'Consent withdrawn',
+      elsewhere: 'Not tracking here',
     },
     advice: {
       noFix: 'No route is being recorded. Put the phone where it can see the sky.',
@@ -15,7 +16,9 @@ export const tracking = {
       locationOff: 'No route is being recorded. Switch location on in the phone’s settings.',
       denied: 'No route is being recorded. Allow this app to use location in the settings.',
       withdrawn: 'No route is being recorded. You can allow it again on Profile.',
+      elsewhere: 'You checked in on another device, so this one records no route.',
     },
+    trackHere: 'Track here',
     consent: 'Allow location tracking',
     consentDetail: 'Switching this off stops tracking at once.',
     consentRequired: 'Without it, your shifts are marked “No tracking”.',

@@ -8,6 +8,7 @@ export const tracking = {
       locationOff: 'Sijainti pois päältä',
       denied: 'Lupa peruttu',
       withdrawn: 'Suostumus peruttu',
+      elsewhere: 'Ei seurantaa tällä laitteella',
     },
     advice: {
       noFix: 'Reitti ei tallennu. Siirrä puhelin paikkaan, josta näkyy taivas.',
@@ -15,7 +16,9 @@ export const tracking = {
       locationOff: 'Reitti ei tallennu. Kytke sijainti päälle puhelimen asetuksista.',
       denied: 'Reitti ei tallennu. Salli sovellukselle sijainnin käyttö asetuksista.',
       withdrawn: 'Reitti ei tallennu. Voit sallia seurannan uudelleen Profiilissa.',
+      elsewhere: 'Aloitit vuoron toisella laitteella, joten tämä ei tallenna reittiä.',
     },
+    trackHere: 'Seuraa tällä',
     consent: 'Salli sijainnin seuranta',
     consentDetail: 'Kun kytket tämän pois, seuranta loppuu heti.',
     consentRequired: 'Ilman sitä vuoroihisi tulee merkintä ”Ei seurantaa”.',
