@@ -1,4 +1,12 @@
-import { addMinutes, DAY_MS, dayOf, floorToMinute, type Load, type Shift } from '@earthworks/shared';
+import {
+  addMinutes,
+  DAY_MS,
+  dayOf,
+  floorToMinute,
+  toInstant,
+  type Load,
+  type Shift,
+} from '@earthworks/shared';
 import type { ServerProcess } from '@earthworks/api/testing';
 import type { Locator, Page } from '@playwright/test';
 import { part, signIn } from './app';
@@ -71,3 +79,11 @@ export async function pick(page: Page, label: string, option: string): Promise<v
 /** Has the app send and fetch now. */
 export const syncNow = (page: Page): Promise<unknown> =>
   page.evaluate(() => dispatchEvent(new Event('online')));
+
+/** The office ends the shift of `midShift` at 09:30, and the app hears of it. */
+export async function closeFromOffice({ page, company }: Omit<Scene, 'server'>, shift: Shift): Promise<void> {
+  await company.admin.api.write('shift', [
+    { ...shift, state: 'closed', endAt: pastTime('09:30'), updatedAt: toInstant(Date.now()) },
+  ]);
+  await syncNow(page);
+}

@@ -1,16 +1,17 @@
-// What has been entered in New load outlasts leaving the form, and the app being killed.
-import { MINUTE_MS } from '@earthworks/shared';
+// What has been entered in New load outlasts leaving the form, the app being killed, and its shift.
+import { toInstant, type Shift } from '@earthworks/shared';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { readPreference, writePreference } from '@/storage/preferences';
 import { watchForeground } from '@/store/foreground';
+import { findRecord, useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
 import { loadDraftSchema, type LoadDraft } from './load-draft';
 
 const WRITE_AFTER_MS = 500;
-const TIME_KEPT_MS = 15 * MINUTE_MS;
 
+/** `shiftId` and `keptAt` are from when the draft was begun. */
 const keptSchema = z.object({ shiftId: z.string(), keptAt: z.number(), entered: loadDraftSchema.partial() });
 type Kept = z.output<typeof keptSchema>;
 type Entered = Partial<LoadDraft>;
@@ -20,7 +21,8 @@ const useDrafts = create<Record<string, Kept | null>>(() => ({}));
 const unwritten = new Map<string, ReturnType<typeof setTimeout>>();
 
 const NOTHING: Entered = {};
-const isFilled = (entered: Entered): boolean => Object.values(entered).some(Boolean);
+const ifFilled = (kept: Kept | null | undefined): Kept | undefined =>
+  kept && Object.values(kept.entered).some(Boolean) ? kept : undefined;
 
 // Failing storage is reported when the user asks to keep the draft, or saves the load.
 const ignoreFailure = (): void => undefined;
@@ -28,19 +30,12 @@ const ignoreFailure = (): void => undefined;
 function write(key: string): Promise<void> {
   clearTimeout(unwritten.get(key));
   unwritten.delete(key);
-  const kept = useDrafts.getState()[key];
-  return writePreference(key, kept && isFilled(kept.entered) ? JSON.stringify(kept) : null);
+  const kept = ifFilled(useDrafts.getState()[key]);
+  return writePreference(key, kept ? JSON.stringify(kept) : null);
 }
 
 function writeIfChanged(key: string): void {
   if (unwritten.has(key)) write(key).catch(ignoreFailure);
-}
-
-/** An old time, or another shift's site or vehicle, would pass unnoticed onto a later load. */
-function stillValid(kept: Kept, shiftId: string): Kept {
-  const { at, siteId, vehicleId, ...rest } = kept.entered;
-  const time = Date.now() - kept.keptAt <= TIME_KEPT_MS && { at };
-  return { ...kept, entered: { ...rest, ...time, ...(kept.shiftId === shiftId && { siteId, vehicleId }) } };
 }
 
 /** Release 0.1.0 kept the draft under the user's id alone. */
@@ -54,27 +49,35 @@ async function readStored(key: string, userId: string): Promise<Kept | null> {
   return keptSchema.nullable().parse(JSON.parse((await readPreference(key)) ?? 'null'));
 }
 
-async function read(key: string, userId: string, shiftId: string): Promise<void> {
+async function read(key: string, userId: string): Promise<void> {
   const held = useDrafts.getState()[key];
   const kept = held ?? (await readStored(key, userId));
-  if (useDrafts.getState()[key] === held) useDrafts.setState({ [key]: kept && stillValid(kept, shiftId) });
+  if (useDrafts.getState()[key] === held) useDrafts.setState({ [key]: kept });
 }
 
-function useDraftKey(shiftId: string): string {
+function useDraftKey(): string {
   const { user, company } = useMember();
   const key = `load-draft.${company.id}.${user.id}`;
-  useEffect(() => void read(key, user.id, shiftId).catch(ignoreFailure), [key, user.id, shiftId]);
+  useEffect(() => void read(key, user.id).catch(ignoreFailure), [key, user.id]);
   return key;
 }
 
-export function useHasDraft(shiftId: string): boolean {
-  const key = useDraftKey(shiftId);
-  return useDrafts((drafts) => isFilled(drafts[key]?.entered ?? NOTHING));
+export function useHasDraft(): boolean {
+  const key = useDraftKey();
+  return useDrafts((drafts) => ifFilled(drafts[key]) !== undefined);
+}
+
+/** The shift on which the draft was begun, if there is a draft. It may be closed or deleted by now. */
+export function useDraftShift(): Shift | undefined {
+  const key = useDraftKey();
+  const shiftId = useDrafts((drafts) => ifFilled(drafts[key])?.shiftId);
+  return useRecords(() => (shiftId === undefined ? undefined : findRecord('shift', shiftId)));
 }
 
 export interface KeptDraft {
   entered: Entered;
-  isStarted: boolean;
+  /** When and on which shift the first thing was entered. Null while the form is empty. */
+  begun: { at: string; shiftId: string } | null;
   /** Reaches the disk after a pause in the typing. */
   enter: (changes: Entered) => void;
   /** Resolves once the draft is on disk. */
@@ -83,13 +86,19 @@ export interface KeptDraft {
 }
 
 export function useKeptDraft(shiftId: string): KeptDraft {
-  const key = useDraftKey(shiftId);
-  const entered = useDrafts((drafts) => drafts[key]?.entered ?? NOTHING);
+  const key = useDraftKey();
+  const kept = useDrafts((drafts) => drafts[key]);
+  const filled = ifFilled(kept);
   useEffect(() => watchForeground(() => writeIfChanged(key)), [key]);
 
   function enter(changes: Entered): void {
     useDrafts.setState((drafts) => ({
-      [key]: { shiftId, keptAt: Date.now(), entered: { ...drafts[key]?.entered, ...changes } },
+      [key]: {
+        shiftId,
+        keptAt: Date.now(),
+        ...ifFilled(drafts[key]),
+        entered: { ...drafts[key]?.entered, ...changes },
+      },
     }));
     clearTimeout(unwritten.get(key));
     unwritten.set(
@@ -103,5 +112,6 @@ export function useKeptDraft(shiftId: string): KeptDraft {
     write(key).catch(ignoreFailure);
   }
 
-  return { entered, isStarted: isFilled(entered), enter, keep: () => write(key), clear };
+  const begun = filled ? { at: toInstant(filled.keptAt), shiftId: filled.shiftId } : null;
+  return { entered: kept?.entered ?? NOTHING, begun, enter, keep: () => write(key), clear };
 }

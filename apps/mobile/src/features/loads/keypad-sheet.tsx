@@ -35,11 +35,12 @@ interface Objection {
   isLeaving?: true;
 }
 
-interface Props {
+export interface Weighing {
   shift: Shift;
   haul: Haul;
-  onClose: () => void;
 }
+
+type Props = Weighing & { onClose: () => void };
 
 /** The quantity and ticket of one load of a known haul. It starts empty, so that no old weight gets saved. */
 export function KeypadSheet({ shift, haul, onClose }: Props): ReactElement {
@@ -65,7 +66,7 @@ export function KeypadSheet({ shift, haul, onClose }: Props): ReactElement {
     signal('failed', error);
   }
 
-  async function save(): Promise<void> {
+  async function save({ isConfirmed = false } = {}): Promise<void> {
     const records = useRecords.getState();
     const amount = parseQuantity(entry.quantity, haul.unit);
     const ticket = loadSchema.shape.ticket.safeParse(entry.ticket);
@@ -74,7 +75,7 @@ export function KeypadSheet({ shift, haul, onClose }: Props): ReactElement {
     if (!ticket.success) return refuse(t('rules.optionalText', { max: TEXT_LIMITS.ticket }));
 
     const values = { ...haul, ...amount, ticket: ticket.data, note: '' };
-    const question = objection?.question ? null : questionFor(values, records.loads);
+    const question = isConfirmed ? null : questionFor(values, records.loads);
     if (question) {
       setObjection({ entry, question });
       return signal('failed', question.title);
@@ -84,7 +85,7 @@ export function KeypadSheet({ shift, haul, onClose }: Props): ReactElement {
   }
 
   function close(): void {
-    if (objection?.isLeaving || entry.quantity + entry.ticket === '') onClose();
+    if (entry.quantity + entry.ticket === '') onClose();
     else setObjection({ entry, isLeaving: true });
   }
 
@@ -94,21 +95,33 @@ export function KeypadSheet({ shift, haul, onClose }: Props): ReactElement {
       title={wording.name('material', haul.materialId)}
       subtitle={dotted(wording.movement(haul), unlikeShift)}
       onClose={close}
-      footer={<Button label={question?.confirmLabel ?? t('common.save')} onPress={() => action.run(save)} />}
+      footer={<Button label={t('common.save')} onPress={() => action.run(save)} />}
     >
       {/* Messages go above the cells, so that the keys stay where they are. */}
       <ErrorBanner error={objection?.error ?? action.error} />
       <TonnesOffer refusal={objection?.refusal} onTake={(quantity) => change({ quantity })} />
       {question && (
         <Column role="alert">
-          <Banner tone="warning" text={`${question.title} ${question.message}`} />
+          {/* The answer is not on Save, which gets pressed again without a look when the sheet stays open. */}
+          <Banner
+            tone="warning"
+            text={`${question.title} ${question.message}`}
+            action={
+              <Button
+                kind="plain"
+                label={t('load.saveAnyway')}
+                spokenLabel={question.confirmLabel}
+                onPress={() => action.run(() => save({ isConfirmed: true }))}
+              />
+            }
+          />
         </Column>
       )}
       {objection?.isLeaving && (
         <Banner
           tone="warning"
           text={t('load.leaveTitle')}
-          action={<Button kind="plain" size="small" label={t('load.discard')} onPress={onClose} />}
+          action={<Button wary kind="plain" size="small" label={t('load.discard')} onPress={onClose} />}
         />
       )}
       <Inline top wrap>

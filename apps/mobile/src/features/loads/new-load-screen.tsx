@@ -1,4 +1,4 @@
-import { isOutsideShift, shiftCovering, stretchSpanOf } from '@earthworks/shared';
+import { isOutsideShift, isOpenShift, shiftCovering, stretchSpanOf, toInstant } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,7 +11,7 @@ import { dotted, useFormat } from '@/i18n/format';
 import { findRecord, useRecords } from '@/store/records';
 import { useMember } from '@/store/session';
 import { usualVehicleId } from './hauls';
-import { useKeptDraft } from './kept-draft';
+import { useDraftShift, useKeptDraft } from './kept-draft';
 import { BLANK_FIELDS, repeatOf, type LoadDraft } from './load-draft';
 import { LoadFields } from './load-fields';
 import { useLogLoad } from './log-load';
@@ -32,11 +32,15 @@ export function NewLoadScreen({ shift, action }: OpenShiftProps): ReactElement {
   const vehicles = useRecords((state) => state.vehicles);
   const shifts = useRecords((state) => state.shifts);
   const loads = useRecords((state) => state.loads);
-  const { entered, isStarted, enter, keep, clear } = useKeptDraft(shift.id);
+  const { entered, begun, enter, keep, clear } = useKeptDraft(shift.id);
+  const home = useDraftShift() ?? shift;
 
   const [last] = loads;
-  const at = entered.at ?? null;
-  const joined = (at !== null && shiftCovering(shifts, at)) || shift;
+  const isStarted = begun !== null;
+  // A draft that has outlasted its shift is still a load of that time and place.
+  const isLeftOver = begun !== null && (begun.shiftId !== shift.id || !isOpenShift(shift));
+  const at = entered.at ?? (isLeftOver ? begun.at : null);
+  const joined = (at !== null && shiftCovering(shifts, at)) || home;
   const draft: LoadDraft = {
     ...BLANK_FIELDS,
     unit: defaultUnit,
@@ -65,7 +69,7 @@ export function NewLoadScreen({ shift, action }: OpenShiftProps): ReactElement {
 
   function timeHint(): string | null {
     if (joined.id !== shift.id) return t('load.joinsShift', { span: wording.span(joined) });
-    return at !== null && isOutsideShift(at, shift) ? t('load.outsideShift') : null;
+    return at !== null && isOutsideShift(at, joined) ? t('load.outsideShift') : null;
   }
 
   const error = action.error ?? check.summary;
@@ -78,7 +82,7 @@ export function NewLoadScreen({ shift, action }: OpenShiftProps): ReactElement {
           <ErrorBanner error={error} />
           {!error && !isStarted && <SavedLine shiftId={shift.id} />}
           <Inline wrap>
-            {last && (
+            {last && !isLeftOver && (
               <Fill min={110}>
                 <Button
                   kind="secondary"
@@ -98,10 +102,10 @@ export function NewLoadScreen({ shift, action }: OpenShiftProps): ReactElement {
         <RecentTimeField
           label={t('load.time')}
           value={at}
-          purpose={{ kind: 'load', stretch: stretchSpanOf(shifts, shift) }}
+          purpose={{ kind: 'load', stretch: stretchSpanOf(shifts, home) }}
           hint={timeHint()}
           error={check.problems.at && t('refusals.too_far_ahead')}
-          onChange={(time) => enter({ at: time })}
+          onChange={(time) => enter({ at: time ?? (isLeftOver ? toInstant(Date.now()) : null) })}
         />
       </LoadFields>
     </Screen>

@@ -7,25 +7,28 @@ import { errorText } from '@/features/actions/error-text';
 import { HaulTile } from '@/features/loads/haul-tile';
 import { tileKey, type Haul } from '@/features/loads/hauls';
 import { useHasDraft } from '@/features/loads/kept-draft';
-import { KeypadSheet } from '@/features/loads/keypad-sheet';
+import type { Weighing } from '@/features/loads/keypad-sheet';
 import { useLogLoad } from '@/features/loads/log-load';
 import { SavedLine } from '@/features/loads/saved-line';
 import { TileGrid } from '@/features/loads/tile-grid';
 import { useTiles } from '@/features/loads/use-tiles';
 
+interface Props {
+  shift: Shift;
+  onWeigh: (weighing: Weighing) => void;
+}
+
 /** Messages go above the tiles, which sit on the bottom edge and so never move for them. */
-export function LoadControls({ shift }: { shift: Shift }): ReactElement {
+export function LoadControls({ shift, onWeigh }: Props): ReactElement {
   const { t } = useTranslation();
   const logLoad = useLogLoad(shift);
-  const hasDraft = useHasDraft(shift.id);
+  const hasDraft = useHasDraft();
   const { places, rest } = useTiles(shift);
   const [error, setError] = useState<string | null>(null);
-  // The other tiles, or the keypad for a haul.
-  const [sheet, setSheet] = useState<'rest' | Haul | null>(null);
-  const closeSheet = (): void => setSheet(null);
+  const [showsRest, setShowsRest] = useState(false);
 
   function save(haul: Haul, quantity: number): void {
-    setSheet(null);
+    setShowsRest(false);
     setError(null);
     logLoad({ ...haul, quantity, ticket: null, note: '' }).catch((cause: unknown) => {
       setError(errorText(t, cause));
@@ -34,8 +37,9 @@ export function LoadControls({ shift }: { shift: Shift }): ReactElement {
   }
 
   function weigh(haul: Haul): void {
+    setShowsRest(false);
     setError(null);
-    setSheet(haul);
+    onWeigh({ shift, haul });
   }
 
   function openForm(): void {
@@ -60,12 +64,12 @@ export function LoadControls({ shift }: { shift: Shift }): ReactElement {
           <Button
             kind="secondary"
             label={t('load.moreTiles', { more: rest.length })}
-            onPress={() => setSheet('rest')}
+            onPress={() => setShowsRest(true)}
           />
         )}
       </Inline>
-      {sheet === 'rest' && (
-        <Sheet title={t('load.otherHauls')} onClose={closeSheet}>
+      {showsRest && (
+        <Sheet title={t('load.otherHauls')} onClose={() => setShowsRest(false)}>
           <Inline wrap>
             {rest.map((tile) => (
               <HaulTile key={tileKey(tile)} {...tile} shiftId={shift.id} onSave={save} onWeigh={weigh} />
@@ -73,7 +77,6 @@ export function LoadControls({ shift }: { shift: Shift }): ReactElement {
           </Inline>
         </Sheet>
       )}
-      {sheet !== null && sheet !== 'rest' && <KeypadSheet shift={shift} haul={sheet} onClose={closeSheet} />}
     </>
   );
 }

@@ -78,6 +78,7 @@ export const loads = {
     jumpTitle: 'Is {{quantity}} right?',
     jumpMessage: 'That is far from the usual {{quantity}}.',
     jumpConfirm: 'Yes, save {{quantity}}',
+    saveAnyway: 'Yes, save',
     jumpCancel: 'Change it',
     deleteTitle: 'Delete this load?',
     deleteConfirm: 'Delete load',

@@ -78,6 +78,7 @@ export const loads = {
     jumpTitle: 'Onko {{quantity}} oikein?',
     jumpMessage: 'Se poikkeaa paljon tavallisesta määrästä ({{quantity}}).',
     jumpConfirm: 'Kyllä, tallenna {{quantity}}',
+    saveAnyway: 'Kyllä',
     jumpCancel: 'Korjaa määrä',
     deleteTitle: 'Poistetaanko tämä kuorma?',
     deleteConfirm: 'Poista kuorma',

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDraftShift } from '@/features/loads/kept-draft';
 import { deferred } from '@/features/shell/deferred';
 import { WithOpenShift } from '@/features/shifts/with-open-shift';
 
@@ -12,7 +13,8 @@ const NewLoadScreen = deferred('NewLoadScreen');
 export default function NewLoadRoute(): ReactElement {
   const { t } = useTranslation();
   const { shiftId } = useLocalSearchParams<{ shiftId?: string }>();
-  if (!shiftId) return <WithOpenShift title={t('load.new')} page={NewLoadScreen} />;
+  const draftShift = useDraftShift();
+  if (!shiftId) return <WithOpenShift title={t('load.new')} page={NewLoadScreen} unfinished={draftShift} />;
   return (
     <EntryPage entity="shift" id={shiftId}>
       {(shift) => <MissedLoadScreen key={shiftId} shift={shift} />}
