@@ -1,6 +1,15 @@
 import { addMinutes, toInstant, type Load } from '@earthworks/shared';
 import { addLoad, button, field, part, signIn, text } from '../support/app';
-import { midShift, pastTime, pauseInTapping, syncNow, tapKeys, tapsIn, tile } from '../support/cab';
+import {
+  closeFromOffice,
+  midShift,
+  pastTime,
+  pauseInTapping,
+  syncNow,
+  tapKeys,
+  tapsIn,
+  tile,
+} from '../support/cab';
 import type { SeededCompany } from '../support/company';
 import { expect, test } from '../support/fixtures';
 
@@ -71,6 +80,7 @@ test('the keypad offers tonnes for kilograms, and asks about a slip, a used tick
   await button(page, 'ABC').click();
   await page.keyboard.type('t-7');
   await button(page, 'Close').click();
+  await button(page, 'Close').click();
   await expect(text(page, 'This load is not saved')).toBeVisible();
   await button(page, 'Save').click();
   await expect(text(page, /Ticket t-7 is already on 20\st Crushed rock/)).toBeVisible();
@@ -79,6 +89,8 @@ test('the keypad offers tonnes for kilograms, and asks about a slip, a used tick
   await field(page, 'Quantity').fill('1,85');
   await button(page, 'Save').click();
   await expect(text(page, /Is 1.85\st right\? That is far from the usual 20\st/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('load-row')).toHaveCount(3);
   await button(page, /^Yes, save 1.85/).click();
   await expect(part(page, 'saved-line')).toContainText('Saved 1.85 t');
 
@@ -118,6 +130,48 @@ test('a keypad that is open when its material is archived saves nothing', async 
   await button(page, 'Save').click();
   await expect(text(page, /has been archived/)).toBeVisible();
   await expect(field(page, 'Quantity')).toHaveValue('18');
+});
+
+test('a weight that is being typed when the office closes the shift can still be saved', async ({
+  page,
+  server,
+  company,
+}) => {
+  const { worker, shift } = await midShift({ page, server, company }, [{ ticket: 'T-1' }]);
+  await tile(page, 'rock').click();
+  await tapKeys(page, '18');
+  await closeFromOffice({ page, company }, shift);
+  await expect(page.getByTestId('open-shift')).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await worker.api.loads()).loads[0])
+    .toMatchObject({ quantity: 18, shiftId: shift.id });
+});
+
+test('the slow second half of a double tap saves no tile that has come under the finger', async ({
+  page,
+  server,
+  company,
+}) => {
+  await midShift({ page, server, company }, [{ quantity: 12 }]);
+  const spot = (await tile(page, 'rock').boundingBox())!;
+  const tapSpot = () => page.touchscreen.tap(spot.x + 40, spot.y + spot.height / 2);
+  await button(page, 'New load').click();
+  await expect(field(page, 'Quantity')).toBeVisible();
+  await field(page, 'Quantity').fill('13');
+  await button(page, 'Done').click();
+  await expect(button(page, 'Discard')).toBeVisible();
+
+  await page.clock.pauseAt(pastTime('10:30'));
+  await tapSpot();
+  await page.clock.runFor(500);
+  await expect(tile(page, 'rock')).toBeVisible();
+  await tapSpot();
+  await page.clock.resume();
+  await pauseInTapping(page);
+  await expect(part(page, 'load-row')).toHaveCount(1);
+  await tapSpot();
+  await expect(part(page, 'load-row')).toHaveCount(2);
 });
 
 test('yesterday’s tile saves on today’s truck', async ({ page, server, company }) => {

@@ -64,6 +64,7 @@ test('a foreman enters a driver’s paper slips in a row, and they say who enter
     await button(page, /^Save/).click();
     await expect(field(page, 'Ticket')).toHaveValue('');
   }
+  await expect(text(page, /^Driver 1 · .* · 2 loads$/)).toBeVisible();
   await button(page, 'Done').click();
   await expect(part(page, 'load-row')).toHaveText([/09:20.*T-2/, /08:10.*T-1/]);
 
@@ -77,6 +78,40 @@ test('a foreman enters a driver’s paper slips in a row, and they say who enter
     ]);
   await expect(part(page, 'load-row')).toHaveCount(2);
   await expect(part(page, 'load-row').first()).toContainText('Entered by Foreman 1');
+});
+
+test('a slip that a foreman has entered for one driver is questioned for another', async ({
+  page,
+  server,
+  company,
+}) => {
+  await signIn(page, server, (await company.invite('foreman')).email);
+  for (const isFirst of [true, false]) {
+    const shift = await company.addShift(await company.addMember('worker'), {
+      startAt: pastTime('07:00'),
+      endAt: pastTime('15:00'),
+    });
+    await page.goto(`/load/new?shiftId=${shift.id}`);
+    await choice(page, 'Crushed rock 0–32').click();
+    await field(page, 'Quantity').fill('18');
+    await field(page, 'Ticket').fill('50107');
+    await button(page, /^Save/).click();
+    await expect(text(page, isFirst ? /^Saved 18/ : 'Ticket 50107 is already on')).toBeVisible();
+  }
+});
+
+test('the quantity that the form starts with does not go over to another material', async ({
+  page,
+  server,
+  company,
+}) => {
+  const clay = await company.addMaterial({ name: 'Clay', defaultUnit: 'm3' });
+  const loads = [{}, { materialId: clay.id, quantity: 12, unit: 'm3' } as const];
+  const { shift } = await midShift({ page, server, company }, loads, { endAt: pastTime('09:30') });
+  await page.goto(`/load/new?shiftId=${shift.id}`);
+  await expect(field(page, 'Quantity')).toHaveValue('12');
+  await choice(page, 'Crushed rock 0–32').click();
+  await expect(field(page, 'Quantity')).toHaveValue('');
 });
 
 test('a worker adds no load to a shift outside the edit window', async ({ page, server, company }) => {

@@ -1,6 +1,6 @@
-import type { Draft, Entity, Payloads, Save } from '@earthworks/shared';
+import type { Draft, Entity, Load, Payloads, Save } from '@earthworks/shared';
 import { create } from 'zustand';
-import type { Local } from '@/storage/slot';
+import { currentVersion, type Local } from '@/storage/slot';
 import { StorageError } from '@/storage/errors';
 import { NO_RECORDS, type RecordsState } from './records-view';
 import { NO_STATUS, type Replica } from './replica';
@@ -51,6 +51,14 @@ export function editRecord<E extends Entity>(
 /** The device's current version, which may be a deleted one. */
 export function findRecord<E extends Entity>(entity: E, id: string): Local<Payloads[E]> | undefined {
   return shown?.find(entity, id);
+}
+
+/** Other people's loads that the user has entered or changed on this device. */
+export function othersLoads(): Load[] {
+  const { slots, userId } = signedInReplica();
+  return [...slots.values()]
+    .flatMap((slot) => (slot.entity === 'load' ? [currentVersion(slot) as Load] : []))
+    .filter((load) => load.userId !== userId && !load.deleted);
 }
 
 /** Brings back the server's version. A shift that has none is sent as deleted. */

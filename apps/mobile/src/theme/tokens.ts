@@ -30,6 +30,7 @@ export const typeScale = {
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   /** A caption set tight, for a name that wraps in a tile. */
   tight: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 17 },
+  tightStrong: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 17 },
   tag: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   overline: {
     fontFamily: fonts.semibold,

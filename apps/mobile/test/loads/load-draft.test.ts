@@ -1,7 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { EMPTY_ENTRY, erased, withKey } from '@/features/loads/keypad-entry';
 import { doubtsAbout } from '@/features/loads/load-doubts';
-import { checkDraft, draftOf, enteredFields, repeatOf, withMaterial } from '@/features/loads/load-draft';
+import {
+  checkDraft,
+  draftOf,
+  enteredFields,
+  isCarriedOver,
+  repeatOf,
+  withMaterial,
+} from '@/features/loads/load-draft';
 import { anotherLike, missedLoadTime } from '@/features/loads/missed-load';
 import { formatFor } from '@/i18n/format';
 import { Cab, CLAY, weighing } from './cab';
@@ -41,6 +48,13 @@ test('choosing a material brings back its last unit, direction and other end, wh
   expect(withMaterial(clay, last, 'tip', register).otherSiteId).toBeNull();
   archived.add('tip');
   expect(withMaterial(clay, last, 'north', register).otherSiteId).toBeNull();
+});
+
+test('a quantity is carried over when the form’s material has had it', () => {
+  const draft = draftOf(saved, formatFor('fi'));
+  expect(isCarriedOver(draft, [saved])).toBe(true);
+  expect(isCarriedOver({ ...draft, quantity: '21,4' }, [saved])).toBe(false);
+  expect(isCarriedOver({ ...draft, materialId: null }, [saved])).toBe(false);
 });
 
 test.each([
@@ -83,9 +97,11 @@ describe('a load is doubted', () => {
     expect(doubtsAbout(day.loadOf({ quantity: 2, vehicleId: 'van' }), day.loads)).toBeNull();
   });
 
-  test('for a ticket on another load, whatever its case', () => {
-    expect(doubtsAbout({ ...saved, ticket: 't-1' }, [saved]).sameTicket).toBe(saved);
-    expect(doubtsAbout({ ...saved, ticket: 'T-2' }, [saved])).toBeNull();
+  test('for a ticket on another load, however it is written', () => {
+    for (const ticket of ['t-1', 'T1', 'T 001', 'T–1\u200B'])
+      expect(doubtsAbout({ ...saved, ticket }, [saved]).sameTicket).toBe(saved);
+    for (const ticket of ['T-2', 'T-10', 'R-1'])
+      expect(doubtsAbout({ ...saved, ticket }, [saved])).toBeNull();
     expect(doubtsAbout({ ...saved, ticket: 't-1' }, [saved], saved)).toBeNull();
   });
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { radii, space, themedStyles, touchSize, usePalette, type Tone } from '@/theme';
 import { useOfferDefaultAction } from './default-action';
+import type { TapManner } from './double-tap';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -14,7 +15,7 @@ const LABEL_TONES = {
 } as const satisfies Record<string, Tone>;
 export type ButtonKind = keyof typeof LABEL_TONES;
 
-interface Props {
+interface Props extends Pick<TapManner, 'wary'> {
   label: string;
   /** For a screen reader, where the label leans on its icon or its place. */
   spokenLabel?: string;
@@ -36,6 +37,7 @@ export function Button({
   icon,
   disabled,
   busy,
+  wary,
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
@@ -44,6 +46,7 @@ export function Button({
   return (
     <Touchable
       onPress={onPress}
+      wary={wary}
       disabled={disabled || busy}
       aria-label={spokenLabel}
       aria-busy={busy}

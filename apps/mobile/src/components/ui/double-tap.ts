@@ -1,4 +1,6 @@
 const DOUBLE_TAP_MS = 350;
+/** A gloved finger is slower. */
+export const SLOW_DOUBLE_TAP_MS = 700;
 const SAME_SPOT = 24;
 
 /** A press as React Native reports it, or a browser's click. */
@@ -7,6 +9,13 @@ interface Press {
   pageY?: number;
   pointerType?: string;
   detail?: number;
+}
+
+export interface TapManner {
+  /** Counts both halves of a double tap, as a key must for 11. */
+  repeats?: boolean;
+  /** Ignores the second half of a slow double tap too, since one tap here adds or removes a record. */
+  wary?: boolean;
 }
 
 let last = { x: 0, y: 0, at: -Infinity, repeats: false };
@@ -23,7 +32,7 @@ export function ignoreTapUnderWay(): void {
  */
 export function isSecondTap(
   { pageX: x, pageY: y, pointerType, detail = 1 }: Press = {},
-  repeats = false,
+  { repeats = false, wary }: TapManner = {},
 ): boolean {
   const at = performance.now();
   const isIgnored = at < ignoredUntil;
@@ -34,7 +43,8 @@ export function isSecondTap(
   const isDouble =
     pointerType === 'mouse'
       ? detail > 1
-      : at - last.at < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < SAME_SPOT;
+      : at - last.at < (wary ? SLOW_DOUBLE_TAP_MS : DOUBLE_TAP_MS) &&
+        Math.hypot(x - last.x, y - last.y) < SAME_SPOT;
   if (isDouble && !(repeats && last.repeats)) return true;
   last = { x, y, at, repeats };
   return false;

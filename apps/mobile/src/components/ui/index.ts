@@ -2,6 +2,7 @@ export * from './button';
 export * from './choices';
 export * from './date-time-field';
 export * from './dialog';
+export { SLOW_DOUBLE_TAP_MS } from './double-tap';
 export * from './empty-state';
 export * from './feedback';
 export * from './icon';

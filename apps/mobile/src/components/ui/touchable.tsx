@@ -7,13 +7,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { themedStyles, touchSize } from '@/theme';
-import { isSecondTap } from './double-tap';
+import { isSecondTap, type TapManner } from './double-tap';
 import { spaceKeyProps } from './space-key';
 
-interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'>, TapManner {
   onPress: () => void;
-  /** Counts both halves of a double tap, as a key must for 11. */
-  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -25,6 +23,7 @@ export function Touchable({
   style,
   pressedStyle,
   repeats,
+  wary,
   onPress,
   ...props
 }: Props): ReactElement {
@@ -34,7 +33,9 @@ export function Touchable({
       {...props}
       {...(role !== 'button' && !props.disabled && spaceKeyProps(onPress))}
       role={role}
-      onPress={(event?: GestureResponderEvent) => !isSecondTap(event?.nativeEvent, repeats) && onPress()}
+      onPress={(event?: GestureResponderEvent) =>
+        !isSecondTap(event?.nativeEvent, { repeats, wary }) && onPress()
+      }
       style={({ pressed }) => [
         styles.base,
         style,

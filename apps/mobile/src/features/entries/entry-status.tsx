@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Undefined until the team has been fetched. */
-function useNameOf(userId: string): string | undefined {
+export function useNameOf(userId: string): string | undefined {
   const { user } = useMember();
   const isOwn = userId === user.id;
   const team = useQuery({ queryKey: ['team'], queryFn: () => backend().getTeam(), enabled: !isOwn });

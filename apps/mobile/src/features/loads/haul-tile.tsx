@@ -39,6 +39,7 @@ export const HaulTile = memo(function HaulTile({
     <Fill min={130} style={styles.tile}>
       <Touchable
         testID="load-tile"
+        wary={!isWeighed}
         aria-label={
           isWeighed
             ? t('load.weigh', { haul: name })
@@ -54,7 +55,11 @@ export const HaulTile = memo(function HaulTile({
           </Text>
           {isWeighed && <Icon name="keypad" tone="accent" />}
         </Inline>
-        <Text variant="tight">{dotted(`${material}${wording.otherEnd(haul)}`, unlikeShift)}</Text>
+        <Text variant="tight">
+          {/* First and in colour, since it is all that tells one counted truck's tile from the next. */}
+          {unlikeShift !== '' && <Text variant="tightStrong" tone="accent">{`${unlikeShift} `}</Text>}
+          {`${material}${wording.otherEnd(haul)}`}
+        </Text>
       </Touchable>
       {!isWeighed && (
         <Touchable

@@ -54,6 +54,8 @@ export type LoadValues = Haul & Pick<Load, 'quantity' | 'ticket' | 'note'>;
 /** Whether a form may use this item. */
 export type MayPick = (entity: RegisterEntity, id: string) => boolean;
 
+const isTypedAs = (quantity: number, typed: string): boolean => typed.replace(',', '.') === String(quantity);
+
 export const draftOf = (load: Load, format: Format): LoadDraft =>
   loadDraftSchema.parse({ ...load, quantity: format.typed(load.quantity), ticket: load.ticket ?? '' });
 
@@ -89,6 +91,11 @@ export function withMaterial(
   return { materialId: material.id, unit, direction, otherSiteId: isUsable ? otherSiteId : null };
 }
 
+/** Whether the form's quantity is one of its material's `earlier` ones, and so says nothing of another material. */
+export function isCarriedOver({ materialId, quantity }: LoadDraft, earlier: readonly Load[]): boolean {
+  return earlier.some((load) => load.materialId === materialId && isTypedAs(load.quantity, quantity));
+}
+
 interface CheckContext {
   now: number;
   mayPick: MayPick;
@@ -117,7 +124,7 @@ export function checkDraft(
     return id !== null && mayPick(entity, id) ? id : null;
   };
   const [siteId, vehicleId, materialId] = [picked('site'), picked('vehicle'), picked('material')];
-  const isAsStored = unit === edited?.unit && draft.quantity.replace(',', '.') === String(edited.quantity);
+  const isAsStored = unit === edited?.unit && isTypedAs(edited.quantity, draft.quantity);
   const amount = isAsStored ? { quantity: edited.quantity } : parseQuantity(draft.quantity, unit);
   const ticket = loadSchema.shape.ticket.safeParse(draft.ticket);
   const note = loadSchema.shape.note.safeParse(draft.note);

@@ -7,7 +7,7 @@ import { RegisterField } from '@/features/pickers/register-field';
 import { isActive } from '@/features/pickers/register-options';
 import { useRecords } from '@/store/records';
 import { loadsLike, usualQuantities } from './hauls';
-import { withMaterial, type DraftProblems, type LoadDraft, type MayPick } from './load-draft';
+import { isCarriedOver, withMaterial, type DraftProblems, type LoadDraft, type MayPick } from './load-draft';
 import { MaterialField } from './material-field';
 import { QuantityField } from './quantity-field';
 import { lastLoadOf, recentOf } from './recent-loads';
@@ -51,9 +51,11 @@ export function LoadFields({
   function chooseMaterial(materialId: string): void {
     const material = materials.get(materialId);
     if (!material || materialId === draft.materialId) return;
-    onChange(
-      earlier ? withMaterial(material, lastLoadOf(earlier, materialId), draft.siteId, sites) : { materialId },
-    );
+    if (!earlier) return onChange({ materialId });
+    onChange({
+      ...withMaterial(material, lastLoadOf(earlier, materialId), draft.siteId, sites),
+      ...(isCarriedOver(draft, earlier) && { quantity: '' }),
+    });
   }
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Banner, Button, ErrorBanner, goBack, Screen } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
+import { useNameOf } from '@/features/entries/entry-status';
 import { useEditRights } from '@/features/entries/use-edit-rights';
 import { onlyActiveId } from '@/features/pickers/register-options';
 import { useClock } from '@/features/time/clock';
@@ -35,6 +36,7 @@ export function MissedLoadScreen({ shift }: { shift: Shift }): ReactElement {
   const isFirstTap = useDoubleTapGuard();
   const { user, company } = useMember();
   const { isLocked } = useEditRights('shift', shift);
+  const owner = useNameOf(shift.userId);
   const now = useClock((clock) => clock.now);
   const vehicles = useRecords((state) => state.vehicles);
   const ownShifts = useRecords((state) => state.shifts);
@@ -78,7 +80,13 @@ export function MissedLoadScreen({ shift }: { shift: Shift }): ReactElement {
   return (
     <Screen
       title={t('load.missed')}
-      subtitle={dotted(format.day(day), wording.span(shift))}
+      // The count tells one save from the next, which may be just like it.
+      subtitle={dotted(
+        !isOwn && owner,
+        format.day(day),
+        wording.span(shift),
+        t('common.loads', { count: shiftLoads.length }),
+      )}
       action={lastSaved && <Button kind="secondary" size="pill" label={t('common.done')} onPress={goBack} />}
       footer={
         <>

@@ -20,6 +20,7 @@ function Line({ load }: { load: Load }): ReactElement {
   const unlikeShift = useUnlikeShift(load, load.shiftId);
   const undo = !load.deleted && (
     <Button
+      wary
       kind="plain"
       size="small"
       label={t('load.undo')}

@@ -9,7 +9,7 @@ import type { Places } from './tile-places';
 // With long names or large text the tiles scroll, and leave room for the day above them.
 const MAX_SHARE_OF_SCREEN = 0.3;
 /** What two rows need on the narrowest phone, where their names wrap. */
-const TWO_NARROW_ROWS = 204;
+const TWO_NARROW_ROWS = 228;
 
 type Props = TileActions & { shiftId: string; places: Places };
 

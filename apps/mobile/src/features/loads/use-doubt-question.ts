@@ -2,6 +2,7 @@ import type { Load } from '@earthworks/shared';
 import { useTranslation } from 'react-i18next';
 import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
+import { othersLoads } from '@/store/records';
 import { useMember } from '@/store/session';
 import { doubtsAbout } from './load-doubts';
 import type { LoadValues } from './load-draft';
@@ -22,7 +23,7 @@ export function useDoubtQuestion(): QuestionFor {
   const { timeZone } = useMember().company;
 
   return (values, loads, edited) => {
-    const doubts = doubtsAbout(values, loads, edited);
+    const doubts = doubtsAbout(values, loads, edited, values.ticket ? othersLoads() : []);
     if (!doubts) return null;
     const { usual, sameTicket } = doubts;
     const quantity = format.quantity(values.quantity, values.unit);
