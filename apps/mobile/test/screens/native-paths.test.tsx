@@ -103,6 +103,11 @@ test('the office screens open, and an export goes to the share sheet as a file',
   await press('Office', 'tab');
   await press(/^Loads/);
   await screen.findByTestId('load-row');
+  phone.isDiskFull = true;
+  await press('Export CSV');
+  await shows(texts.en.errors.storage);
+  phone.isDiskFull = false;
+  await wait(1);
   await press('Export CSV');
   await wait(1);
   await press('Export CSV');
