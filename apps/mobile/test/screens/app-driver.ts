@@ -19,18 +19,23 @@ export const open = (path) => act(async () => router.push(path));
 export const sync = () => act(() => syncNow());
 export const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
+/** A picker that is given no zone reads its dials in the phone's, here eight hours behind UTC. */
+function turnDials({ mode, timeZoneName, onValueChange }, wantedMode, reading) {
+  expect(mode).toBe(wantedMode);
+  onValueChange({}, new Date(`${reading}${timeZoneName === 'UTC' ? 'Z' : '-08:00'}`));
+}
+
 /** Through each platform's own picker: Android's dialog, or the wheel in a sheet on iOS. */
-async function pick(label, date) {
-  if (Platform.OS === 'android') {
-    DateTimePickerAndroid.open.mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
-    return press(new RegExp(`^${label}:`));
-  }
+async function pick(label, mode, reading) {
   await press(new RegExp(`^${label}:`));
-  await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
+  if (Platform.OS === 'android') {
+    return act(async () => turnDials(DateTimePickerAndroid.open.mock.lastCall[0], mode, reading));
+  }
+  await act(async () => turnDials(screen.UNSAFE_getByType(DateTimePicker).props, mode, reading));
   await press('Done');
 }
-export const pickTime = (label, time) => pick(label, new Date(`2001-01-01T${time}:00Z`));
-export const pickDay = (label, day) => pick(label, new Date(day));
+export const pickTime = (label, time) => pick(label, 'time', `2001-01-01T${time}:00`);
+export const pickDay = (label, day) => pick(label, 'date', `${day}T00:00:00`);
 
 /** Opens the app signed out, on Monday 16 March 2026 at 07:00 in Helsinki. */
 export async function launch() {

@@ -52,6 +52,17 @@ test.each([{ isLocationOn: false }, { permission: 'denied' }])(
   },
 );
 
+test('the worker is told who sees the route, and declining counts as denied permission', async () => {
+  const { storedShifts } = await launchAtWork({ trackingPolicy: 'required' });
+  await checkIn();
+  await shows(/foremen and admins can see it/);
+  await press('Go on without');
+  await shows(/so this shift is not tracked/);
+  await sync();
+  expect(phone.watches.size).toBe(0);
+  expect(storedShifts()).toMatchObject([{ endAt: null, tracking: false, noTracking: true }]);
+});
+
 test('the badge names a setting that changes under way, and tracking comes back with it', async () => {
   await checkedIn();
   for (const [change, badge] of [
