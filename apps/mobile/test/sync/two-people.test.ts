@@ -111,6 +111,25 @@ it.each(['first', 'last'])('keeps 8.00 h when a second device’s suggested end 
   expect(spare.state.notices).toMatchObject([{ kind: 'lost', mine: { endAt: at('09:00') } }]);
 });
 
+it.each([
+  ['a newer edit', { quantity: 14 }],
+  ['a deletion', { deleted: true }],
+])('tells a foreman whose late edit loses to %s, on his other device too', async (_, workers) => {
+  const { server, phone, foreman, syncedLoad, log } = await crew();
+  const { load } = await syncedLoad();
+  server.advance(1000);
+  await foreman.save('load', { id: load.id, quantity: 16.4 }, log.records.load.get(load.id));
+  server.advance(1000);
+  await phone.edit('load', load.id, workers);
+  await phone.sync();
+  await foreman.sync();
+  const laptop = await TestPhone.open(server, foreman.session);
+  await laptop.sync();
+  for (const { state } of [foreman, laptop]) {
+    expect(state.notices).toMatchObject([{ mine: { quantity: 16.4 }, theirs: workers }]);
+  }
+});
+
 it('renames a site that another foreman has archived and given a customer', async () => {
   const { server, foreman, hire, registers, log } = await crew();
   const other = await TestPhone.open(server, await hire('foreman'));
