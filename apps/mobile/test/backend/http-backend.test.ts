@@ -27,7 +27,7 @@ const write = writeOf('site', siteDraft(), Date.now());
 const applied = {
   id: write.id,
   outcome: 'applied',
-  record: { ...write.payload, companyId: nextId(), editedBy: null },
+  record: { ...write.payload, companyId: nextId(), editedBy: null, trail: null },
 };
 
 it('returns a valid answer', async () => {
