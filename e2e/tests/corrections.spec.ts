@@ -59,6 +59,28 @@ test('the foreman whose quantity lost is told, finds the present version, and ca
   await foreman.close();
 });
 
+test('a correction that arrives behind the driver’s typing is not undone without a word', async ({
+  page,
+  browser,
+  server,
+  company,
+}) => {
+  const { foreman, stored } = await twoPeople(page, browser, server, company);
+  await part(page, 'load-row').click();
+  await field(page, 'Quantity').fill('12.5');
+  await correct(foreman, { Quantity: '16.4' });
+  await expect.poll(stored).toMatchObject([{ quantity: 16.4 }]);
+  await page.context().setOffline(false);
+  await expect(text(page, /Last changed by Foreman 1/)).toBeVisible();
+  await correct(page, {});
+  await expect.poll(stored).toMatchObject([{ quantity: 12.5 }]);
+
+  await foreman.goto('/office');
+  await button(foreman, '1 of your entries was changed').click();
+  await expect(foreman.getByRole('main')).toContainText(/Driver 1 replaced yours.*16.4\st.*12.5\st/);
+  await foreman.close();
+});
+
 test('a deletion is called a deletion, and the driver adds the load again', async ({
   page,
   browser,

@@ -68,6 +68,15 @@ function versionSeen(
   };
 }
 
+/** Whether an edit of these fields undoes a change that a notice tells of, or that came behind the form. */
+function overrules({ notice, write }: Slot, { shown, opened }: Correction, fields: string[]): boolean {
+  return (
+    shareField(fields, Object.keys(notice?.mine ?? {})) ||
+    !agreeOn(fields, opened ?? shown, shown) ||
+    Boolean(write?.edits.some((edit) => edit.overrules && shareField(edit.fields, fields)))
+  );
+}
+
 function corrected(stored: Slot | undefined, save: Correction, { writeId, now }: NewWrite): Slot | undefined {
   const { entity, shown, changes, isSuggested } = save;
   const slot = stored ?? { entity, confirmed: toLocal(entity, shown) };
@@ -84,6 +93,7 @@ function corrected(stored: Slot | undefined, save: Correction, { writeId, now }:
     at,
     ...versionSeen(slot, shown, fields),
     ...(isSuggested && { suggested: true }),
+    ...(overrules(slot, save, fields) && { overrules: true }),
   }));
   // An edit of a record that has just been deleted is still sent, so that its author is told.
   const base = isDeleted(current) && !isDeleted(wanted) ? shown : current;

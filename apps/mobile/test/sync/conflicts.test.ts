@@ -160,3 +160,34 @@ it('counts a change that arrived behind an open form as unseen', async () => {
   expect(phone.state.loads).toMatchObject([{ quantity: 20, note: 'Weighed' }]);
   expect(foreman.state.notices).toMatchObject([{ kind: 'lost', fields: ['quantity', 'unit'] }]);
 });
+
+it('tells a second foreman whose change came behind the first one’s form', async () => {
+  const { server, hire, foreman, syncedLoad, officeEdits, log } = await crew();
+  const { load } = await syncedLoad();
+  const opened = log.records.load.get(load.id);
+  await officeEdits('load', load.id, { quantity: 21, note: 'Weighed' });
+  const other = await TestPhone.open(server, await hire('foreman'));
+  const shown = log.records.load.get(load.id);
+  await other.saveAll([{ entity: 'load', shown, opened, changes: { quantity: 20 } }]);
+  await other.sync();
+  await foreman.sync();
+  expect(foreman.state.notices).toMatchObject([
+    { kind: 'lost', mine: { quantity: 21 }, theirs: { quantity: 20, note: 'Weighed' } },
+  ]);
+});
+
+it.each([
+  ['Use mine', []],
+  ['Use mine and another edit before it is sent', [{ quantity: 14 }]],
+])('tells the foreman whose correction a worker undoes with %s', async (_, laterEdits) => {
+  const { phone, foreman, syncedLoad, officeEdits } = await crew();
+  const { load } = await syncedLoad();
+  await officeEdits('load', load.id, { quantity: 19.9 });
+  await phone.sync();
+  await phone.saveAll([takeBack(phone.state.notices[0], crypto.randomUUID())]);
+  for (const changes of laterEdits) await phone.edit('load', load.id, changes);
+  await phone.sync();
+  await foreman.sync();
+  expect(phone.state.notices).toEqual([]);
+  expect(foreman.state.notices).toMatchObject([{ kind: 'lost', mine: { quantity: 19.9 } }]);
+});

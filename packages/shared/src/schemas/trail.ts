@@ -20,6 +20,8 @@ export const editSchema = z.object({
   suggested: z.boolean().optional(),
   /** Perhaps no change at all. It can only take back one of the writes that this one replaces. */
   unsure: z.boolean().optional(),
+  /** It overrules a change that had reached its device, so the author of that change is told all the same. */
+  overrules: z.boolean().optional(),
 });
 export type Edit = z.output<typeof editSchema>;
 

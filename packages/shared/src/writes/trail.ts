@@ -67,7 +67,10 @@ export function trailAfter(
       loss.since <= (claim.edit.seen ?? '') &&
       shareField(Object.keys(loss.values), fields);
     losses = losses.filter((loss) => !isAnswered(loss));
-    if (isChange) for (const rival of rivals) lose(rival.by.userId, valuesOf(stored, rival.fields), writer);
+    const overruled = claim.edit.overrules ? standing.filter(({ by }) => by.userId !== writer.userId) : [];
+    for (const undone of isChange ? [...overruled, ...rivals] : []) {
+      lose(undone.by.userId, valuesOf(stored, undone.fields), writer);
+    }
     marks = [
       ...marks.filter((mark) => !standing.includes(mark) || (!isChange && mark.by.userId !== writer.userId)),
       markOf(claim, standing, contest, outcome),

@@ -17,7 +17,7 @@ import { useEditRights } from '@/features/entries/use-edit-rights';
 import { TypedTimeField } from '@/features/time/typed-time-field';
 import { useWording } from '@/features/wording/use-wording';
 import { useFormat } from '@/i18n/format';
-import { editRecord, findRecord, useRecords, type Local } from '@/store/records';
+import { editRecord, findRecord, saveAll, useRecords, type Local } from '@/store/records';
 import { useMember } from '@/store/session';
 import { draftOf, enteredFields, type LoadDraft } from './load-draft';
 import { LoadFields } from './load-fields';
@@ -38,6 +38,7 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
   const { isLocked, mayMoveTo } = useEditRights('load', load);
   // Only what the user entered, so that an edit arriving from the office meanwhile shows and is kept.
   const [entered, setEntered] = useState<Partial<LoadDraft>>({});
+  const [opened] = useState(load);
   const [chosenDay, setChosenDay] = useState<string | null>(null);
 
   const stored = draftOf(load, format);
@@ -66,7 +67,9 @@ export function EditLoadScreen({ load }: { load: Local<Load> }): ReactElement {
     if (!hasChanges && !isRefused) return leave();
     const values = await check.accept(useRecords.getState().loads);
     if (!values || tooOld) return;
-    await editRecord('load', load, enteredFields({ ...values, at }, entered));
+    await saveAll([
+      { entity: 'load', shown: load, opened, changes: enteredFields({ ...values, at }, entered) },
+    ]);
     signal('saved', t('load.saved', { load: wording.load(values) }));
     leave();
   }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Screen, Section, type IconName } from '@/components/ui';
+import { SyncBanner } from '@/features/sync/sync-banner';
 import { useMember } from '@/store/session';
 
 type Page = 'loads' | 'shifts' | 'billing' | 'registers' | 'team' | 'settings';
@@ -24,6 +25,7 @@ export function OfficeScreen(): ReactElement {
   const { user, company } = useMember();
   return (
     <Screen kind="tab" width="list" title={t('tabs.office')} subtitle={company.name}>
+      <SyncBanner />
       <Section label={t('office.reports')}>
         <PageRow page="loads" icon="search-outline" />
         <PageRow page="shifts" icon="time-outline" />

@@ -1,4 +1,4 @@
-import type { Draft, Payloads, RegisterEntity } from '@earthworks/shared';
+import type { Draft, Payloads, RegisterEntity, Save } from '@earthworks/shared';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, useWatch, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, Screen, signal, useLeaveGuard } from '@/components/ui';
 import { useAction } from '@/features/actions/use-action';
 import { REGISTER_KEYS, registerName } from '@/features/pickers/register-options';
-import { addRecord, editRecord, newId, useRecords } from '@/store/records';
+import { editRecord, newId, saveAll, useRecords } from '@/store/records';
 import { ArchiveButton } from './archive-button';
 import { findDuplicate, IDENTITY } from './duplicates';
 
@@ -50,6 +50,7 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
   const { run, isRunning, error } = useAction();
   // Chosen ahead, so that a second press while the page closes cannot add a second item.
   const [id, setId] = useState(() => item?.id ?? newId());
+  const [opened] = useState(item);
   const [added, setAdded] = useState<string | null>(null);
   const register: ReadonlyMap<string, Item> = useRecords((state) => state[REGISTER_KEYS[kind]]);
   const typed: FieldValues = useWatch({ control: form.control });
@@ -65,7 +66,7 @@ export function RegisterForm<E extends RegisterEntity, Values extends FieldValue
         if (mayGoOn && !(await mayGoOn())) return;
         const draft = { ...details, id, status: status ?? item?.status ?? 'active' } as Draft<E>;
         // Untouched fields follow `item`, so only what the user changed differs from it and is sent.
-        await (item ? editRecord(entity, item, draft) : addRecord(entity, draft));
+        await saveAll([(item ? { entity, shown: item, opened, changes: draft } : { entity, draft }) as Save]);
         signal('saved');
         then(String(typed[IDENTITY[kind][0]]).trim());
       }),

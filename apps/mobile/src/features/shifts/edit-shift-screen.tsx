@@ -63,7 +63,8 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
 
   const [storedDay, day] = [dayOf(shift.startAt, zone), dayOf(draft.startAt, zone)];
   const { sheet, isLoading, isPartial } = useTimesheet(shift.userId, [storedDay, day], shift);
-  const planner = usePlanner(sheet);
+  const [opened] = useState(shift);
+  const planner = usePlanner(sheet, opened);
   const change: DayChange = {
     kind: 'edit',
     shiftId: shift.id,

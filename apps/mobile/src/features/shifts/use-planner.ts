@@ -42,7 +42,8 @@ function shiftsConcerned({ shifts }: Timesheet, change: DayChange, { saves }: Da
     .map(({ shown }) => shown);
 }
 
-export function usePlanner(sheet: Timesheet): Planner {
+/** `opened` is the shift that the form is about, as it was when the form opened. */
+export function usePlanner(sheet: Timesheet, opened?: Shift): Planner {
   const { t } = useTranslation();
   const wording = useShiftWording();
   const { user, company } = useMember();
@@ -111,8 +112,15 @@ export function usePlanner(sheet: Timesheet): Planner {
       )
       .filter((shift) => overlapsOf(full.stretch, shift, sheet.now).length === 0)
       .map((shift): Save => ({ entity: 'shift', shown: shift, changes: {} }));
+    const saves = full.saves
+      .filter(isOpenToUser)
+      .map((each) =>
+        each.entity === 'shift' && 'shown' in each && each.shown.id === opened?.id
+          ? { ...each, opened }
+          : each,
+      );
     spareFromQuestion(full.stretch, sheet);
-    await saveAll([...full.saves.filter(isOpenToUser), ...retries, ...moves]);
+    await saveAll([...saves, ...retries, ...moves]);
     return true;
   }
 
