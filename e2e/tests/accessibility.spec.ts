@@ -76,7 +76,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       for (const [opener, title] of [
         [button(page, 'New load'), 'New load'],
         [part(page, 'load-row').first(), 'Load'],
-        [part(page, 'sync-banner'), 'Not synced'],
+        [part(page, 'sync-banner'), 'Sync and changes'],
         [button(page, 'Switch'), 'Switch'],
       ] as const) {
         await opener.click();

@@ -51,7 +51,7 @@ test('the foreman whose quantity lost is told, finds the present version, and ca
   await foreman.goto('/');
   await button(foreman, '1 of your entries was changed').click();
   await expect(foreman.getByRole('main')).toContainText(
-    /A change by Driver 1 replaced yours.*Yours.*16.4\st.*12.5\st/,
+    /A change by Driver 1 replaced yours.*Driver 1’s load.*Yours.*16.4\st.*12.5\st/,
   );
   await button(foreman, 'Use mine').click();
   await expect.poll(stored).toMatchObject([{ quantity: 16.4, note: 'By the slip' }]);

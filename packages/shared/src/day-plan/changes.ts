@@ -28,6 +28,8 @@ export type DayChange =
   /** `movedDays` is set when the whole shift goes to another day, which takes it away from its neighbours. */
   | { kind: 'edit'; shiftId: string; edits: ShiftEdits; movedDays?: number }
   | { kind: 'addMissed'; shift: NewShift; startAt: string; endAt: string; breakMinutes: number }
+  /** A deletion is final, so the shift comes back under a new `id`, and its loads move to that. */
+  | { kind: 'addAgain'; deleted: Shift; id: string }
   /** With nothing else to choose by, `shiftId` is the one that stays. */
   | { kind: 'join'; shiftId: string; otherId: string }
   | { kind: 'delete'; shiftId: string };

@@ -41,6 +41,12 @@ export function loadMoves(sketch: Sketch, subject: Shift, movedDays: number): Sa
   });
 }
 
+/** The loads that a deleted shift left behind belong to the one that takes its place. */
+export const inheritedLoads = ({ sheet }: Sketch, deleted: Shift, heir: Shift): Save[] =>
+  sheet.loads
+    .filter(({ shiftId }) => shiftId === deleted.id)
+    .map((shown) => ({ entity: 'load', shown, changes: { shiftId: heir.id } }));
+
 /** After a join, the dropped shift's loads belong to what is left. Nothing else about them changes. */
 export function joinedLoads(sketch: Sketch, kept: Shift): Save[] {
   const { shifts } = sketch;

@@ -8,7 +8,7 @@ import { HOUR_MS } from '../time/instants';
 import { isTooFarAhead } from '../writes/refusals';
 import type { Save } from '../writes/saves';
 import type { DayChange, DayPlan, PlanProblem, Timesheet } from './changes';
-import { differences, joinedLoads, loadMoves } from './load-moves';
+import { differences, inheritedLoads, joinedLoads, loadMoves } from './load-moves';
 import { Sketch } from './sketch';
 import { spanOf, sumWorked } from './spans';
 import { applyChange } from './steps';
@@ -73,7 +73,11 @@ export function planDay(sheet: Timesheet, change: DayChange): DayPlan {
   const isJoin = change.kind === 'join';
   return {
     problem,
-    saves: [...shiftSaves(sketch, change), ...(isJoin ? joinedLoads(sketch, subject) : [])],
+    saves: [
+      ...shiftSaves(sketch, change),
+      ...(isJoin ? joinedLoads(sketch, subject) : []),
+      ...(change.kind === 'addAgain' ? inheritedLoads(sketch, change.deleted, subject) : []),
+    ],
     shortened: sketch.shortened,
     loadMoves: isJoin ? [] : loadMoves(sketch, subject, (change.kind === 'edit' && change.movedDays) || 0),
     stretch,

@@ -2,18 +2,26 @@
 import { shiftTimesProblem } from '../hours';
 import type { Shift } from '../schemas/records';
 import { stretchOf } from '../stretches';
-import type { DayChange } from './changes';
+import { isOpenShift } from '../writes/rights';
+import type { DayChange, NewShift } from './changes';
 import { join } from './join';
 import type { Sketch } from './sketch';
 import { breakOf } from './spans';
 
 type Change<Kind> = Extract<DayChange, { kind: Kind }>;
+type Times = Pick<Shift, 'startAt' | 'endAt' | 'breakMinutes'>;
 
-function checkIn(sketch: Sketch, { shift, startAt }: Change<'checkIn'>): Shift {
-  if (sketch.shifts.some(({ endAt }) => endAt === null)) sketch.refuse({ code: 'already_open' });
-  const opened = sketch.add(shift, { startAt, endAt: null, breakMinutes: 0 });
-  sketch.makeRoomFor(opened);
-  return opened;
+function refuseOwnTimes(sketch: Sketch, { startAt, endAt, breakMinutes }: Shift): void {
+  const code = endAt && shiftTimesProblem({ startAt, endAt, breakMinutes });
+  if (code) sketch.refuse({ code });
+}
+
+function add(sketch: Sketch, shift: NewShift, { startAt, endAt, breakMinutes }: Times): Shift {
+  if (endAt === null && sketch.shifts.some(isOpenShift)) sketch.refuse({ code: 'already_open' });
+  const added = sketch.add(shift, { startAt, endAt, breakMinutes });
+  refuseOwnTimes(sketch, added);
+  sketch.makeRoomFor(added);
+  return added;
 }
 
 function endStretch(sketch: Sketch, open: Shift, endAt: string, change: Change<'switch' | 'checkOut'>): void {
@@ -40,11 +48,6 @@ function switchShift(sketch: Sketch, open: Shift, change: Change<'switch'>): Shi
   return opened;
 }
 
-function refuseOwnTimes(sketch: Sketch, { startAt, endAt, breakMinutes }: Shift): void {
-  const code = endAt && shiftTimesProblem({ startAt, endAt, breakMinutes });
-  if (code) sketch.refuse({ code });
-}
-
 function edit(sketch: Sketch, shift: Shift, { edits, movedDays }: Change<'edit'>): Shift {
   const others = movedDays ? [] : sketch.shifts.filter(({ id }) => id !== shift.id);
   const edited = sketch.set(shift, edits);
@@ -60,17 +63,15 @@ function edit(sketch: Sketch, shift: Shift, { edits, movedDays }: Change<'edit'>
   return edited;
 }
 
-function addMissed(sketch: Sketch, { shift, startAt, endAt, breakMinutes }: Change<'addMissed'>): Shift {
-  const added = sketch.add(shift, { startAt, endAt, breakMinutes });
-  refuseOwnTimes(sketch, added);
-  sketch.makeRoomFor(added);
-  return added;
-}
-
 /** Undefined when the shift has been deleted, or closed, since the form was opened. */
 export function applyChange(sketch: Sketch, change: DayChange): Shift | undefined {
-  if (change.kind === 'checkIn') return checkIn(sketch, change);
-  if (change.kind === 'addMissed') return addMissed(sketch, change);
+  if (change.kind === 'checkIn')
+    return add(sketch, change.shift, { startAt: change.startAt, endAt: null, breakMinutes: 0 });
+  if (change.kind === 'addMissed') return add(sketch, change.shift, change);
+  if (change.kind === 'addAgain') {
+    const { siteId, vehicleId, tracking } = change.deleted;
+    return add(sketch, { id: change.id, siteId, vehicleId, tracking }, change.deleted);
+  }
   const shift = sketch.before.get(change.shiftId);
   if (!shift) return undefined;
   switch (change.kind) {

@@ -256,6 +256,17 @@ describe('loads follow their shift', () => {
     expect(book.loads).toMatchObject([{ at: at('03-29 09:00'), vehicleId: 'xyz' }]);
   });
 
+  test('a deleted shift that is added again gets its loads back, and never opens beside another', () => {
+    const book = working('07:00');
+    const deleted = book.open;
+    book.log(deleted, at('07:10'));
+    book.save({ kind: 'delete', shiftId: deleted.id });
+    book.save({ kind: 'addAgain', deleted, id: 'again' });
+    expect(book.spans).toEqual(['07:00–']);
+    expect(book.loads).toMatchObject([{ shiftId: 'again' }]);
+    expect(book.plan({ kind: 'addAgain', deleted, id: 'twice' }).problem).toEqual({ code: 'already_open' });
+  });
+
   test('deleting a shift keeps its loads', () => {
     const book = working('07:00');
     book.log(book.open, at('07:10'));

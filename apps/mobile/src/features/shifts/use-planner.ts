@@ -37,9 +37,10 @@ function shiftsConcerned({ shifts }: Timesheet, change: DayChange, { saves }: Da
   if (change.kind === 'delete') return [];
   if (change.kind === 'join')
     return shifts.filter(({ id }) => id === change.shiftId || id === change.otherId);
-  return editedShifts(saves)
+  const edited = editedShifts(saves)
     .filter(({ changes }) => Object.keys(changes).some((field) => field !== 'breakMinutes'))
     .map(({ shown }) => shown);
+  return change.kind === 'addAgain' ? [...edited, change.deleted] : edited;
 }
 
 /** `opened` is the shift that the form is about, as it was when the form opened. */

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Row, Screen, SectionLabel } from '@/components/ui';
-import { useRecords, type PendingWrite } from '@/store/records';
+import { Button, EmptyState, ErrorBanner, List, Row, Screen, SectionLabel } from '@/components/ui';
+import { useAction } from '@/features/actions/use-action';
+import { dismissNotice, useRecords, type PendingWrite } from '@/store/records';
 import { NoticeCard } from './notice-card';
 import { RefusedCard } from './refused-card';
 import { QueueStatus } from './queue-status';
@@ -12,6 +13,7 @@ const newestFirst = (a: PendingWrite, b: PendingWrite): number =>
 
 export function QueueScreen(): ReactElement {
   const { t } = useTranslation();
+  const action = useAction();
   const textOf = useRecordText();
   const pending = useRecords((state) => state.pending);
   const notices = useRecords((state) => state.notices);
@@ -30,6 +32,15 @@ export function QueueScreen(): ReactElement {
             {notices.map((notice) => (
               <NoticeCard key={notice.id} notice={notice} />
             ))}
+            {notices.length > 1 && (
+              <Button
+                kind="secondary"
+                size="small"
+                label={t('sync.dismissAll', { count: notices.length })}
+                onPress={() => action.run(() => Promise.all(notices.map(({ id }) => dismissNotice(id))))}
+              />
+            )}
+            <ErrorBanner error={action.error} />
             <QueueStatus />
             {waiting.length > 0 && <SectionLabel>{t('sync.waitingList')}</SectionLabel>}
           </>

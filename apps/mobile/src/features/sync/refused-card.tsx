@@ -1,5 +1,4 @@
 import { isDeleted, type Save } from '@earthworks/shared';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, ErrorBanner, Fill, Inline, Section, Text } from '@/components/ui';
@@ -8,7 +7,7 @@ import { useAction } from '@/features/actions/use-action';
 import { useSettleOverlap } from '@/features/shifts/use-settle-overlap';
 import { discardWrite, findRecord, saveAll, type PendingWrite } from '@/store/records';
 import { PendingBadge } from './pending-badge';
-import { RecordSummary } from './record-summary';
+import { openRecord, RecordSummary } from './record-summary';
 import { VersionTable } from './version-table';
 
 export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
@@ -23,8 +22,7 @@ export function RefusedCard({ write }: { write: PendingWrite }): ReactElement {
   async function fix(): Promise<void> {
     if (isBeyondUser) await saveAll([{ entity, shown: payload, changes: {} } as Save]);
     else if (entity === 'shift' && refusal?.code === 'shift_already_open') await settleOverlap(payload);
-    else if (entity === 'load' || entity === 'shift') router.push(`/${entity}/${payload.id}`);
-    else router.push(`/office/register/${entity}?id=${payload.id}`);
+    else openRecord(entity, payload.id);
   }
 
   async function discard(): Promise<void> {

@@ -29,7 +29,7 @@ export const sync = {
   },
   sync: {
     title: 'Sync',
-    queueTitle: 'Not synced',
+    queueTitle: 'Sync and changes',
     unsent_one: '{{count}} not synced',
     unsent_other: '{{count}} not synced',
     refusedCount_one: '{{count}} refused',
@@ -68,6 +68,8 @@ export const sync = {
     yours: 'Yours',
     kept: 'Now stored',
     useMine: 'Use mine',
+    noWayBack: 'Yours cannot be put back. {{reason}}',
+    dismissAll: 'OK to all {{count}}',
     addAgain: 'Add again',
     emptyTitle: 'Nothing is waiting',
     emptyMessage: 'All your records are on the server.',
