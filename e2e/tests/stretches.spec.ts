@@ -76,6 +76,8 @@ test('a back-dated switch of site and vehicle brings the later loads along', asy
   await choice(page, /^XYZ-789/).click();
   await expect(button(page, 'Switch to XYZ-789')).toBeEnabled();
   await choice(page, 'Quarry').click();
+  await field(page, 'Switch at').fill('06:00');
+  await expect(text(page, /The open shift began later than that, .* 07:00/)).toBeVisible();
   await field(page, 'Switch at').fill('12:00');
   await button(page, 'Switch to Quarry · XYZ-789').click();
   await expect(sheet(page)).toContainText(/Bring 2 loads along\?.*Quarry, XYZ-789/);
@@ -110,6 +112,7 @@ test('History opens a day, keeps its place, and moves the time between two shift
   await row.click();
   await field(page, 'End').fill('13:30');
   await expect(text(page, /Part of 07:00–15:40, which is rounded once, to 8.75/)).toBeVisible();
+  await expect(text(page, /also changes .*11:53–15:40 .* to 13:30–15:40/)).toBeVisible();
   await button(page, 'Save').click();
   await expect(part(page, 'shift-row').filter({ hasText: '13:30–15:40' })).toBeVisible();
   expect((await row.boundingBox())?.y).toBe(place?.y);

@@ -1,7 +1,7 @@
 // A second device that checked in too, and a device whose clock is wrong.
 import { floorToMinute, HOUR_MS, MINUTE_MS, toInstant } from '@earthworks/shared';
 import type { Page } from '@playwright/test';
-import { addLoad, button, checkIn, part, signIn, tab } from '../support/app';
+import { addLoad, button, checkIn, choice, field, part, signIn, tab, text } from '../support/app';
 import type { Member } from '../support/company';
 import { at, returnToAppAt, storedHours } from '../support/days';
 import { expect, test } from '../support/fixtures';
@@ -126,6 +126,59 @@ test('a clock that is 2 h slow is pointed out, and the right time is one tap awa
   await returnToAppAt(page, toInstant(Date.now()));
   await expect(part(page, 'clock-notice')).toHaveCount(0);
 });
+
+test('with a clock 2 h slow, Switch and Check out keep the 90 minutes already worked', async ({
+  page,
+  server,
+  company,
+}) => {
+  const worker = await company.addMember('worker');
+  const quarry = await company.addSite({ name: 'Quarry' });
+  await company.addShift(worker, { startAt: floorToMinute(Date.now() - 90 * MINUTE_MS) });
+  await page.clock.install({ time: Date.now() - 2 * HOUR_MS });
+  await signIn(page, server, worker.email);
+  await page.goto('/check-out');
+  await button(page, /^Use the right time/).click();
+  await expect(part(page, 'shift-hours')).toHaveText('1.50 h');
+  await expect(button(page, 'Checked in by mistake')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+
+  await button(page, 'Switch').click();
+  await choice(page, 'Quarry').click();
+  await button(page, /^Use the right time/).click();
+  await button(page, 'Switch to Quarry').click();
+  await expect
+    .poll(() => shiftsOf(worker))
+    .toMatchObject([{ siteId: quarry.id }, { siteId: company.site.id, hours: 1.5 }]);
+});
+
+for (const [form, now] of [
+  ['Check out', at('18:00')],
+  ['Forgot to check out?', at('06:45', 1)],
+] as const) {
+  test(`“${form}” says that the typed end was not saved when the shift is closed elsewhere`, async ({
+    page,
+    server,
+    company,
+  }) => {
+    const worker = await company.addMember('worker');
+    const open = await company.addShift(worker, { startAt: at('07:00') });
+    await page.clock.setFixedTime(at('18:00'));
+    await signIn(page, server, worker.email);
+    await button(page, 'Check out').waitFor();
+    if (form === 'Check out') await button(page, form).click();
+    await returnToAppAt(page, now);
+    await field(page, 'End').fill('17:00');
+    await worker.api.write('shift', [
+      { ...open, state: 'closed', endAt: at('15:00'), updatedAt: toInstant(Date.now()) },
+    ]);
+    await returnToAppAt(page, now);
+    await expect(text(page, /what you entered was not saved/)).toBeVisible();
+    await button(page, 'See the shift').click();
+    await expect(field(page, 'End')).toHaveValue('15:00');
+  });
+}
 
 test('with no signal, a clock earlier than the last sync is pointed out', async ({
   page,

@@ -22,10 +22,9 @@ import { useWording } from '@/features/wording/use-wording';
 import { duration, useFormat } from '@/i18n/format';
 import type { Local } from '@/store/records';
 import { useMember } from '@/store/session';
-import { deleteShift } from './delete-shift';
 import { OverlapNotice } from './overlap-notice';
 import { PlacingFields, type Placing } from './placing-fields';
-import { PlannedHours } from './plan-parts';
+import { MovedNeighbours, PlannedHours } from './plan-parts';
 import { ShiftTimesFields } from './shift-times-fields';
 import { useTimesheet } from './timesheet';
 import { usePlanner, type ShownPlan } from './use-planner';
@@ -90,7 +89,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
   }
 
   async function remove(): Promise<void> {
-    if (await deleteShift(planner, shift)) leave();
+    if (await planner.remove(shift)) leave();
   }
 
   return (
@@ -116,6 +115,7 @@ export function EditShiftScreen({ shift }: { shift: Local<Shift> }): ReactElemen
       <OverlapNotice sheet={sheet} shifts={[shift]} onSettled={hasChanges ? undefined : leave} />
       <ShiftHours shift={shift} plan={plan} />
       <ShiftTimesFields draft={draft} plan={plan} stretch={stretch} day={storedDay} disabled={isLocked} />
+      <MovedNeighbours shift={shift} plan={plan} />
       <PlacingFields
         {...{ siteId: shift.siteId, vehicleId: shift.vehicleId, ...placing }}
         day={day}

@@ -8,11 +8,11 @@ import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
 import { newId, useRecords } from '@/store/records';
 import { CheckOutDetails } from './check-out-details';
-import { deleteShift } from './delete-shift';
 import { withTrackingSettled } from './new-shift';
 import { OverlapNotice } from './overlap-notice';
 import { ShiftTimesFields } from './shift-times-fields';
 import { useCheckOut } from './use-check-out';
+import { useEndedWarning } from './use-ended-warning';
 import type { ShownPlan } from './use-planner';
 import type { OpenShiftProps } from './with-open-shift';
 
@@ -28,6 +28,7 @@ export function ForgotCheckOutScreen({ shift, action }: OpenShiftProps): ReactEl
   const vehicleId = useRecords(({ vehicles }) => firstActiveId(vehicles, [shift.vehicleId]));
   const [id] = useState(newId);
   const [wasTried, setTried] = useState(false);
+  useEndedWarning(shift, draft.hasChanges && !action.isRunning);
 
   const { endAt: typedEnd, ...edits } = draft.edits;
   const at = endOffered(shift.startAt, now);
@@ -100,7 +101,7 @@ export function ForgotCheckOutScreen({ shift, action }: OpenShiftProps): ReactEl
         stretch={{ startAt, endAt: shift.startAt }}
         missingEndError={wasTried ? t('shift.endMissing') : null}
       />
-      <CheckOutDetails form={form} onDiscard={() => action.run(() => deleteShift(planner, shift))} />
+      <CheckOutDetails form={form} onDiscard={() => action.run(() => planner.remove(shift))} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField, Fill, Inline } from '@/components/ui';
 import { RegisterField } from '@/features/pickers/register-field';
+import { useFormat } from '@/i18n/format';
 
 export type Placing = Partial<Pick<Shift, 'siteId' | 'vehicleId'>>;
 
@@ -18,12 +19,14 @@ interface Props extends Placing {
 export function PlacingFields(props: Props): ReactElement {
   const { day, siteId = null, vehicleId = null, onMove, onChange, siteError, disabled } = props;
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <>
       <DateTimeField
         mode="date"
         label={t('entry.day')}
         value={day}
+        hint={format.day(day)}
         disabled={disabled}
         onChange={(chosen) => onMove((Date.parse(chosen) - Date.parse(day)) / DAY_MS)}
       />

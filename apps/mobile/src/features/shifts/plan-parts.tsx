@@ -1,4 +1,4 @@
-import type { Worked } from '@earthworks/shared';
+import type { Shift, Worked } from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,6 +26,26 @@ export function PlannedHours({ worked, note }: { worked?: Worked | null; note?: 
       </Text>
     </View>
   );
+}
+
+/** Names the shifts that touch this one, where saving would move the time between them. */
+export function MovedNeighbours({
+  shift,
+  plan,
+}: {
+  shift: Shift;
+  plan: ShownPlan | null;
+}): ReactElement | null {
+  const wording = useShiftWording();
+  const moved = (plan?.saves ?? []).flatMap((save) => {
+    if (save.entity !== 'shift' || !('shown' in save) || save.shown.id === shift.id) return [];
+    const { shown: before, changes } = save;
+    const isShortened = plan?.shortened.some((each) => each.before.id === before.id);
+    return !isShortened && (changes.startAt ?? changes.endAt)
+      ? [{ before, after: { ...before, ...changes } }]
+      : [];
+  });
+  return moved.length > 0 ? <Banner text={moved.map(wording.movingAlong).join('\n')} /> : null;
 }
 
 /** Names the shifts that saving would shorten. */

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ErrorBanner, Screen, signal, useLeaveGuard } from '@/components/ui';
 import { firstActiveId } from '@/features/pickers/register-options';
 import { useClock } from '@/features/time/clock';
+import { ClockOffer } from '@/features/time/clock-notice';
 import { useWording } from '@/features/wording/use-wording';
-import { dotted } from '@/i18n/format';
+import { dotted, useFormat } from '@/i18n/format';
 import { newId, useRecords } from '@/store/records';
 import { BreakField } from './break-field';
 import { withTrackingSettled } from './new-shift';
 import { Shortenings } from './plan-parts';
 import { SiteList } from './site-list';
 import { useOwnTimesheet } from './timesheet';
+import { useEndedWarning } from './use-ended-warning';
 import { usePlanner } from './use-planner';
 import { useTimesDraft } from './use-times-draft';
 import { VehicleAndTime, type OpeningChoices } from './vehicle-and-time';
@@ -19,6 +21,7 @@ import type { OpenShiftProps } from './with-open-shift';
 
 export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const wording = useWording();
   const sheet = useOwnTimesheet();
   const planner = usePlanner(sheet);
@@ -31,7 +34,9 @@ export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
 
   const choices = { siteId: sameSiteId, vehicleId: sameVehicleId, startAt: null, ...changes };
   const { siteId, vehicleId } = choices;
-  const leave = useLeaveGuard(draft.hasChanges || choices.startAt !== null);
+  const hasChanges = draft.hasChanges || choices.startAt !== null;
+  const leave = useLeaveGuard(hasChanges);
+  useEndedWarning(shift, hasChanges && !action.isRunning);
   const change = (next: typeof changes): void => setChanges({ ...changes, ...next });
 
   const at = choices.startAt ?? (minute > shift.startAt ? minute : shift.startAt);
@@ -45,6 +50,12 @@ export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
   });
   const next = { id, siteId: siteId ?? shift.siteId, vehicleId, tracking: shift.tracking };
   const plan = action.isRunning ? null : planner.plan(switchTo(next));
+  const problem =
+    at < shift.startAt
+      ? t('shift.switchTooEarly', { when: format.dayAndTime(shift.startAt, sheet.zone) })
+      : plan?.problem?.code === 'break_too_long'
+        ? null
+        : plan?.error;
   const target = dotted(
     siteId && siteId !== shift.siteId && wording.name('site', siteId),
     siteId &&
@@ -65,9 +76,7 @@ export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
       scroll={false}
       footer={
         <>
-          <ErrorBanner
-            error={action.error ?? (plan?.problem?.code === 'break_too_long' ? null : plan?.error)}
-          />
+          <ErrorBanner error={action.error ?? problem} />
           <Button
             label={target ? t('shift.switchTo', { target }) : t('shift.chooseSwitch')}
             disabled={!target || Boolean(plan?.error) || (!isCorrection && draft.isBreakUnreadable)}
@@ -78,6 +87,7 @@ export function SwitchScreen({ shift, action }: OpenShiftProps): ReactElement {
     >
       <SiteList value={siteId} onChange={(chosen) => change({ siteId: chosen })}>
         <VehicleAndTime choices={choices} onChange={change} timeLabel={t('shift.switchAt')} />
+        <ClockOffer value={choices.startAt} onAccept={(startAt) => change({ startAt })} />
         <Shortenings plan={plan} />
         {isCorrection ? (
           <Banner text={t('shift.switchCorrects')} />

@@ -69,7 +69,11 @@ export function useCheckOut(shift: Shift, { isForgotten }: { isForgotten: boolea
     draft,
     // The form stays on the screen for a moment after it has closed the shift.
     plan: plan?.problem?.code === 'shift_gone' ? null : plan,
-    isMistakeOffered: mayBeMistake(shift, (isForgotten && endAt) || untilNow, loads),
+    isMistakeOffered: mayBeMistake(
+      shift,
+      endAt && (isForgotten || endAt > untilNow) ? endAt : untilNow,
+      loads,
+    ),
     save,
   };
 }

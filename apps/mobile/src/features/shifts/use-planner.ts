@@ -27,6 +27,8 @@ export interface Planner {
   plan: (change: DayChange) => ShownPlan;
   /** Asks about the shifts and loads concerned, and stores the plan whole. False when nothing was saved. */
   save: (change: DayChange) => Promise<boolean>;
+  /** Names the shift and asks before deleting it. False when it stays. */
+  remove: (shift: Shift) => Promise<boolean>;
 }
 
 const editedShifts = (saves: readonly Save[]): { shown: Shift; changes: Partial<Shift> }[] =>
@@ -125,5 +127,16 @@ export function usePlanner(sheet: Timesheet, opened?: Shift): Planner {
     return true;
   }
 
-  return { plan, save };
+  async function remove(shift: Shift): Promise<boolean> {
+    const verb = shift.state === 'open' ? 'discard' : 'delete';
+    const agreed = await confirm({
+      title: t(`shift.${verb}Title`),
+      message: [wording.shift(shift), t('shift.loadsAreKept')].join('\n'),
+      confirmLabel: t(`shift.${verb}`),
+      destructive: true,
+    });
+    return agreed && save({ kind: 'delete', shiftId: shift.id });
+  }
+
+  return { plan, save, remove };
 }

@@ -40,6 +40,7 @@ export function useSettleOverlap(given?: Timesheet): (shift: Shift) => Promise<b
     const joined = planDay(await withLoadsOf(sheet, [kept, other]), join);
     const span = spanOf(joined.stretch);
     const hours = span?.endAt && joined.worked && wording.hours(joined.worked.hours);
+    const sites = [...new Set(joined.stretch.map(({ siteId }) => wording.name('site', siteId)))].join(', ');
     const joinError = planner.plan(join).error;
     const endLabel = t(endsLater ? 'shift.endOpen' : 'shift.endEarlier', { span: wording.span(ended) });
     const change = await ask<DayChange>({
@@ -48,7 +49,7 @@ export function useSettleOverlap(given?: Timesheet): (shift: Shift) => Promise<b
         shiftWording.shift(earlier),
         shiftWording.shift(later),
         joinError ??
-          t('shift.joinedAs', { result: dotted(span && wording.span({ ...kept, ...span }), hours) }),
+          t('shift.joinedAs', { result: dotted(span && wording.span({ ...kept, ...span }), hours, sites) }),
       ].join('\n'),
       answers: [
         ...(joinError ? [] : [{ value: join, label: t('shift.join') }]),

@@ -10,6 +10,7 @@ export interface ShiftWording {
   shift: (shift: Shift) => string;
   problem: (problem: PlanProblem) => string;
   shortening: (shortening: Shortening) => string;
+  movingAlong: (moved: Shortening) => string;
   /** Where the loads would go, such as "To Quarry, ABC-123." */
   loadMoves: (moves: readonly Save[]) => string;
 }
@@ -41,7 +42,8 @@ export function useShiftWording(): ShiftWording {
       return [day, siteId && wording.name('site', siteId), vehicleId && wording.name('vehicle', vehicleId)];
     });
     const names = [...new Set(targets.filter(Boolean))].join(', ');
-    return names ? t('shift.loadsGoTo', { names }) : t('shift.loadsGoToShift');
+    const count = moves.length;
+    return names ? t('shift.loadsGoTo', { names, count }) : t('shift.loadsGoToShift', { count });
   }
 
   return {
@@ -49,6 +51,8 @@ export function useShiftWording(): ShiftWording {
     problem,
     shortening: ({ before, after }) =>
       t('shift.shortening', { shift: shift(before), span: wording.span(after) }),
+    movingAlong: ({ before, after }) =>
+      t('shift.movingAlong', { shift: shift(before), span: wording.span(after) }),
     loadMoves,
   };
 }
