@@ -108,6 +108,7 @@ it('keeps a foreman’s edit of another person’s entry up to date, and off his
   expect(foreman.state.pending.get(load.id).isNew).toBe(false);
   await foreman.sync();
   await phone.sync();
+  await phone.dismissNotice(load.id);
   await phone.edit('load', load.id, { quantity: 22 });
   await phone.sync();
   await foreman.sync();

@@ -36,7 +36,7 @@ export function QueueScreen(): ReactElement {
               <Button
                 kind="secondary"
                 size="small"
-                label={t('sync.dismissAll', { count: notices.length })}
+                label={t('sync.dismissAll', { total: notices.length })}
                 onPress={() => action.run(() => Promise.all(notices.map(({ id }) => dismissNotice(id))))}
               />
             )}

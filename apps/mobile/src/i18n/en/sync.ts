@@ -69,7 +69,7 @@ export const sync = {
     kept: 'Now stored',
     useMine: 'Use mine',
     noWayBack: 'Yours cannot be put back. {{reason}}',
-    dismissAll: 'OK to all {{count}}',
+    dismissAll: 'OK to all {{total}}',
     addAgain: 'Add again',
     emptyTitle: 'Nothing is waiting',
     emptyMessage: 'All your records are on the server.',

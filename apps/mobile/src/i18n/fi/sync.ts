@@ -70,7 +70,7 @@ export const sync = {
     kept: 'Nykyinen',
     useMine: 'Palauta',
     noWayBack: 'Versiotasi ei voi palauttaa. {{reason}}',
-    dismissAll: 'Kuittaa kaikki {{count}}',
+    dismissAll: 'Kuittaa kaikki {{total}}',
     addAgain: 'Lisää uudelleen',
     emptyTitle: 'Jono on tyhjä',
     emptyMessage: 'Kaikki kirjauksesi ovat palvelimella.',
