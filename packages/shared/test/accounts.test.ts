@@ -9,6 +9,7 @@ test.each([
   'Di Lee <di@example.com>',
   '"Lee, Di" <DI@example.com>;',
   'mailto:di@example.com',
+  'di@example.com<mailto:di@example.com>',
   'di@example.com;',
   '\u200Bdi@example.com\u200B',
   '\u202A\u200Edi@example.com\u200F\u202C',
@@ -35,6 +36,7 @@ test.each(['a&b@example.com', "o'neil+log@example.com", 'a@example.xn--p1ai'])(
 test.each([
   'A <a@example.com>, B <b@example.com>',
   'a@example.com; b@example.com',
+  'a@example.com, B <b@example.com>',
   'kuski@mäke lä.example',
   'a..b@example.com',
   '',
@@ -53,7 +55,7 @@ test.each(['012345', ' 012 345 ', '012-345', '012345.', '012345\u200B', '０１�
   },
 );
 
-test.each([undefined, null, '', '  '])('an optional text given as %j is null', (displayName) => {
+test.each([undefined, null, '', '  ', '\u200B'])('an optional text given as %j is null', (displayName) => {
   expect(
     invitationSchema.parse({ email: 'driver@example.com', role: 'worker', displayName }).displayName,
   ).toBeNull();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_EDIT_WINDOW_DAYS, TEXT_LIMITS } from '../limits';
-import { nameSchema } from '../typed/names';
+import { isBlank, nameSchema } from '../typed/names';
 import { plainText } from '../typed/plain-text';
 import {
   emailSchema,
@@ -82,7 +82,9 @@ export const companyReplySchema = z.object({ company: companySchema });
 export const invitationSchema = z.object({
   email: emailSchema,
   role: roleSchema,
-  displayName: optionalTextSchema(TEXT_LIMITS.displayName),
+  displayName: optionalTextSchema(TEXT_LIMITS.displayName).overwrite((name) =>
+    name && !isBlank(name) ? name : null,
+  ),
 });
 export const memberPatchSchema = z
   .object({ role: roleSchema, active: z.boolean(), displayName: displayNameSchema })

@@ -8,8 +8,10 @@ const ADDRESS = new RegExp(`^${ATOM}(\\.${ATOM})*@([a-z0-9][a-z0-9-]*\\.)+([a-z]
 /** A user's id comes from their address, so every way to write one must give the same text. */
 function bareAddress(typed: string): string {
   const text = plainText(typed).replace(/[\s;,.]+$/, '');
-  const bracketed = /^[^<>]*<([^<>]*)>$/.exec(text)?.[1];
+  const [, name = '', bracketed] = /^([^<>]*)<([^<>]*)>$/.exec(text) ?? [];
   const address = (bracketed ?? text).trim().replace(/^mailto:/, '');
+  // Another address before the brackets makes it a list, of which none may be dropped unasked.
+  if (name.replaceAll(address, '').includes('@')) return text;
   // Encoding would hide a space or a stray sign inside a label that looks valid.
   return /@[\p{L}\p{M}\p{N}.-]+$/u.test(address) && address.split('@').length === 2
     ? punycode.toASCII(address)
