@@ -107,6 +107,44 @@ test('a member moves only once their records are sent, and takes none along', as
   expect((await next.admin.api.shifts()).shifts).toEqual([]);
 });
 
+test('someone who moved on another device sees what this one never sent', async ({
+  page,
+  context,
+  server,
+  company,
+}) => {
+  await company.addSite({ name: 'Old pit' });
+  await company.admin.api.write('site', [
+    { ...company.site, status: 'archived', updatedAt: new Date().toISOString() },
+  ]);
+  const driver = await company.addMember('worker');
+  await signIn(page, server, driver.email);
+  await context.setOffline(true);
+  await checkIn(page);
+
+  const next = await SeededCompany.create(server);
+  await next.invite('worker', { email: driver.email });
+  await driver.api.send('POST', '/me/leave');
+  await context.setOffline(false);
+  await enterCode(page, server, driver.email);
+  await tab(page, 'Profile').click();
+  await expect(text(page, /These never reached Example Earthworks/)).toBeVisible();
+  await expect(text(page, 'Old pit')).toBeVisible();
+  expect((await next.admin.api.shifts()).shifts).toEqual([]);
+  await button(page, 'Hide this list').click();
+  await expect(text(page, 'Old pit')).toBeHidden();
+});
+
+test('the team is in the order of the reader’s alphabet', async ({ page, server, company }) => {
+  for (const displayName of ['Äijälä', 'Virtanen']) await company.invite('worker', { displayName });
+  await signIn(page, server, company.admin.email);
+  await tab(page, 'Profile').click();
+  await choice(page, 'Suomi').click();
+  await tab(page, 'Toimisto').click();
+  await rowButton(page, 'Henkilöstö').click();
+  await expectRows(page, 'member-row', [/^Admin/, /^Virtanen/, /^Äijälä/]);
+});
+
 test('a deactivated worker sees what was not sent, and no sheet outlasts the sign-out', async ({
   page,
   context,

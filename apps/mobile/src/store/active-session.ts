@@ -7,11 +7,18 @@ import { createMutex } from '@/storage/key-value';
 import { SESSION_KEY } from '@/storage/keys';
 import { readSession, removeSession, writeAccount, type StoredSession } from '@/storage/stored-session';
 import { requestPersistence } from '@/storage/tabs';
-import { readDeactivatedMember, rememberMember, setDeactivatedAddress } from './left-behind';
+import {
+  readDeactivatedMember,
+  readOwed,
+  rememberMember,
+  setDeactivatedAddress,
+  setOwed,
+} from './left-behind';
 import { newId } from './new-id';
 import { showReplica } from './records';
+import type { RecordsState } from './records-view';
 import { openReplica, type Replica } from './replica';
-import { NOBODY, showFormerMember, useSession, type EndReason } from './session-state';
+import { NOBODY, showFormerMember, useSession, type EndReason, type Member } from './session-state';
 
 /**
  * A token, its server, one company and the user's records for it. They come and go together, so none can
@@ -95,6 +102,39 @@ export function showDeactivated(email: string | null): Promise<void> {
   }).catch(() => undefined);
 }
 
+const hasUnsent = ({ replica }: ActiveSession): boolean => replica.records.getState().pending.size > 0;
+
+/** Never fails. */
+async function noteUnsent(closed: ActiveSession): Promise<void> {
+  const { serverUrl, user, company } = closed.stored;
+  if (company) await setOwed(serverUrl, { user, company }, hasUnsent(closed)).catch(() => undefined);
+}
+
+export interface Stranded {
+  member: Member;
+  records: RecordsState;
+}
+
+/** What this device never sent to the user's earlier companies. */
+export function readStranded(): Promise<Stranded[]> {
+  return inSessionOrder(async () => {
+    if (!active) return [];
+    const { serverUrl, user, company } = active.stored;
+    const found: Stranded[] = [];
+    for (const member of await readOwed(serverUrl, user.id)) {
+      if (member.company.id === company?.id) continue;
+      const replica = await replicaOf(serverUrl, member);
+      found.push({ member, records: replica.records.getState() });
+      replica.close();
+    }
+    return found.filter(({ records }) => records.pending.size > 0);
+  });
+}
+
+/** The records stay on the device. */
+export const hideStranded = (member: Member): Promise<void> =>
+  setOwed(useSession.getState().serverUrl, member, false);
+
 /** The user's records and queue stay on the device. */
 export async function endSession(endedBecause: EndReason | null): Promise<void> {
   const ended = active;
@@ -102,8 +142,10 @@ export async function endSession(endedBecause: EndReason | null): Promise<void> 
   await inSessionOrder(removeSession);
   if (!ended?.stored.company) return;
   const { serverUrl, user, company } = ended.stored;
-  const hasUnsent = ended.replica.records.getState().pending.size > 0;
-  await rememberMember(serverUrl, user.email, hasUnsent ? { user, company } : null).catch(() => undefined);
+  await rememberMember(serverUrl, user.email, hasUnsent(ended) ? { user, company } : null).catch(
+    () => undefined,
+  );
+  await noteUnsent(ended);
   if (endedBecause === 'deactivated') await showDeactivated(user.email);
 }
 
@@ -118,7 +160,11 @@ function heed(session: ActiveSession, { status, detail: { code } }: ApiError): v
 export async function openSession(stored: StoredSession): Promise<void> {
   const { serverUrl, token, company } = stored;
   // Takes down the screens of the company before, with whatever of its records their forms hold.
-  if (active?.stored.company) close(null, 'loading');
+  const before = active;
+  if (before?.stored.company) {
+    close(null, 'loading');
+    await noteUnsent(before);
+  }
   const replica = await replicaOf(serverUrl, stored).catch((error: unknown) => {
     close(null);
     throw error;

@@ -20,3 +20,20 @@ export async function readDeactivatedMember(serverUrl: string): Promise<Member |
   const email = await readPreference(DEACTIVATED);
   return email ? decode<Member>(await readPreference(memberKey(serverUrl, email))) : null;
 }
+
+// Someone who has moved sees only the new company's records, so what the old one never got must be pointed out.
+
+const owedKey = (serverUrl: string, userId: string): string => `owed|${serverUrl}|${userId}`;
+
+/** The user's places in companies for which this device had unsent records when their session closed. */
+export async function readOwed(serverUrl: string, userId: string): Promise<Member[]> {
+  return decode<{ members: Member[] }>(await readPreference(owedKey(serverUrl, userId)))?.members ?? [];
+}
+
+export async function setOwed(serverUrl: string, member: Member, isOwed: boolean): Promise<void> {
+  const known = await readOwed(serverUrl, member.user.id);
+  const others = known.filter(({ company }) => company.id !== member.company.id);
+  if (!isOwed && others.length === known.length) return;
+  const members = isOwed ? [...others, member] : others;
+  await writePreference(owedKey(serverUrl, member.user.id), encode({ members }));
+}

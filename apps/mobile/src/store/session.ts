@@ -28,7 +28,7 @@ import { setDeactivatedAddress } from './left-behind';
 import { useSession } from './session-state';
 import { endTokenSoon, finishSignOuts } from './sign-outs';
 
-export { showDeactivated } from './active-session';
+export { hideStranded, readStranded, showDeactivated } from './active-session';
 export { forgetCodeRequest, rememberCodeRequest } from './code-request';
 export { currentMember, useMember, useSession, type Member } from './session-state';
 

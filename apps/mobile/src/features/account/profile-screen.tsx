@@ -11,6 +11,7 @@ import { Invitations } from './invitations';
 import { LanguageField } from './language-field';
 import { LeaveButton } from './leave-button';
 import { NameSheet } from './name-sheet';
+import { StrandedLists } from './unsent-list';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function ProfileScreen(): ReactElement {
         <Row icon="business-outline" title={company.name} detail={user.role && t(`roles.${user.role}`)} />
       </Section>
       <Invitations />
+      <StrandedLists />
       <QueueStatus onShowQueue={() => router.push('/queue')} />
       <ConsentToggle />
       <LanguageField />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { registerDetail, registerName } from '@/features/pickers/register-options';
 import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
-import { useMember } from '@/store/session';
 
 export interface RecordText {
   title: string;
@@ -15,7 +14,7 @@ export function useRecordText(): (entity: Entity, record: Payloads[Entity]) => R
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useWording();
-  const { timeZone } = useMember().company;
+  const { timeZone } = wording;
 
   return (tag, untagged) => {
     const { entity, record } = { entity: tag, record: untagged } as Tagged;

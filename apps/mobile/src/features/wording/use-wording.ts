@@ -1,13 +1,18 @@
 import type { Load, RegisterEntity, Shift, Total } from '@earthworks/shared';
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dotted, useFormat } from '@/i18n/format';
-import { useRecords } from '@/store/records';
+import { useRecords, type RecordsState } from '@/store/records';
 import { useMember } from '@/store/session';
 import { registerName } from '@/features/pickers/register-options';
 
 type Cargo = Pick<Load, 'materialId' | 'direction' | 'otherSiteId'>;
 
+/** Set around the records of a company other than the present one. */
+export const OtherCompany = createContext<{ records: RecordsState; timeZone: string } | null>(null);
+
 export interface Wording {
+  timeZone: string;
   name: (entity: RegisterEntity, id: string) => string;
   /** Such as " → Quarry tip", or nothing. */
   otherEnd: (load: Cargo) => string;
@@ -27,11 +32,13 @@ export interface Wording {
 export function useWording(): Wording {
   const { t } = useTranslation();
   const format = useFormat();
-  const { timeZone } = useMember().company;
+  const other = useContext(OtherCompany);
+  const { company } = useMember();
+  const { timeZone } = other ?? company;
   const registers = {
-    site: useRecords((state) => state.sites),
-    vehicle: useRecords((state) => state.vehicles),
-    material: useRecords((state) => state.materials),
+    site: useRecords((state) => (other?.records ?? state).sites),
+    vehicle: useRecords((state) => (other?.records ?? state).vehicles),
+    material: useRecords((state) => (other?.records ?? state).materials),
   };
 
   const name: Wording['name'] = (entity, id) => {
@@ -43,6 +50,7 @@ export function useWording(): Wording {
   const movement: Wording['movement'] = (load) => `${t(`directions.${load.direction}`)}${otherEnd(load)}`;
 
   return {
+    timeZone,
     name,
     otherEnd,
     movement,

@@ -67,6 +67,8 @@ export const account = {
     leaveOpenShift: 'You are still checked in, and that shift would stay open.',
     leaveAsAdmin:
       'If nobody else is active there, its keys and invitations are revoked and nobody can open it again.',
+    stranded:
+      'These never reached {{company}}. They go if you return there. Otherwise show them to its foreman, who can enter them.',
     unsentTitle: 'Send your records first',
     unsentMessage:
       'Some records have not reached {{company}}. Find signal, and fix or discard any that were refused. Then try again.',

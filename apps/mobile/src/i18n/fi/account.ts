@@ -70,6 +70,8 @@ export const account = {
     leaveOpenShift: 'Vuorosi on yhä käynnissä ja jäisi auki.',
     leaveAsAdmin:
       'Jos muita aktiivisia käyttäjiä ei ole, yrityksen avaimet ja kutsut mitätöidään eikä kukaan pääse siihen enää.',
+    stranded:
+      'Nämä eivät menneet perille yritykseen {{company}}. Ne lähtevät, jos palaat sinne. Muussa tapauksessa näytä ne sen työnjohtajalle, joka voi kirjata ne.',
     unsentTitle: 'Lähetä ensin kirjauksesi',
     unsentMessage:
       'Osa kirjauksista ei ole mennyt perille yritykseen {{company}}. Hakeudu verkkoon ja korjaa tai poista hylätyt kirjaukset. Yritä sitten uudelleen.',
