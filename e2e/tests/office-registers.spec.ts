@@ -143,6 +143,17 @@ test('a plate is not added twice, and the form offers the one that is there', as
   expect((await registersOf(company)).vehicles).toHaveLength(2);
 });
 
+test('a plate that another foreman has just added is already there', async ({ page, company }) => {
+  await company.addVehicle({ registration: 'XYZ-789' });
+  await choice(page, 'Vehicles').click();
+  const fetched = page.waitForResponse('**/api/changes*', { timeout: 15_000 });
+  await button(page, 'Add vehicle').click();
+  await (await fetched).finished();
+  await field(page, 'Registration').pressSequentially('xyz 789', { delay: 150 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('XYZ-789 is already there.');
+});
+
 test('a pasted position fills both fields, and Enter saves', async ({ page, company }) => {
   await rowButton(page, 'North Road Culvert').click();
   await field(page, 'Latitude (optional)').fill('61.4978, 23.7610');

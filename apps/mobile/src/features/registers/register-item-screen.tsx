@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingScreen } from '@/features/office/missing-screen';
+import { syncNow } from '@/features/sync/sync-service';
 import { useRecords } from '@/store/records';
 import { MaterialForm } from './material-form';
 import { SiteForm } from './site-form';
@@ -12,6 +13,9 @@ export function RegisterItemScreen({ entity, id = '' }: { entity: string; id?: s
   const site = useRecords((state) => state.sites.get(id));
   const vehicle = useRecords((state) => state.vehicles.get(id));
   const material = useRecords((state) => state.materials.get(id));
+
+  // The form looks for duplicates on this device, and another foreman may just have added one.
+  useEffect(() => void syncNow(), []);
 
   if (entity === 'site' && (site || !id)) return <SiteForm site={site} />;
   if (entity === 'vehicle' && (vehicle || !id)) return <VehicleForm vehicle={vehicle} />;
