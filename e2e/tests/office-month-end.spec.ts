@@ -83,13 +83,16 @@ test.describe('at a desk', () => {
     await choice(page, 'Contract per site').click();
     await filterBy(page, 'Customer', 'Acme');
     const lines = [
-      /^Yard Acme ABC-123 8.00 h 8:00$/,
-      /^Yard Acme EXC-7 8.00 h 8:07$/,
-      /^Yard Acme Crushed rock 0–32 in 150 1,500 t$/,
+      /^Yard \(Acme\) 150 1,500 t 16.00 h 16:07$/,
+      /^ABC-123 8.00 h 8:00$/,
+      /^EXC-7 8.00 h 8:07$/,
+      /^Crushed rock 0–32 · in 150 1,500 t$/,
     ];
     await expectRows(page, 'billing-row', lines);
     await expect(part(page, 'exact-time')).toHaveText('16:07');
-    expect((await downloadCsv(page)).content.trim().split('\r\n').slice(1)).toEqual([
+    const { name, content } = await downloadCsv(page);
+    expect(name).toBe(`contract-per-site_acme_${lastMonth.from}_${lastMonth.to}.csv`);
+    expect(content.trim().split('\r\n').slice(1)).toEqual([
       expect.stringContaining(',Yard,Acme,8,480,,,,,,ABC-123,'),
       expect.stringContaining(',Yard,Acme,8,487,,,,,,EXC-7,'),
       expect.stringContaining(',Yard,Acme,,,Crushed rock 0–32,in,150,1500,t,,'),
@@ -99,7 +102,7 @@ test.describe('at a desk', () => {
     await page.reload();
     await expectRows(page, 'billing-row', lines);
     await part(page, 'billing-row').filter({ hasText: 'EXC-7' }).click();
-    await expectRows(page, 'shift-row', [/Driver 2 Yard Acme EXC-7 07:00 15:07 8.00 h 8:07$/]);
+    await expectRows(page, 'shift-row', [/Driver 2 Yard 07:00 15:07 8.00 h 8:07 EXC-7 Acme$/]);
     await button(page, 'Back').click();
     await part(page, 'billing-row').filter({ hasText: 'Crushed rock' }).click();
     await expect(heading(page, 'Loads')).toBeVisible();
@@ -129,6 +132,37 @@ test.describe('at a desk', () => {
     await expect(part(page, 'billable-hours')).toHaveText('25.00 h');
   });
 
+  test('a customer is offered once, with the sites of every spelling', async ({ page, company }) => {
+    const { id: siteId } = await company.addSite({ name: 'Pit', customerName: 'acme.' });
+    await company.addShift(company.admin, { ...workday(2, '12:00'), siteId });
+    await openLastMonth(page, 'Billing summary');
+    await button(page, 'Site').click();
+    await choice(page, /^Pit/).waitFor();
+    await page.keyboard.press('Escape');
+    await filterBy(page, 'Customer', 'Acme');
+    await expect(part(page, 'billable-hours')).toHaveText('21.00 h');
+  });
+
+  test('an export straight after typing holds only what was searched for', async ({ page }) => {
+    await openLastMonth(page, 'Loads');
+    await expect(button(page, 'Export CSV')).toBeEnabled();
+    await field(page, 'Ticket or note').fill('T-1042');
+    expect((await downloadCsv(page)).content.trim().split('\r\n')).toHaveLength(2);
+  });
+
+  test('the narrowest tables show their figures without scrolling', async ({ page }) => {
+    await page.setViewportSize({ width: 840, height: 700 });
+    for (const [path, columns] of [
+      ['loads?', ['Quantity']],
+      ['shifts?', ['Hours']],
+      ['billing?mode=contract&period=week&', ['Quantity', 'Hours']],
+    ] as const) {
+      await page.goto(`/office/${path}dates=lastMonth`);
+      for (const name of columns)
+        await expect(page.getByRole('columnheader', { name })).toBeInViewport({ ratio: 0.99 });
+    }
+  });
+
   test('a week that the range cuts short shows its dates', async ({ page, company }) => {
     await company.addShift(company.admin, {
       startAt: companyTime('2021-01-02', '07:00'),
@@ -143,7 +177,8 @@ test.describe('at a desk', () => {
   }) => {
     await openLastMonth(page, 'Loads');
     await filterBy(page, 'Other end', 'North Road Culvert');
-    await expectRows(page, 'load-row', [/Yard Bolt Driver 1 ABC-123 .* out North Road Culvert Märkä maa$/]);
+    await expectRows(page, 'load-row', [/Yard Driver 1 .* out North Road Culvert ABC-123 Bolt Märkä maa$/]);
+    await expect(text(page, 'Other end: North Road Culvert')).toBeVisible();
     await filterBy(page, 'Other end', 'All');
     await field(page, 'Ticket or note').fill('t1042');
     await expectRows(page, 'load-row', [/T-1042$/]);

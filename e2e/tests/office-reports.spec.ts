@@ -66,6 +66,11 @@ test.describe('with two weeks of work', () => {
     }
     await part(page, 'group-row').filter({ hasText: '23 Mar' }).click();
     await expectRows(page, 'load-row', [/ 20 t .*Driver 2/]);
+    await button(page, 'Back').click();
+    await expect(part(page, 'group-row')).toHaveCount(2);
+    await filterBy(page, 'Group by', 'Person');
+    await part(page, 'group-row').filter({ hasText: 'Driver 1' }).click();
+    await expect(part(page, 'unit-total')).toHaveText(['18.5 t', '12 m³']);
   });
 
   test('archived sites and deactivated people stay in the filters, and no match shows a zero', async ({

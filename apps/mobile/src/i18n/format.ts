@@ -17,6 +17,8 @@ export interface Format {
   clock: (time: string) => string;
   /** From `YYYY-MM-DD`. The year is shown unless it is this one. */
   day: (day: string) => string;
+  /** As `day`, with the year and no weekday. */
+  date: (day: string) => string;
   time: (instant: string, zone: string) => string;
   dayAndTime: (instant: string, zone: string) => string;
 }
@@ -29,6 +31,7 @@ function createFormat(language: Language, locale: string, clockSeparator: string
   const dayParts = { weekday: 'short', day: 'numeric', month, timeZone: 'UTC' } as const;
   const dayThisYear = new Intl.DateTimeFormat(locale, dayParts);
   const dayWithYear = new Intl.DateTimeFormat(locale, { ...dayParts, year: 'numeric' });
+  const dateAlone = new Intl.DateTimeFormat(locale, { ...dayParts, weekday: undefined, year: 'numeric' });
 
   const clock = (time: string): string => time.replace(':', clockSeparator);
   const day = (date: string): string =>
@@ -43,6 +46,7 @@ function createFormat(language: Language, locale: string, clockSeparator: string
     hours: (value) => hours.format(value),
     clock,
     day,
+    date: (date) => dateAlone.format(new Date(date)),
     time: (instant, zone) => clock(wallClock(instant, zone).time),
     dayAndTime: (instant, zone) => {
       const reading = wallClock(instant, zone);

@@ -11,6 +11,6 @@ it('makes the file again when the figures change under it', async () => {
   expect(await exportWhile('43.75', ['43.75', '48.75', '48.75', '48.75'])).toBe('48.75');
 });
 
-it('gives the latest file when the figures never settle', async () => {
-  expect(await exportWhile('0', ['1', '2', '3', '4', '5', '6', '7'])).toBe('5');
+it('gives no file that differs from the screen, when the figures never settle', async () => {
+  expect(await exportWhile('0', ['1', '2', '3', '4', '5', '6', '7', '8'])).toBeNull();
 });

@@ -95,21 +95,25 @@ export function SelectField<T>({
   );
 }
 
-/** Shows its label until something other than null is chosen, and then the choice. */
-export function FilterPill<T>(choice: ChoiceProps<T>): ReactElement {
+/** Shows its label until something other than null is chosen, and then the choice. `keepsLabel` shows both. */
+export function FilterPill<T>({
+  keepsLabel,
+  ...choice
+}: ChoiceProps<T> & { keepsLabel?: boolean }): ReactElement {
   const styles = usePillStyles();
   const [isOpen, setOpen] = useState(false);
   const chosen =
     choice.value === null ? undefined : choice.options.find(({ value }) => value === choice.value);
+  const inFull = chosen && `${choice.label}: ${chosen.label}`;
   return (
     <>
       <Touchable
-        aria-label={chosen && `${choice.label}: ${chosen.label}`}
+        aria-label={inFull}
         onPress={() => setOpen(true)}
         style={[styles.pill, chosen && styles.chosen]}
       >
         <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? 'accent' : 'text'}>
-          {chosen?.label ?? choice.label}
+          {(keepsLabel ? inFull : chosen?.label) ?? choice.label}
         </Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>
@@ -124,7 +128,8 @@ const usePillStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.xs,
     maxWidth: '100%',
-    paddingHorizontal: space.lg,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
     paddingVertical: space.xs,
     borderRadius: radii.xl + space.xs,
     borderWidth: 1,

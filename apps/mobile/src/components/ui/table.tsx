@@ -7,8 +7,8 @@ import { Touchable } from './touchable';
 
 export interface TableColumn<T> {
   heading: string;
-  /** Its share of the table's width. */
-  share: number;
+  /** The least that it needs. Spare room is shared in proportion, and a table that has too little scrolls sideways. */
+  width: number;
   text: (row: T) => string | null | undefined;
   /** Figures line up at the end. */
   isFigure?: boolean;
@@ -24,14 +24,13 @@ interface Props<T> {
   keyOf: (row: T) => string;
   onPress: (row: T) => void;
   onEndReached?: () => void;
+  /** Such a row stands out, above the rows that it adds up. */
+  isTotal?: (row: T) => boolean;
   rowTestID: string;
 }
 
 // A table's filters and headings do not scroll, and would fill a phone that is held sideways.
 const MIN_WINDOW_HEIGHT = 560;
-
-// On average. A table that has less room scrolls sideways.
-const MIN_COLUMN_WIDTH = 80;
 
 export function useHasRoomForTable(): boolean {
   const { height } = useWindowDimensions();
@@ -40,12 +39,12 @@ export function useHasRoomForTable(): boolean {
 
 interface CellProps {
   role: 'cell' | 'columnheader';
-  column: Pick<TableColumn<never>, 'share' | 'isFigure'>;
+  column: Pick<TableColumn<never>, 'width' | 'isFigure'>;
   children: ReactNode;
 }
 
-function Cell({ role, column: { share, isFigure }, children }: CellProps): ReactElement {
-  const style: ViewStyle = { flex: share, minWidth: 0, alignItems: isFigure ? 'flex-end' : 'flex-start' };
+function Cell({ role, column: { width, isFigure }, children }: CellProps): ReactElement {
+  const style: ViewStyle = { flex: width, minWidth: 0, alignItems: isFigure ? 'flex-end' : 'flex-start' };
   return (
     <View role={role} style={style}>
       {children}
@@ -61,16 +60,14 @@ export function Table<T>({
   keyOf,
   onPress,
   onEndReached,
+  isTotal,
   rowTestID,
 }: Props<T>): ReactElement {
   const styles = useStyles();
+  const width = columns.reduce((sum, column) => sum + column.width + space.sm, 2 * space.lg - space.sm);
   return (
     <ScrollView horizontal contentContainerStyle={styles.grown}>
-      <View
-        role="table"
-        aria-label={label}
-        style={[styles.grown, { width: columns.length * MIN_COLUMN_WIDTH }]}
-      >
+      <View role="table" aria-label={label} style={[styles.grown, { width }]}>
         <View role="row" style={styles.row}>
           {columns.map((column) => (
             <Cell key={column.heading} role="columnheader" column={column}>
@@ -89,12 +86,12 @@ export function Table<T>({
               role="row"
               testID={rowTestID}
               onPress={() => onPress(item)}
-              style={[styles.row, styles.ruled]}
+              style={[styles.row, styles.ruled, isTotal?.(item) && styles.total]}
             >
               {columns.map((column) => (
                 <Cell key={column.heading} role="cell" column={column}>
                   <Text
-                    variant={column.isFigure ? 'tag' : 'caption'}
+                    variant={(isTotal?.(item) ?? column.isFigure) ? 'tag' : 'caption'}
                     tone={column.tone}
                     numberOfLines={column.maxLines}
                     style={[styles.text, column.isFigure && styles.figure]}
@@ -122,6 +119,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
   },
   ruled: { borderTopWidth: 1, borderTopColor: palette.divider },
+  total: { paddingVertical: space.xs, backgroundColor: palette.cell },
   text: { fontSize: 13, lineHeight: 15 },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

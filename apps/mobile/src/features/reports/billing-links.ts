@@ -13,6 +13,7 @@ export type BillingFilters = Pick<ShiftFilters, 'siteId' | 'userId' | 'customer'
 export interface BillingLinks {
   shifts: (days: DayRange, narrowed: ShiftFilters) => void;
   loads: (days: DayRange, narrowed: LoadFilters) => void;
+  /** With neither a vehicle nor a material, the site's shifts, or its loads if it has no hours. */
   line: (line: ContractLine) => void;
 }
 
@@ -27,11 +28,19 @@ export function billingLinks(filters: BillingFilters): BillingLinks {
     loads,
     line({ row, worked, hauled }) {
       const { siteId } = row;
-      if (!hauled) return shifts(row, { siteId, vehicleId: worked?.vehicleId ?? NO_VEHICLE });
+      if (worked) return shifts(row, { siteId, vehicleId: worked.vehicleId ?? NO_VEHICLE });
+      if (!hauled) return (row.vehicles.length > 0 ? shifts : loads)(row, { siteId });
       loads(row, { siteId, materialId: hauled.materialId, direction: hauled.direction, unit: hauled.unit });
     },
   };
 }
 
 export const lineKey = ({ row, worked, hauled }: ContractLine): string =>
-  [row.period, row.siteId, worked?.vehicleId, hauled?.materialId, hauled?.direction, hauled?.unit].join();
+  [
+    row.period,
+    row.siteId,
+    worked && (worked.vehicleId ?? NO_VEHICLE),
+    hauled?.materialId,
+    hauled?.direction,
+    hauled?.unit,
+  ].join();

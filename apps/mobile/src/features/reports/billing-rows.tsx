@@ -78,7 +78,7 @@ export function SiteRow({ row, links }: { row: ContractRow; links: BillingLinks 
         title={row.siteName}
         detail={dotted(row.customerName, duration(row.minutes))}
         value={wording.hours(row.hours)}
-        onPress={() => links.shifts(row, { siteId })}
+        onPress={() => links.line({ row })}
       />
       {contractLines(row).map((line) => (
         <Line key={lineKey(line)} {...textOf(line)} onPress={() => links.line(line)} />

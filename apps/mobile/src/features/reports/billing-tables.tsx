@@ -1,9 +1,16 @@
-import { contractLines, type ContractLine, type ContractRow, type HoursRow } from '@earthworks/shared';
+import {
+  contractLines,
+  type ContractLine,
+  type ContractRow,
+  type HoursRow,
+  type Total,
+} from '@earthworks/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Table, type TableColumn } from '@/components/ui';
-import { useFormat } from '@/i18n/format';
+import { dotted, useFormat } from '@/i18n/format';
 import { lineKey, type BillingLinks } from './billing-links';
+import { countOf, stacked } from './figures';
 import { useWorkedColumns } from './shift-columns';
 
 interface Props<Row> {
@@ -16,8 +23,8 @@ interface Props<Row> {
 export function HoursTable({ rows, periodText, links }: Props<HoursRow>): ReactElement {
   const { t } = useTranslation();
   const columns: TableColumn<HoursRow>[] = [
-    ...(periodText ? [{ heading: t('billing.period'), share: 16, text: periodText }] : []),
-    { heading: t('reports.person'), share: 24, text: ({ label }) => label },
+    ...(periodText ? [{ heading: t('billing.period'), width: 150, text: periodText }] : []),
+    { heading: t('reports.person'), width: 240, text: ({ label }) => label },
     ...useWorkedColumns((row: HoursRow) => row),
   ];
   return (
@@ -32,46 +39,56 @@ export function HoursTable({ rows, periodText, links }: Props<HoursRow>): ReactE
   );
 }
 
+/** A line with neither a vehicle nor a material is its site's total. */
+const isTotal = ({ worked, hauled }: ContractLine): boolean => !worked && !hauled;
+
+const totalsOf = ({ row, worked, hauled }: ContractLine): Total[] =>
+  hauled ? [hauled] : worked ? [] : row.totals;
+
+/** Each site's total, and under it what to invoice there. */
 export function ContractTable({ rows, periodText, links }: Props<ContractRow>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+
+  function nameOf({ row, worked, hauled }: ContractLine): string {
+    if (hauled) return dotted(hauled.materialName, t(`directions.${hauled.direction}`));
+    if (worked) return worked.registration ?? t('reports.noVehicle');
+    // A namesake's label has its customer already.
+    return dotted(row.label, row.label === row.siteName && row.customerName);
+  }
+
   const columns: TableColumn<ContractLine>[] = [
     ...(periodText
-      ? [{ heading: t('billing.period'), share: 16, text: ({ row }: ContractLine) => periodText(row) }]
+      ? [
+          {
+            heading: t('billing.period'),
+            width: 104,
+            text: (line: ContractLine) => (isTotal(line) ? periodText(line.row) : null),
+          },
+        ]
       : []),
-    { heading: t('entities.site'), share: 14, text: ({ row }) => row.siteName },
-    { heading: t('reports.customer'), share: 12, text: ({ row }) => row.customerName },
-    { heading: t('entities.material'), share: 13, text: ({ hauled }) => hauled?.materialName },
-    {
-      heading: t('columns.direction'),
-      share: 6.5,
-      text: ({ hauled }) => hauled && t(`directions.${hauled.direction}`),
-    },
-    {
-      heading: t('entities.vehicle'),
-      share: 8,
-      text: ({ worked }) => worked && (worked.registration ?? t('reports.noVehicle')),
-    },
+    { heading: t('billing.item'), width: 160, text: nameOf },
     {
       heading: t('columns.loads'),
-      share: 6,
+      width: 56,
       isFigure: true,
-      text: ({ hauled }) => hauled && format.number(hauled.count),
+      text: (line) => (totalsOf(line).length > 0 ? format.number(countOf(totalsOf(line))) : null),
     },
     {
       heading: t('columns.quantity'),
-      share: 9,
+      width: 84,
       isFigure: true,
-      text: ({ hauled }) => hauled && format.quantity(hauled.quantity, hauled.unit),
+      text: (line) => stacked(totalsOf(line), format),
     },
-    ...useWorkedColumns(({ worked }: ContractLine) => worked),
+    ...useWorkedColumns((line: ContractLine) => (isTotal(line) ? line.row : line.worked)),
   ];
   return (
     <Table
       label={t('billing.modes.contract')}
       columns={columns}
-      rows={rows.flatMap(contractLines)}
+      rows={rows.flatMap((row): ContractLine[] => [{ row }, ...contractLines(row)])}
       keyOf={lineKey}
+      isTotal={isTotal}
       onPress={links.line}
       rowTestID="billing-row"
     />

@@ -1,4 +1,4 @@
-import { nameOrder, NO_VEHICLE, TEXT_LIMITS, type RegisterEntity } from '@earthworks/shared';
+import { nameKey, nameOrder, NO_VEHICLE, TEXT_LIMITS, type RegisterEntity } from '@earthworks/shared';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterPill, Input, type Option } from '@/components/ui';
@@ -30,15 +30,22 @@ interface PillProps<T> extends Choice<T> {
   options: Option<T>[];
   /** What choosing nothing is called, if not "All". */
   noneLabel?: string;
+  keepsLabel?: boolean;
 }
 
 /** A choice that can be cleared. One from a link shows even if it is not among the options, since it still filters. */
-export function ClearablePill<T>({ label, options, noneLabel, value, onChange }: PillProps<T>): ReactElement {
+export function ClearablePill<T>({
+  options,
+  noneLabel,
+  value,
+  onChange,
+  ...pill
+}: PillProps<T>): ReactElement {
   const { t } = useTranslation();
   const isListed = value === undefined || options.some((option) => option.value === value);
   return (
     <FilterPill<T | null>
-      label={label}
+      {...pill}
       options={[
         { value: null, label: noneLabel ?? t('reports.all') },
         ...options,
@@ -63,6 +70,7 @@ function NamePill({
 
 interface RegisterPillProps extends Choice<string> {
   entity: RegisterEntity;
+  /** For a second filter on one register. It stays in view, to tell the two apart. */
   label?: string;
   offersNoVehicle?: boolean;
 }
@@ -80,7 +88,15 @@ export function RegisterPill({ entity, label, offersNoVehicle, ...choice }: Regi
     };
   });
   const last = offersNoVehicle ? [{ value: NO_VEHICLE, label: t('reports.noVehicle') }] : [];
-  return <NamePill {...choice} label={label ?? t(`entities.${entity}`)} options={options} last={last} />;
+  return (
+    <NamePill
+      {...choice}
+      label={label ?? t(`entities.${entity}`)}
+      keepsLabel={label !== undefined}
+      options={options}
+      last={last}
+    />
+  );
 }
 
 /** The filters that every report has. */
@@ -92,21 +108,28 @@ export function CommonPills({
   const { t } = useTranslation();
   const labels = useLabels();
   const sites = useRecords((state) => state.sites);
-  const customers = new Set([...sites.values()].flatMap(({ customerName }) => customerName ?? []));
-  const people = (useTeam().data ?? []).map((user) => ({
-    value: user.id,
-    label: labels.person(user.id),
-    detail: dotted(
-      !user.active && t(`team.standings.${standingOf(user) === 'left' ? 'left' : 'deactivated'}`),
-      user.email,
-    ),
-  }));
+  // The server takes all spellings of a name for one customer. The chosen spelling stands for them.
+  const spellings = [...sites.values()]
+    .flatMap(({ customerName }) => customerName ?? [])
+    .sort()
+    .reverse();
+  const customers = new Map(
+    [...spellings, address.values.customer ?? []].flat().map((name) => [nameKey(name), name]),
+  );
+  const people = (useTeam().data ?? []).map((user) => {
+    const standing = standingOf(user);
+    return {
+      value: user.id,
+      label: labels.person(user.id),
+      detail: dotted(standing !== 'working' && t(`team.standings.${standing}`), user.email),
+    };
+  });
   return (
     <>
       <NamePill
         {...choiceOf(address, 'customer')}
         label={t('reports.customer')}
-        options={[...customers].map((name) => ({ value: name, label: name }))}
+        options={[...customers.values()].map((name) => ({ value: name, label: name }))}
       />
       <RegisterPill {...choiceOf(address, 'siteId')} entity="site" />
       <NamePill {...choiceOf(address, 'userId')} label={t('reports.person')} options={people} />
@@ -114,14 +137,19 @@ export function CommonPills({
   );
 }
 
+interface TextFilterProps extends Choice<string> {
+  label: string;
+  /** Whether the field holds text that has not been searched for yet. */
+  onTyping: (isTyping: boolean) => void;
+}
+
 /** Searches once the typing pauses. */
-export function TextFilter({
-  label,
-  value = '',
-  onChange,
-}: Choice<string> & { label: string }): ReactElement {
+export function TextFilter({ label, value = '', onChange, onTyping }: TextFilterProps): ReactElement {
   const [typed, setTyped] = useState(value);
-  const search = useEffectEvent(() => typed.trim() !== value && onChange(typed.trim() || undefined));
+  const search = useEffectEvent(() => {
+    if (typed.trim() !== value) onChange(typed.trim() || undefined);
+    onTyping(false);
+  });
   useEffect(() => {
     const timer = setTimeout(() => search(), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
@@ -135,7 +163,10 @@ export function TextFilter({
       autoCapitalize="none"
       maxLength={TEXT_LIMITS.note}
       value={typed}
-      onChangeText={setTyped}
+      onChangeText={(text) => {
+        if (text !== typed) onTyping(true);
+        setTyped(text);
+      }}
     />
   );
 }

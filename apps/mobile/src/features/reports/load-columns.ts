@@ -12,27 +12,28 @@ export function useLoadColumns(): TableColumn<Load>[] {
   const { name } = useWording();
   const labels = useLabels();
   const { timeZone } = useMember().company;
+  // Those up to the direction fit the narrowest table.
   return [
-    { heading: t('columns.date'), share: 7.5, text: ({ at }) => format.day(dayOf(at, timeZone)) },
-    { heading: t('columns.time'), share: 4, text: ({ at }) => format.time(at, timeZone) },
-    { heading: t('entities.site'), share: 11, text: ({ siteId }) => name('site', siteId) },
-    { heading: t('reports.customer'), share: 9, text: ({ siteId }) => labels.customer(siteId) },
-    { heading: t('reports.person'), share: 9, text: ({ userId }) => labels.person(userId) },
-    { heading: t('entities.vehicle'), share: 6.5, text: ({ vehicleId }) => name('vehicle', vehicleId) },
-    { heading: t('entities.material'), share: 10, text: ({ materialId }) => name('material', materialId) },
+    { heading: t('columns.date'), width: 82, text: ({ at }) => format.date(dayOf(at, timeZone)) },
+    { heading: t('columns.time'), width: 38, text: ({ at }) => format.time(at, timeZone) },
+    { heading: t('entities.site'), width: 116, text: ({ siteId }) => name('site', siteId) },
+    { heading: t('reports.person'), width: 92, text: ({ userId }) => labels.person(userId) },
+    { heading: t('entities.material'), width: 90, text: ({ materialId }) => name('material', materialId) },
     {
       heading: t('columns.quantity'),
-      share: 6.5,
+      width: 62,
       isFigure: true,
       text: ({ quantity, unit }) => format.quantity(quantity, unit),
     },
-    { heading: t('columns.direction'), share: 6.5, text: ({ direction }) => t(`directions.${direction}`) },
+    { heading: t('columns.direction'), width: 60, text: ({ direction }) => t(`directions.${direction}`) },
     {
       heading: t('reports.otherEnd'),
-      share: 9,
+      width: 92,
       text: ({ otherSiteId }) => otherSiteId && labels.site(otherSiteId),
     },
-    { heading: t('columns.ticket'), share: 6.5, text: ({ ticket }) => ticket },
-    { heading: t('columns.note'), share: 8, maxLines: 2, text: ({ note }) => note },
+    { heading: t('entities.vehicle'), width: 66, text: ({ vehicleId }) => name('vehicle', vehicleId) },
+    { heading: t('reports.customer'), width: 86, text: ({ siteId }) => labels.customer(siteId) },
+    { heading: t('columns.ticket'), width: 60, text: ({ ticket }) => ticket },
+    { heading: t('columns.note'), width: 76, maxLines: 2, text: ({ note }) => note },
   ];
 }

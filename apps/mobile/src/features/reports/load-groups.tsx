@@ -31,16 +31,16 @@ export function GroupTable({ grouping, groups, onOpen }: Props): ReactElement {
     groups.some(({ totals }) => totals.some((total) => total.unit === unit)),
   );
   const columns: TableColumn<LoadGroup>[] = [
-    { heading: t(HEADINGS[grouping]), share: 3, text: useTitle(grouping) },
+    { heading: t(HEADINGS[grouping]), width: 200, text: useTitle(grouping) },
     {
       heading: t('columns.loads'),
-      share: 1,
+      width: 60,
       isFigure: true,
       text: ({ totals }) => format.number(countOf(totals)),
     },
     ...units.map((unit) => ({
       heading: `${t('columns.quantity')}, ${t(`units.${unit}`)}`,
-      share: 1,
+      width: 90,
       isFigure: true,
       text: ({ totals }: LoadGroup) =>
         stacked(

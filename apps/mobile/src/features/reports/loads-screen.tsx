@@ -8,7 +8,7 @@ import {
   type LoadGroup,
 } from '@earthworks/shared';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { EmptyState, Table } from '@/components/ui';
@@ -77,7 +77,8 @@ export function LoadsScreen(): ReactElement {
   const { timeZone } = useMember().company;
   const dates = useReportDates('thisWeek', { offersAll: true });
   const address = useAddress(PARAMS);
-  const { groupBy } = address.values;
+  const { groupBy, ...filters } = address.values;
+  const [isTyping, setTyping] = useState(false);
 
   const query = { ...dates.bounds, ...address.values, lang: format.language };
   const { first, entries, loadMore, refresh, status } = useSearch({
@@ -90,8 +91,9 @@ export function LoadsScreen(): ReactElement {
   const groups = first?.groups ?? [];
 
   function showLoadsOf({ key }: LoadGroup): void {
-    if (groupBy === 'day') dates.choose({ from: key, to: key });
-    address.set({ groupBy: undefined, ...(groupBy && groupBy !== 'day' && { [FILTER_OF[groupBy]]: key }) });
+    const days = dates.choice === 'custom' ? dates.range : { dates: dates.choice };
+    const group = groupBy === 'day' ? { from: key, to: key } : groupBy && { [FILTER_OF[groupBy]]: key };
+    router.push({ pathname: '/office/loads', params: { ...days, ...filters, ...group } });
   }
 
   const loadRow = (load: Load): ReactElement => (
@@ -110,12 +112,14 @@ export function LoadsScreen(): ReactElement {
       title={t('office.loads')}
       dates={dates}
       pills={<LoadPills />}
-      tool={<TextFilter label={t('reports.ticketOrNote')} {...choiceOf(address, 'text')} />}
+      tool={
+        <TextFilter label={t('reports.ticketOrNote')} {...choiceOf(address, 'text')} onTyping={setTyping} />
+      }
       figures={first && <UnitTotals totals={first.totals} />}
       file={{
         name: [t('office.loads'), groupBy && t(`reports.groupings.${groupBy}`)].join(' ').trim(),
         query,
-        shown: hasLoads && first,
+        shown: hasLoads && !isTyping && first,
         refresh,
         fetchCsv: () => backend().loadsCsv({ ...query, totals: groupBy && '1' }),
       }}

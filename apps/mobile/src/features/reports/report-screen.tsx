@@ -23,7 +23,7 @@ import { saveCsv } from './save-csv';
 import type { ReportDates } from './use-report-dates';
 
 const FIELDS_WIDTH = 330;
-const FIGURES_WIDTH = 250;
+const FIGURES_WIDTH = 340;
 
 interface Props {
   title: string;
@@ -36,7 +36,7 @@ interface Props {
   figures: ReactNode;
   warnings?: ReactNode;
   /** `name` starts the file's name, and `query` is what the report was asked. */
-  file: Exportable & { name: string; query: object };
+  file: Exportable & { name: string; query: { customer?: string } };
   /** Under the rows: why there are none, or no more. */
   status: ReactNode;
   /** The rows for a wide screen, when there are any, and for a narrow one. */
@@ -62,19 +62,32 @@ export function ReportScreen({
   const isTable = useHasRoomForTable();
   const unsent = useRecords((state) => state.pending.size);
   const { run, isRunning, error } = useAction();
-  const [exported, setExported] = useState<string>();
+  const [exported, setExported] = useState<{ query: string; keptChanging?: boolean }>();
   const query = JSON.stringify(file.query);
 
   // The pills list this device's registers, which another foreman may have added to.
   useEffect(() => void syncNow(), []);
 
   function exportFile(): void {
-    const name = [file.name.toLowerCase().replaceAll(' ', '-'), dates.bounds.from, dates.bounds.to];
-    setExported(query);
-    run(async () => saveCsv(`${name.filter(Boolean).join('_')}.csv`, await fetchMatchingFile(file)));
+    const name = [file.name, file.query.customer, dates.bounds.from, dates.bounds.to]
+      .flatMap(
+        (part) =>
+          part
+            ?.toLowerCase()
+            .match(/[\p{L}\p{N}]+/gu)
+            ?.join('-') ?? [],
+      )
+      .join('_');
+    setExported({ query });
+    run(async () => {
+      const content = await fetchMatchingFile(file);
+      if (content === null) setExported({ query, keptChanging: true });
+      else await saveCsv(`${name}.csv`, content);
+    });
   }
 
-  const exportError = <ErrorBanner error={exported === query ? error : null} />;
+  const failure = exported?.keptChanging ? t('reports.keptChanging') : error;
+  const exportError = <ErrorBanner error={exported?.query === query ? failure : null} />;
   const exportButton = (
     <Button
       icon="share-outline"

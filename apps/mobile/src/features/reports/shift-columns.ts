@@ -10,9 +10,9 @@ import { useLabels } from './use-labels';
 export function useWorkedColumns<T>(workedOf: (row: T) => Worked | null | undefined): TableColumn<T>[] {
   const { t } = useTranslation();
   const wording = useWording();
-  const column = (heading: string, text: (worked: Worked) => string): TableColumn<T> => ({
+  const column = (heading: string, width: number, text: (worked: Worked) => string): TableColumn<T> => ({
     heading,
-    share: 7,
+    width,
     isFigure: true,
     text(row) {
       const worked = workedOf(row);
@@ -20,8 +20,8 @@ export function useWorkedColumns<T>(workedOf: (row: T) => Worked | null | undefi
     },
   });
   return [
-    column(t('columns.hours'), ({ hours }) => wording.hours(hours)),
-    column(t('billing.exactTime'), ({ minutes }) => duration(minutes)),
+    column(t('columns.hours'), 68, ({ hours }) => wording.hours(hours)),
+    column(t('billing.exactTime'), 76, ({ minutes }) => duration(minutes)),
   ];
 }
 
@@ -34,27 +34,28 @@ export function useShiftColumns(): TableColumn<ShiftRow>[] {
   const worked = useWorkedColumns(({ hours, minutes }: ShiftRow) =>
     hours === null || minutes === null ? null : { hours, minutes },
   );
+  // Those up to the hours fit the narrowest table.
   return [
-    { heading: t('columns.date'), share: 8, text: ({ startAt }) => format.day(dayOf(startAt, timeZone)) },
-    { heading: t('reports.person'), share: 13, text: ({ userId }) => labels.person(userId) },
-    { heading: t('entities.site'), share: 13, text: ({ siteId }) => name('site', siteId) },
-    { heading: t('reports.customer'), share: 11, text: ({ siteId }) => labels.customer(siteId) },
-    {
-      heading: t('entities.vehicle'),
-      share: 7,
-      text: ({ vehicleId }) => vehicleId && name('vehicle', vehicleId),
-    },
-    { heading: t('columns.start'), share: 4.5, text: ({ startAt }) => format.time(startAt, timeZone) },
-    { heading: t('columns.end'), share: 4.5, text: ({ endAt }) => endAt && format.time(endAt, timeZone) },
+    { heading: t('columns.date'), width: 116, text: ({ startAt }) => format.day(dayOf(startAt, timeZone)) },
+    { heading: t('reports.person'), width: 116, text: ({ userId }) => labels.person(userId) },
+    { heading: t('entities.site'), width: 116, text: ({ siteId }) => name('site', siteId) },
+    { heading: t('columns.start'), width: 40, text: ({ startAt }) => format.time(startAt, timeZone) },
+    { heading: t('columns.end'), width: 44, text: ({ endAt }) => endAt && format.time(endAt, timeZone) },
     {
       heading: t('columns.break'),
-      share: 5.5,
+      width: 50,
       text: ({ breakMinutes }) => (breakMinutes > 0 ? t('common.minutes', { minutes: breakMinutes }) : null),
     },
     ...worked,
     {
+      heading: t('entities.vehicle'),
+      width: 66,
+      text: ({ vehicleId }) => vehicleId && name('vehicle', vehicleId),
+    },
+    { heading: t('reports.customer'), width: 120, text: ({ siteId }) => labels.customer(siteId) },
+    {
       heading: t('reports.mark'),
-      share: 10,
+      width: 100,
       tone: 'warning',
       text: ({ state, overlapping, noTracking }) =>
         dotted(
