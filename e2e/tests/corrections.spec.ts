@@ -1,6 +1,6 @@
 import type { ServerProcess } from '@earthworks/api/testing';
 import type { Load } from '@earthworks/shared';
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, Page, Route } from '@playwright/test';
 import { button, field, part, signIn, tab, text } from '../support/app';
 import { PHONE } from '../support/browser';
 import type { SeededCompany } from '../support/company';
@@ -79,6 +79,30 @@ test('a correction that arrives behind the driver’s typing is not undone witho
   await button(foreman, '1 of your entries was changed').click();
   await expect(foreman.getByRole('main')).toContainText(/Driver 1 replaced yours.*16.4\st.*12.5\st/);
   await foreman.close();
+});
+
+test('a load that is reopened while its answer is on the way keeps the typing', async ({
+  page,
+  server,
+  company,
+}) => {
+  const worker = await company.addMember('worker');
+  await company.addLoads(worker, await company.addShift(worker), [{ quantity: 12 }]);
+  await signIn(page, server, worker.email);
+  const held = new Promise<Route>(
+    (resolve) => void page.context().route('**/api/sync', resolve, { times: 1 }),
+  );
+  await part(page, 'load-row').click();
+  await correct(page, { Quantity: '13' });
+  await part(page, 'load-row').click();
+  await field(page, 'Note').fill('Wet');
+  await (await held).continue();
+  await expect(part(page, 'version-row')).toHaveCount(2);
+  await expect(field(page, 'Note')).toHaveValue('Wet');
+  await correct(page, {});
+  await expect
+    .poll(async () => (await worker.api.loads()).loads)
+    .toMatchObject([{ quantity: 13, note: 'Wet' }]);
 });
 
 test('a deletion is called a deletion, and the driver adds the load again', async ({

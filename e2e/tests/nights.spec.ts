@@ -152,3 +152,21 @@ test('the question waits until an open form is finished', async ({ page, server,
   await expect(heading(page, QUESTION)).toBeVisible();
   await expect.poll(async () => (await worker.api.loads()).loads).toMatchObject([{ quantity: 12 }]);
 });
+
+test('the suggested end does not cut short a check-out from another device', async ({
+  page,
+  server,
+  company,
+}) => {
+  const worker = await company.addMember('worker');
+  await company.addShift(worker, { startAt: at('07:00'), endAt: at('15:30'), breakMinutes: 30 });
+  await company.addLoads(worker, await company.addShift(worker, { startAt: at('12:00') }), [
+    { at: at('13:00') },
+  ]);
+  await page.clock.setFixedTime(at('06:45', 1));
+  await page.goto('/');
+  await enterCode(page, server, worker.email);
+  await button(page, /^Finished at 15:30 · 8.00/).click();
+  await button(page, 'Shorten and save').click();
+  await expect.poll(() => storedHours(worker)).toBe(8);
+});

@@ -90,7 +90,7 @@ export function ForgotCheckOutScreen({ shift, action }: OpenShiftProps): ReactEl
     >
       <Banner
         tone="warning"
-        text={t(draft.endAt && !typedEnd ? 'shift.forgotWithLoad' : 'shift.forgot', {
+        text={t(form.endsAtLastLoad ? 'shift.forgotWithLoad' : 'shift.forgot', {
           when: format.dayAndTime(startAt, sheet.zone),
         })}
       />

@@ -3,6 +3,7 @@ import {
   endOffered,
   endSuggested,
   mayBeMistake,
+  spanOf,
   stretchOf,
   type DayChange,
   type Load,
@@ -27,6 +28,8 @@ export interface CheckOut {
   draft: TimesDraft;
   /** Null while the end is missing or the break cannot be read. */
   plan: ShownPlan | null;
+  /** The end is a suggestion taken from the last load. */
+  endsAtLastLoad: boolean;
   isMistakeOffered: boolean;
   /** Resolves to whether the shift was closed. */
   save: () => Promise<boolean>;
@@ -43,7 +46,11 @@ export function useCheckOut(shift: Shift, { isForgotten }: { isForgotten: boolea
   const loads = allLoads.filter(({ shiftId }) => stretch.some(({ id }) => id === shiftId));
   const { startAt } = stretch[0] ?? shift;
   const untilNow = endOffered(shift.startAt, now);
-  const offered = isForgotten ? endSuggested(shift, startAt, loads) : untilNow;
+  const lastLoadEnd = isForgotten ? endSuggested(shift, startAt, loads) : null;
+  // Another device may have checked out of this work, and a guess must not cut that short.
+  const storedEnd = spanOf(stretch.filter(({ endAt }) => endAt !== null))?.endAt;
+  const suggested = storedEnd && storedEnd > (lastLoadEnd ?? shift.startAt) ? storedEnd : lastLoadEnd;
+  const offered = isForgotten ? suggested : untilNow;
   const draft = useTimesDraft({ startAt, endAt: offered, breakMinutes: breakOf(stretch) });
 
   const { endAt, edits } = draft;
@@ -69,6 +76,7 @@ export function useCheckOut(shift: Shift, { isForgotten }: { isForgotten: boolea
     draft,
     // The form stays on the screen for a moment after it has closed the shift.
     plan: plan?.problem?.code === 'shift_gone' ? null : plan,
+    endsAtLastLoad: endAt !== null && endAt === lastLoadEnd && !edits.endAt,
     isMistakeOffered: mayBeMistake(
       shift,
       endAt && (isForgotten || endAt > untilNow) ? endAt : untilNow,

@@ -61,7 +61,7 @@ export const sync = {
       changed: '{{name}} changed this',
       added: '{{name}} added this for you',
       deleted: '{{name}} deleted this',
-      byYou: 'A change on another of your devices replaced this one',
+      byYou: 'Two of your devices changed this differently',
       deletedByYou: 'You deleted this on another device',
       restored: 'The server went back to a backup, and a change to this was undone',
     },

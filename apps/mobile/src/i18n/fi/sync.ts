@@ -62,7 +62,7 @@ export const sync = {
       changed: '{{name}} muutti tätä',
       added: '{{name}} lisäsi tämän puolestasi',
       deleted: '{{name}} poisti tämän',
-      byYou: 'Toisella laitteellasi tehty muutos korvasi tämän',
+      byYou: 'Kaksi laitettasi muutti tätä eri tavoin',
       deletedByYou: 'Poistit tämän toisella laitteella',
       restored: 'Palvelin palautettiin varmuuskopiosta, ja tähän tehty muutos kumoutui',
     },
