@@ -2,8 +2,6 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 // Listens for the browser's Back button before the router does.
 import '@/components/ui/use-browser-exits';
-// Starts reading the device's storage now, and not at the first render.
-import '@/features/shell/use-start-up';
 import { AppFrame } from '@/features/shell/app-frame';
 import { useStartUp } from '@/features/shell/use-start-up';
 import { useSession } from '@/store/session';
