@@ -73,6 +73,8 @@ export function openIndexedDb(): IndexedDb {
       transaction.abort();
       throw error;
     }
+    // Otherwise the browser first reports each write to the page, and waits for its next request.
+    if (writes.length > 0) transaction.commit();
     await transaction.done;
   }
 
