@@ -1,6 +1,7 @@
 import {
   dayOf,
   isoWeekOf,
+  rangeBounds,
   stretchOf,
   totalsByUnit,
   weekRangeOf,
@@ -56,6 +57,17 @@ function groupBy<T>(items: readonly T[], keyOf: (item: T) => string): Map<string
   return groups;
 }
 
+/** Gives a load's day. Loads come in order, so most fall on the last day found and need no zone look-up. */
+function dayFinder(zone: string): (load: Load) => string {
+  let found = { day: '', start: '', end: '' };
+  return ({ at }) => {
+    if (at >= found.start && at < found.end) return found.day;
+    const day = dayOf(at, zone);
+    found = { day, ...rangeBounds({ from: day, to: day }, zone) };
+    return day;
+  };
+}
+
 /** Weeks and their days, newest first, with the shifts and loads of the days that are expanded. */
 export function historyItems(
   { shifts, loads }: Entries,
@@ -64,7 +76,7 @@ export function historyItems(
   const shiftsByDay = groupBy(countedShifts(shifts, now).sort(newestFirst('shift')), ({ startAt }) =>
     dayOf(startAt, zone),
   );
-  const loadsByDay = groupBy([...loads].sort(newestFirst('load')), ({ at }) => dayOf(at, zone));
+  const loadsByDay = groupBy([...loads].sort(newestFirst('load')), dayFinder(zone));
   const days = [...new Set([...shiftsByDay.keys(), ...loadsByDay.keys()])]
     .filter((day) => day >= firstDay)
     .sort()

@@ -1,6 +1,6 @@
 import type { Shift } from '@earthworks/shared';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Section, SectionLabel } from '@/components/ui';
 import { useEditRights } from '@/features/entries/use-edit-rights';
@@ -13,6 +13,8 @@ export function ShiftLoads({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const { isLocked } = useEditRights('shift', shift);
   const { loads, query } = useShiftLoads(shift);
+  // The rows lie below the form, and a day's worth would hold up the page.
+  const isOpening = useDeferredValue(false, true);
   return (
     <Column gap="sm" testID="shift-loads">
       <SectionLabel>{t('load.ofShift')}</SectionLabel>
@@ -24,7 +26,7 @@ export function ShiftLoads({ shift }: { shift: Shift }): ReactElement {
           onPress={() => router.push({ pathname: '/load/new', params: { shiftId: shift.id } })}
         />
       )}
-      {loads.length > 0 && (
+      {!isOpening && loads.length > 0 && (
         <Section>
           {loads.map((load) => (
             <LoadRow key={load.id} load={load} />
