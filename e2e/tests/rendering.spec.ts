@@ -36,7 +36,7 @@ async function watchRenders(page: Page): Promise<() => Promise<string[]>> {
     page.evaluate(() => [...new Set((window as unknown as { rendered: string[] }).rendered.splice(0))]);
 }
 
-test('the clock redraws only itself, and a saved load redraws no earlier row', async ({
+test('the clock redraws only itself, and a saved load redraws no earlier row, header or control', async ({
   page,
   server,
   company,
@@ -51,7 +51,7 @@ test('the clock redraws only itself, and a saved load redraws no earlier row', a
   await signIn(page, server, worker.email);
   await expect(part(page, 'running-time')).toHaveText('1:00');
   await expect(part(page, 'load-row')).toHaveCount(1);
-  expect(await takeRendered()).toContain('07:05');
+  const atStart = await takeRendered();
 
   await page.clock.fastForward('01:00');
   await expect(part(page, 'running-time')).toHaveText('1:01');
@@ -61,8 +61,9 @@ test('the clock redraws only itself, and a saved load redraws no earlier row', a
   await expect(part(page, 'load-row')).toHaveCount(2);
   const afterSave = await takeRendered();
   expect(afterSave).toContain('08:01');
-  expect(afterSave).not.toContain('07:05');
-  expect(afterSave).not.toContain('New load');
+  const unchanged = ['Today', 'Check out', 'North Road Culvert', '07:00', '07:05', 'New load', 'History'];
+  expect(atStart).toEqual(expect.arrayContaining(unchanged));
+  expect(afterSave.filter((text) => unchanged.includes(text))).toEqual([]);
 });
 
 test('a key redraws no other key, and nothing behind the keypad', async ({ page, server, company }) => {
