@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { isEmbedded, queryRow, queryRows, type Database } from './database';
-import { companies, loads, shifts } from './schema';
+import { companies, loads, shifts, writeLog } from './schema';
 import { letRequestsIn } from './take-turns';
 
 // The embedded database runs one statement at a time, in the server's own thread, so a report over
@@ -16,16 +16,17 @@ export interface EntryRange {
 
 type ReadSlice<Part> = (db: Database, within: SQL) => Promise<Part>;
 
-interface Slice<Part> {
+interface TimeSlice {
+  from: string;
+  /** A condition on the entry's time. */
   within: SQL;
-  part: Part;
-  /** Hashes of the ids that it held when it was read. A chance match only costs another reading. */
-  held: string;
 }
 
+type Slice<Part> = TimeSlice & { part: Part };
+
 const SOURCES = {
-  load: { table: loads, time: loads.at, rowsPerSlice: 10_000 },
-  shift: { table: shifts, time: shifts.startAt, rowsPerSlice: 2_000 },
+  load: { table: loads, time: loads.at, field: 'at', rowsPerSlice: 20_000 },
+  shift: { table: shifts, time: shifts.startAt, field: 'startAt', rowsPerSlice: 2_000 },
 } as const;
 
 /** As many slices as may be read again without a pause. */
@@ -35,9 +36,9 @@ const MAX_ROUNDS = 10;
 const entriesOf = ({ entity, companyId }: EntryRange): SQL =>
   sql`${SOURCES[entity].table} where company_id = ${companyId}`;
 
-function between({ entity }: EntryRange, from: string | undefined, until: string | undefined): SQL {
+function between({ entity }: EntryRange, from = '-infinity', until = 'infinity'): TimeSlice {
   const { time } = SOURCES[entity];
-  return sql`(${time} >= ${from ?? '-infinity'} and ${time} < ${until ?? 'infinity'})`;
+  return { from, within: sql`(${time} >= ${from} and ${time} < ${until})` };
 }
 
 /** Where the slice that starts at `from` ends, unless it is the last. Entries of one instant stay together. */
@@ -52,10 +53,10 @@ async function endOfSlice(db: Database, range: EntryRange, from?: string): Promi
   return next?.end;
 }
 
-/** Conditions on the entry's time that together cover the range, oldest first, with a pause after each. */
-export async function* timeSlices(db: Database, range: EntryRange): AsyncGenerator<SQL> {
+/** Slices that together cover the range, oldest first, with a pause after each. */
+export async function* timeSlices(db: Database, range: EntryRange): AsyncGenerator<TimeSlice> {
   if (!isEmbedded(db)) {
-    yield sql`true`;
+    yield between(range, range.from, range.until);
     return;
   }
   for (let { from } = range; ;) {
@@ -67,41 +68,31 @@ export async function* timeSlices(db: Database, range: EntryRange): AsyncGenerat
   }
 }
 
-async function readSlice<Part>(
-  tx: Database,
-  range: EntryRange,
-  within: SQL,
-  read: ReadSlice<Part>,
-): Promise<Slice<Part>> {
-  const { held } = await queryRow<{ held: string }>(
-    tx,
-    sql`select coalesce(string_agg(uuid_hash(id)::text, ' '), '') as held from ${entriesOf(range)} and ${within}`,
-  );
-  return { within, held, part: await read(tx, within) };
-}
-
 async function lastChange(db: Database, { companyId }: EntryRange): Promise<number> {
   const query = sql`select last_change::float8 as change from ${companies} where id = ${companyId}`;
   return (await queryRow<{ change: number }>(db, query)).change;
 }
 
-/** The slices that an entry has entered, left or been edited in since that change. */
+/** The slices that an entry has entered, left or been edited in since that change. The log knows where it has been. */
 async function staleSlices<Part>(
   tx: Database,
   range: EntryRange,
   slices: Slice<Part>[],
   since: number,
 ): Promise<Slice<Part>[]> {
-  const places = slices.map(({ within }, index) => sql`when ${within} then ${index}::int`);
-  const changed = await queryRows<{ hash: string | null; place: number | null }>(
+  const { time, field } = SOURCES[range.entity];
+  const starts = slices.map(({ from }) => from);
+  const touched = await queryRows<{ place: number }>(
     tx,
-    sql`select distinct case when edited_by is not null then uuid_hash(id)::text end as hash,
-        case ${sql.join(places, sql` `)} end as place
-      from ${entriesOf(range)} and change > ${since}`,
+    sql`select distinct width_bucket(moment, ${sql.param(starts)}::timestamptz[]) as place
+      from (select id, ${time} as at from ${entriesOf(range)} and change > ${since}) changed,
+        unnest(changed.at || array(
+          select (earlier -> 'record' ->> ${field}::text)::timestamptz from ${writeLog}
+          where record_id = changed.id and earlier is not null
+            and company_id = ${range.companyId} and entity = ${range.entity})) moment
+      where moment < ${range.until ?? 'infinity'}`,
   );
-  return slices.filter(({ held }, index) =>
-    changed.some(({ hash, place }) => place === index || (hash !== null && held.includes(hash))),
-  );
+  return slices.filter((_, index) => touched.some(({ place }) => place === index + 1));
 }
 
 /**
@@ -116,15 +107,14 @@ export async function readInSlices<Part>(
 ): Promise<Part[]> {
   if (!isEmbedded(db)) return [await read(db, sql`true`)];
   if (!(await endOfSlice(db, range, range.from)))
-    return [await read(db, between(range, range.from, range.until))];
+    return [await read(db, between(range, range.from, range.until).within)];
 
   let since = await lastChange(db, range);
   const slices: Slice<Part>[] = [];
-  for await (const within of timeSlices(db, range)) {
-    slices.push(await db.transaction((tx) => readSlice(tx, range, within, read)));
-  }
-  const refresh = async (tx: Database, slice: Slice<Part>): Promise<unknown> =>
-    Object.assign(slice, await readSlice(tx, range, slice.within, read));
+  for await (const slice of timeSlices(db, range))
+    slices.push({ ...slice, part: await read(db, slice.within) });
+  const refresh = async (tx: Database, slice: Slice<Part>): Promise<Part> =>
+    (slice.part = await read(tx, slice.within));
 
   for (let round = 1; ; round++) {
     await letRequestsIn();
@@ -138,7 +128,7 @@ export async function readInSlices<Part>(
     if (left.length === 0) return slices.map(({ part }) => part);
     for (const slice of left) {
       await letRequestsIn();
-      await db.transaction((tx) => refresh(tx, slice));
+      await refresh(db, slice);
     }
   }
 }
