@@ -86,15 +86,17 @@ function withoutJumps<T extends RoutePoint>(points: readonly T[]): T[] {
   let longest: Chain<T>[] = [];
   for (const point of points) {
     const time = Date.parse(point.at);
-    const leadHere = (before: Chain<T>): Chain<T>[] => {
-      const step = metresBetween(before.point, point);
-      const reach = FASTEST_M_PER_MS * (time - before.time) + before.point.accuracyM + point.accuracyM;
-      return step > reach
-        ? []
-        : [{ point, time, length: before.length + 1, metres: before.metres + step, before }];
-    };
-    const bestOf = (ends: Chain<T>[]): Chain<T> | undefined =>
-      ends.slice(-LOOK_BACK).flatMap(leadHere).sort(bestFirst)[0];
+    function bestOf(ends: Chain<T>[]): Chain<T> | undefined {
+      let best: Chain<T> | undefined;
+      for (const before of ends.slice(-LOOK_BACK)) {
+        const step = metresBetween(before.point, point);
+        if (step > FASTEST_M_PER_MS * (time - before.time) + before.point.accuracyM + point.accuracyM)
+          continue;
+        const longer = { point, time, length: before.length + 1, metres: before.metres + step, before };
+        if (!best || bestFirst(longer, best) < 0) best = longer;
+      }
+      return best;
+    }
     const chain = bestOf(longest) ??
       bestOf(chains) ?? { point, time, length: 1, metres: 0, before: undefined };
     chains.push(chain);

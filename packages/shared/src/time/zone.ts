@@ -70,10 +70,18 @@ export interface WallClock {
   time: string;
 }
 
+// Writing out a date is slow, and a list asks for the same day many times over.
+let lastDay = { number: 0, text: '1970-01-01' };
+
+const twoDigits = (number: number): string => String(Math.floor(number)).padStart(2, '0');
+
 export function wallClock(instant: string | number, zone: string): WallClock {
   const ms = typeof instant === 'string' ? Date.parse(instant) : instant;
-  const shifted = toInstant(ms + offsetAt(ms, zone));
-  return { day: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+  const shifted = ms + offsetAt(ms, zone);
+  const number = Math.floor(shifted / DAY_MS);
+  if (number !== lastDay.number) lastDay = { number, text: toInstant(shifted).slice(0, 10) };
+  const minutes = (shifted - number * DAY_MS) / MINUTE_MS;
+  return { day: lastDay.text, time: `${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}` };
 }
 
 export const dayOf = (instant: string | number, zone: string): string => wallClock(instant, zone).day;
