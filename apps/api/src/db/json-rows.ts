@@ -1,5 +1,6 @@
-import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { queryRow, type Database } from './database';
 
 // Many rows cross to and from the database as one JSON value. That keeps the number of statements
 // fixed, is faster than a VALUES list, and reads the same from both drivers.
@@ -29,6 +30,25 @@ export const jsonRows = (query: SQL): SQL =>
 
 /** As `jsonRows`, for a query with one column. */
 export const jsonValues = (query: SQL): SQL => sql`array_to_json(array(${query}))`;
+
+/** Reads `fields` from `source` as one JSON array each, which the database builds several times faster than one a row. */
+export async function readByField<Row>(
+  db: Database,
+  fields: Record<string, SQLWrapper>,
+  source: SQL,
+): Promise<Row[]> {
+  const arrays = Object.entries(fields).map(
+    ([name, value]) => sql`json_agg(${value}) as ${sql.identifier(name)}`,
+  );
+  const found = await queryRow<Record<string, unknown[] | null>>(
+    db,
+    sql`select ${sql.join(arrays, sql`, `)} from ${source}`,
+  );
+  const rows = (Object.values(found)[0] ?? []).map((): Record<string, unknown> => ({}));
+  for (const [name, values] of Object.entries(found))
+    rows.forEach((row, index) => (row[name] = values?.[index]));
+  return rows as Row[];
+}
 
 export const uuidArray = (ids: Iterable<string>): SQL => sql`${sql.param([...ids])}::uuid[]`;
 

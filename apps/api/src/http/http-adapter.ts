@@ -49,8 +49,12 @@ export async function createHttpAdapter(settings: Settings, log: Log): Promise<F
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
   });
-  // Replies are mostly ids, which a higher level makes little smaller.
-  await fastify.register(compress, { globalDecompression: false, zlibOptions: { level: 1 } });
+  // Replies are mostly ids, which a higher level makes little smaller. With room for a whole page of
+  // an export, that is compressed in one go while the next is made.
+  await fastify.register(compress, {
+    globalDecompression: false,
+    zlibOptions: { level: 1, chunkSize: 128 * 1024 },
+  });
   if (settings.CORS_ORIGINS.length > 0) {
     adapter.enableCors({
       origin: settings.CORS_ORIGINS,

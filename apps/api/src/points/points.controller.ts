@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import {
   pointsReplySchema,
   pointsRequestSchema,
@@ -5,10 +6,11 @@ import {
   routeSchema,
   type LocationPoint,
   type PointsReply,
-  type ShiftRoute,
 } from '@earthworks/shared';
-import { Controller, Inject } from '@nestjs/common';
+import { Controller, Inject, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import { Caller, type Member } from '../auth/caller';
+import { jsonReply } from '../http/json-reply';
 import { Input, PathId, Route } from '../http/route';
 import { PointsService } from './points.service';
 
@@ -30,8 +32,12 @@ export class PointsController {
   }
 
   @Route('GET /shifts/:id/points', { summary: 'A shift’s route', access: 'foreman', reply: routeSchema })
-  readRoute(@Caller() member: Member, @PathId() id: string): Promise<ShiftRoute> {
-    return this.points.routeOf(member, id);
+  async readRoute(
+    @Caller() member: Member,
+    @PathId() id: string,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Readable> {
+    return jsonReply(reply, await this.points.routeOf(member, id), 'points');
   }
 
   @Route('GET /shifts/:id/point-times', {

@@ -59,9 +59,19 @@ export class PointsService {
     const { userId, startAt, endAt } = await readEntry(this.db, 'shift', member, shiftId);
     const stored = await readPoints(this.db, member.company.id, shiftId);
     await letRequestsIn();
+    const distanceM = routeDistanceM(stored);
+    await letRequestsIn();
     return {
-      points: stored.map((point) => ({ ...point, userId })),
-      distanceM: routeDistanceM(stored),
+      points: stored.map(({ id, lat, lon, accuracyM, at }) => ({
+        id,
+        shiftId,
+        userId,
+        lat,
+        lon,
+        accuracyM,
+        at,
+      })),
+      distanceM,
       minutesOnSite: Math.max(0, minutesBetween(startAt, endAt ?? toInstant(Date.now()))),
     };
   }

@@ -59,8 +59,7 @@ export async function readPoints(db: Database, companyId: string, shiftId: strin
     for (const [id, lat, lon, accuracyM, at] of page) {
       found.push({ point: { id, shiftId, lat, lon, accuracyM, at }, time: Date.parse(at) });
     }
-    if (page.length < PAGE_SIZE) break;
-    await letRequestsIn();
+    if (found.length >= PAGE_SIZE) await letRequestsIn();
+    if (page.length < PAGE_SIZE) return found.sort((a, b) => a.time - b.time).map(({ point }) => point);
   }
-  return found.sort((a, b) => a.time - b.time).map(({ point }) => point);
 }

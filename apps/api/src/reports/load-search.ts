@@ -64,7 +64,7 @@ async function daysCovered(db: Database, { company }: Member, { from, to }: Load
 
 async function searchByDay(db: Database, member: Member, query: LoadSearch): Promise<LoadsPage> {
   const range = await daysCovered(db, member, query);
-  const days = periodsOf(range, 'day', member.company.timeZone);
+  const days = await periodsOf(range, 'day', member.company.timeZone);
   const { page, groups } = await readPage<number>(
     db,
     member,

@@ -11,12 +11,12 @@ import {
   type LoadsPage,
   type Records,
   type ShiftsPage,
-  type Summary,
 } from '@earthworks/shared';
 import { Controller, Inject, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Caller, type Member } from '../auth/caller';
 import { DATABASE, type Database } from '../db/database';
+import { jsonReply } from '../http/json-reply';
 import { Input, PathId, Route } from '../http/route';
 import { LOG, stackOf, type Log } from '../log';
 import { csvReply, type CsvFile } from './csv/csv-file';
@@ -92,9 +92,11 @@ export class ReportsController {
     @Caller() member: Member,
     @Input() query: SummaryRequest,
     @Res({ passthrough: true }) reply: FastifyReply,
-  ): Promise<Summary | Readable> {
+  ): Promise<Readable> {
     const summary = await summarise(this.db, member, query);
-    return query.format === 'json' ? summary : this.send(reply, summaryFile(summary, query));
+    return query.format === 'json'
+      ? jsonReply(reply, summary, 'rows')
+      : this.send(reply, summaryFile(summary, query));
   }
 
   private send(reply: FastifyReply, file: CsvFile): Readable {

@@ -3,10 +3,23 @@ import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Member } from '../auth/caller';
 import { queryRow, type Database } from '../db/database';
-import { jsonRows } from '../db/json-rows';
+import { jsonRows, readByField } from '../db/json-rows';
 import { loads, shifts } from '../db/schema';
+import { inPieces } from '../db/take-turns';
 import { IS_OVERLAPPING, matching, readMatches } from './entry-filter';
 import type { Periods } from './periods';
+
+const SUMS_BETWEEN_PAUSES = 10_000;
+
+const HAULED_FIELDS = {
+  period: sql`period`,
+  id: sql`site_id`,
+  materialId: sql`material_id`,
+  direction: sql`direction`,
+  unit: sql`unit`,
+  quantity: sql`quantity`,
+  count: sql`count`,
+};
 
 export type SummaryRequest = z.output<typeof summaryQuerySchema>;
 
@@ -52,14 +65,17 @@ export async function readSums(
   for (const { worked } of shiftParts) for (const sum of worked) cellOf(sum).worked.push(sum);
 
   if (isContract) {
-    const loadParts = await readMatches(db, await matching(db, 'load', member, query), (tx, where) => {
-      const hauled = sql`
-        select ${periods.numberOf(loads.at)} as period, site_id as id, material_id as "materialId", direction, unit,
-          sum(quantity) as quantity, count(*) as count
-        from ${loads} where ${where} group by 1, 2, 3, 4, 5`;
-      return queryRow<{ hauled: Sums<'hauled'> }>(tx, sql`select ${jsonRows(hauled)} as hauled`);
-    });
-    for (const { hauled } of loadParts) for (const sum of hauled) cellOf(sum).hauled.push(sum);
+    const loadParts = await readMatches(db, await matching(db, 'load', member, query), (tx, where) =>
+      readByField<Sums<'hauled'>[number]>(
+        tx,
+        HAULED_FIELDS,
+        sql`(select ${periods.numberOf(loads.at)} as period, site_id, material_id, direction, unit,
+            sum(quantity) as quantity, count(*) as count
+          from ${loads} where ${where} group by 1, 2, 3, 4, 5) hauled`,
+      ),
+    );
+    for await (const sums of inPieces(loadParts.flat(), SUMS_BETWEEN_PAUSES))
+      for (const sum of sums) cellOf(sum).hauled.push(sum);
   }
 
   const count = (warning: keyof Warnings): number => shiftParts.reduce((sum, part) => sum + part[warning], 0);

@@ -9,7 +9,7 @@ import {
 } from '@earthworks/shared';
 import type { Member } from '../auth/caller';
 import type { Database } from '../db/database';
-import { letRequestsIn } from '../db/take-turns';
+import { mapInPieces } from '../db/take-turns';
 import { groupBy } from './group-by';
 import { readNames, type Names } from './names';
 import { periodsOf } from './periods';
@@ -45,7 +45,7 @@ function materialLines({ hauled }: Cell, names: Names, order: Order): ContractRo
 }
 
 export async function summarise(db: Database, member: Member, query: SummaryRequest): Promise<Summary> {
-  const periods = periodsOf(query, query.period, member.company.timeZone);
+  const periods = await periodsOf(query, query.period, member.company.timeZone);
   const { cells, ...warnings } = await readSums(db, member, query, periods);
   const names = await readNames(db, member.company.id);
   const order = nameOrder(query.lang);
@@ -67,9 +67,5 @@ export async function summarise(db: Database, member: Member, query: SummaryRequ
     };
   }
 
-  const rows: Summary['rows'] = [];
-  for (const cell of cells) {
-    if (rows.push(toRow(cell)) % ROWS_BETWEEN_PAUSES === 0) await letRequestsIn();
-  }
-  return { rows, ...warnings };
+  return { rows: await mapInPieces(cells, ROWS_BETWEEN_PAUSES, toRow), ...warnings };
 }

@@ -1,14 +1,17 @@
-import { wallClock, type WallClock } from '@earthworks/shared';
+import { toInstant, wallClock, type WallClock } from '@earthworks/shared';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { onlyRow, queryRow, type Database } from '../../db/database';
+import { onlyRow, type Database } from '../../db/database';
+import { readByField } from '../../db/json-rows';
 import { RECORD_TABLES } from '../../db/record-tables';
 import { companies } from '../../db/schema';
 import { timeSlices } from '../../db/slices';
-import { letRequestsIn } from '../../db/take-turns';
+import { letRequestsIn, mapInPieces } from '../../db/take-turns';
 import { TIME_COLUMNS, type Matches } from '../entry-filter';
 import { readNames, type Names } from '../names';
 
 const PAGE_SIZE = 2000;
+/** Each goes through every id that has been sent. */
+const LOOK_UPS_BETWEEN_PAUSES = 10;
 
 /** What every exported entry has. */
 export interface Exported {
@@ -26,10 +29,14 @@ export type Fields<Row> = Record<Exclude<keyof Row, keyof Exported>, SQLWrapper>
 export const inMilliseconds = (time: SQLWrapper): SQL =>
   sql`round(date_part('epoch', ${time}) * 1000)::bigint`;
 
+function after(time: SQLWrapper, last: Exported): SQL {
+  const lastTime = toInstant(last.time);
+  return sql`${time} >= ${lastTime} and (${time} > ${lastTime} or id > ${last.id})`;
+}
+
 const packIds = (ids: string[]): Buffer => Buffer.from(ids.join('').replaceAll('-', ''), 'hex');
 
-/** Asks for one JSON array a field, which the database builds several times faster than one a row. */
-async function readRows<Row extends Exported>(
+function readRows<Row extends Exported>(
   db: Database,
   { entity }: Matches,
   fields: Fields<Row>,
@@ -37,18 +44,11 @@ async function readRows<Row extends Exported>(
   limit: number | null,
 ): Promise<Row[]> {
   const [table, time] = [RECORD_TABLES[entity], TIME_COLUMNS[entity]];
-  const arrays = Object.entries<SQLWrapper>({ id: table.id, time: inMilliseconds(time), ...fields }).map(
-    ([name, value]) => sql`json_agg(${value}) as ${sql.identifier(name)}`,
-  );
-  const found = await queryRow<Record<string, unknown[] | null>>(
+  return readByField(
     db,
-    sql`select ${sql.join(arrays, sql`, `)}
-      from (select * from ${table} where ${where} order by ${time}, id limit ${limit}) as ${table}`,
+    { id: table.id, time: inMilliseconds(time), ...fields },
+    sql`(select * from ${table} where ${where} order by ${time}, id limit ${limit}) as ${table}`,
   );
-  const rows = (found.id ?? []).map((): Record<string, unknown> => ({}));
-  for (const [name, values] of Object.entries(found))
-    rows.forEach((row, index) => (row[name] = values?.[index]));
-  return rows as Row[];
 }
 
 /**
@@ -68,8 +68,13 @@ export async function* entryPages<Row extends Exported>(
     await db.select({ head: companies.lastChange }).from(companies).where(eq(companies.id, companyId)),
   );
   let names = await readNames(db, companyId);
-  const completed = (page: Row[]): Row[] =>
-    page.map((row) => Object.assign(row, { clock: wallClock(row.time, zone), names }));
+  function completed(page: Row[]): Row[] {
+    for (const row of page) {
+      row.clock = wallClock(row.time, zone);
+      row.names = names;
+    }
+    return page;
+  }
   const sentIds: Buffer[] = [];
 
   const readPage = (condition: SQL): Promise<Row[]> =>
@@ -79,17 +84,17 @@ export async function* entryPages<Row extends Exported>(
       return readRows(tx, matches, fields, sql`${where} and change <= ${head} and ${condition}`, PAGE_SIZE);
     });
 
-  for await (const within of timeSlices(db, matches)) {
-    for (let isLater = sql`true`; ;) {
-      const page = await readPage(sql`${within} and ${isLater}`);
-      const last = page.at(-1);
-      if (!last) break;
+  for await (const { within } of timeSlices(db, matches)) {
+    for (let page = await readPage(within); page.length > 0;) {
+      // PostgreSQL reads the next page while this one is written out.
+      const last = page[PAGE_SIZE - 1];
+      const next = last ? readPage(sql`${within} and ${after(time, last)}`) : Promise.resolve([]);
+      // A download that is broken off never awaits it.
+      next.catch(() => undefined);
+      if (last) await letRequestsIn();
       sentIds.push(packIds(page.map(({ id }) => id)));
       yield completed(page);
-      if (page.length < PAGE_SIZE) break;
-      const lastTime = new Date(last.time).toISOString();
-      isLater = sql`${time} >= ${lastTime} and (${time} > ${lastTime} or id > ${last.id})`;
-      await letRequestsIn();
+      page = await next;
     }
   }
 
@@ -102,10 +107,11 @@ export async function* entryPages<Row extends Exported>(
     sql`${where} and change > ${head} and ${isOld}`,
     null,
   );
-  const unsent = corrected.filter(({ id }) => {
+  const wasSent = await mapInPieces(corrected, LOOK_UPS_BETWEEN_PAUSES, ({ id }) => {
     const packed = packIds([id]);
-    return !sentIds.some((ids) => ids.includes(packed));
+    return sentIds.some((ids) => ids.includes(packed));
   });
+  const unsent = corrected.filter((_, index) => !wasSent[index]);
   if (unsent.length === 0) return;
   names = await readNames(db, companyId);
   yield completed(unsent);

@@ -6,7 +6,7 @@ import {
   type Period,
   type Summary,
 } from '@earthworks/shared';
-import { letRequestsIn } from '../../db/take-turns';
+import { inPieces } from '../../db/take-turns';
 import type { SummaryRequest } from '../summary-sums';
 import { csvFile, type CsvColumn, type CsvFile } from './csv-file';
 import { WORDS, type Words } from './words';
@@ -51,10 +51,7 @@ function withPeriod<Line extends { row: HoursRow | ContractRow }>(
 }
 
 async function* inPages<Row, Line>(rows: Row[], linesOf: (row: Row) => Line[]): AsyncGenerator<Line[]> {
-  for (let start = 0; start < rows.length; start += PAGE_SIZE) {
-    if (start > 0) await letRequestsIn();
-    yield rows.slice(start, start + PAGE_SIZE).flatMap(linesOf);
-  }
+  for await (const page of inPieces(rows, PAGE_SIZE)) yield page.flatMap(linesOf);
 }
 
 export function summaryFile({ rows }: Summary, { mode, period, from, to, lang }: SummaryRequest): CsvFile {
