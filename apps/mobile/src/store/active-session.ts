@@ -139,14 +139,18 @@ export const hideStranded = (member: Member): Promise<void> =>
 export async function endSession(endedBecause: EndReason | null): Promise<void> {
   const ended = active;
   close(endedBecause);
-  await inSessionOrder(removeSession);
-  if (!ended?.stored.company) return;
-  const { serverUrl, user, company } = ended.stored;
-  await rememberMember(serverUrl, user.email, hasUnsent(ended) ? { user, company } : null).catch(
-    () => undefined,
-  );
-  await noteUnsent(ended);
-  if (endedBecause === 'deactivated') await showDeactivated(user.email);
+  // The stored session goes last, so that an app which is killed meanwhile still knows whose queue it holds.
+  await inSessionOrder(async () => {
+    if (ended?.stored.company) {
+      const { serverUrl, user, company } = ended.stored;
+      const member = hasUnsent(ended) ? { user, company } : null;
+      await rememberMember(serverUrl, user.email, member).catch(() => undefined);
+      await noteUnsent(ended);
+      if (endedBecause === 'deactivated') await setDeactivatedAddress(user.email).catch(() => undefined);
+    }
+    await removeSession();
+    if (endedBecause === 'deactivated') await showLeftBehind().catch(() => undefined);
+  });
 }
 
 function heed(session: ActiveSession, { status, detail: { code } }: ApiError): void {
