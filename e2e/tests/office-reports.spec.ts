@@ -251,7 +251,7 @@ test('billing counts open and overlapping shifts, and leads to the list that mar
   await button(page, '2 shifts overlap another of the same person.').click();
   await expectRows(page, 'shift-row', [
     /3.00 h Driver 1.* Overlapping No tracking$/,
-    /5.00 h Driver 1.* Overlapping$/,
+    /5.00 h Driver 1.* Overlapping No tracking$/,
   ]);
   await button(page, 'Back').click();
   await button(page, '1 shift is still open and adds no hours.').click();

@@ -8,9 +8,10 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Table, type TableColumn } from '@/components/ui';
+import { useWording } from '@/features/wording/use-wording';
 import { dotted, useFormat } from '@/i18n/format';
 import { lineKey, type BillingLinks } from './billing-links';
-import { countOf, stacked } from './figures';
+import { countOf } from './figures';
 import { useWorkedColumns } from './shift-columns';
 
 interface Props<Row> {
@@ -49,6 +50,7 @@ const totalsOf = ({ row, worked, hauled }: ContractLine): Total[] =>
 export function ContractTable({ rows, periodText, links }: Props<ContractRow>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const wording = useWording();
 
   function nameOf({ row, worked, hauled }: ContractLine): string {
     if (hauled) return dotted(hauled.materialName, t(`directions.${hauled.direction}`));
@@ -78,7 +80,7 @@ export function ContractTable({ rows, periodText, links }: Props<ContractRow>): 
       heading: t('columns.quantity'),
       width: 84,
       isFigure: true,
-      text: (line) => stacked(totalsOf(line), format),
+      text: (line) => wording.totals(totalsOf(line)),
     },
     ...useWorkedColumns((line: ContractLine) => (isTotal(line) ? line.row : line.worked)),
   ];

@@ -16,7 +16,7 @@ export function useLoadColumns(): TableColumn<Load>[] {
   return [
     { heading: t('columns.date'), width: 82, text: ({ at }) => format.date(dayOf(at, timeZone)) },
     { heading: t('columns.time'), width: 38, text: ({ at }) => format.time(at, timeZone) },
-    { heading: t('entities.site'), width: 116, text: ({ siteId }) => name('site', siteId) },
+    { heading: t('entities.site'), width: 124, text: ({ siteId }) => name('site', siteId) },
     { heading: t('reports.person'), width: 92, text: ({ userId }) => labels.person(userId) },
     { heading: t('entities.material'), width: 90, text: ({ materialId }) => name('material', materialId) },
     {
@@ -34,6 +34,6 @@ export function useLoadColumns(): TableColumn<Load>[] {
     { heading: t('entities.vehicle'), width: 66, text: ({ vehicleId }) => name('vehicle', vehicleId) },
     { heading: t('reports.customer'), width: 86, text: ({ siteId }) => labels.customer(siteId) },
     { heading: t('columns.ticket'), width: 60, text: ({ ticket }) => ticket },
-    { heading: t('columns.note'), width: 76, maxLines: 2, text: ({ note }) => note },
+    { heading: t('columns.note'), width: 68, maxLines: 2, text: ({ note }) => note },
   ];
 }
