@@ -125,6 +125,21 @@ test('a draft left at check-out is saved on its own day, site and truck', async 
   await expect(button(page, 'Vehicle: XYZ-789')).toBeVisible();
 });
 
+test('a draft keeps its site through a switch in the same minute', async ({ page, server, company }) => {
+  await company.addSite({ name: 'Quarry' });
+  await midShift({ page, server, company }, [{}]);
+  await page.clock.setFixedTime(pastTime('10:05'));
+  await button(page, 'New load').click();
+  await button(page, 'Repeat last').click();
+  await button(page, 'Done').click();
+  await button(page, 'Keep as a draft').click();
+  await button(page, 'Switch').click();
+  await choice(page, /Quarry/).click();
+  await button(page, /^Switch to/).click();
+  await button(page, 'Finish your draft').click();
+  await expect(button(page, 'Site: North Road Culvert')).toBeVisible();
+});
+
 test('a form that is being filled when the office closes the shift can still be saved', async ({
   page,
   server,

@@ -40,7 +40,8 @@ export function NewLoadScreen({ shift, action }: OpenShiftProps): ReactElement {
   // A draft that has outlasted its shift is still a load of that time and place.
   const isLeftOver = begun !== null && (begun.shiftId !== shift.id || !isOpenShift(shift));
   const at = entered.at ?? (isLeftOver ? begun.at : null);
-  const joined = (at !== null && shiftCovering(shifts, at)) || home;
+  const staysHome = at === null || (!entered.at && !home.deleted);
+  const joined = (!staysHome && shiftCovering(shifts, at)) || home;
   const draft: LoadDraft = {
     ...BLANK_FIELDS,
     unit: defaultUnit,
