@@ -100,14 +100,17 @@ test('a slip that a foreman has entered for one driver is questioned for another
   }
 });
 
-test('the quantity that the form starts with does not go over to another material', async ({
+test('a foreman is offered the driver’s materials, and no quantity goes from one to another', async ({
   page,
   server,
   company,
 }) => {
   const clay = await company.addMaterial({ name: 'Clay', defaultUnit: 'm3' });
-  const loads = [{}, { materialId: clay.id, quantity: 12, unit: 'm3' } as const];
-  const { shift } = await midShift({ page, server, company }, loads, { endAt: pastTime('09:30') });
+  for (const name of ['Asphalt', 'Gravel', 'Sand']) await company.addMaterial({ name });
+  const worker = await company.addMember('worker');
+  const shift = await company.addShift(worker, { startAt: pastTime('07:00'), endAt: pastTime('15:00') });
+  await company.addLoads(worker, shift, [{}, { materialId: clay.id, quantity: 12, unit: 'm3' }]);
+  await signIn(page, server, (await company.invite('foreman')).email);
   await page.goto(`/load/new?shiftId=${shift.id}`);
   await expect(field(page, 'Quantity')).toHaveValue('12');
   await choice(page, 'Crushed rock 0–32').click();

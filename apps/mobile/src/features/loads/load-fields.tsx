@@ -63,6 +63,7 @@ export function LoadFields({
       <MaterialField
         value={draft.materialId}
         mayPick={(id) => mayPick('material', id)}
+        earlier={earlier}
         error={problems.material && t('load.chooseMaterial')}
         disabled={disabled}
         onChange={chooseMaterial}

@@ -1,3 +1,4 @@
+import type { Load } from '@earthworks/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chips, Field, Fill, OptionSheet } from '@/components/ui';
@@ -13,15 +14,18 @@ interface Props {
   value: string | null;
   onChange: (id: string) => void;
   mayPick: (id: string) => boolean;
+  /** The loads whose materials lead, newest first: the user's own, unless given. */
+  earlier?: readonly Load[];
   error?: string | null;
   disabled?: boolean;
 }
 
 /** The user's own materials in place, and the rest one tap away. A register that fits is shown whole. */
-export function MaterialField({ error, mayPick, ...choice }: Props): ReactElement {
+export function MaterialField({ error, mayPick, earlier, ...choice }: Props): ReactElement {
   const { t } = useTranslation();
   const materials = useRecords((state) => state.materials);
-  const recentIds = recentMaterialIds(useRecords((state) => state.loads));
+  const ownLoads = useRecords((state) => state.loads);
+  const recentIds = recentMaterialIds(earlier ?? ownLoads);
   const [isListOpen, setListOpen] = useState(false);
   const label = t('entities.material');
 
