@@ -71,7 +71,7 @@ describe('the integration routes', () => {
     const wednesday = await reader.readAll('/integration/loads?limit=2');
     expect(idsOf(wednesday.items)).toEqual(idsOf(fresh));
 
-    const late = load(open, { at: ago(400 * DAY_MS), updatedAt: ago(400 * DAY_MS) });
+    const late = load(open, { ticket: 'T-50107', at: ago(400 * DAY_MS), updatedAt: ago(400 * DAY_MS) });
     await admin.save([write('load', late), write('load', { ...fresh[0], deleted: true })]);
     expect((await reader.readAll('/integration/loads', wednesday.cursor)).items).toMatchObject([
       late,
