@@ -1,5 +1,6 @@
 import { wallClock, type Language, type Unit } from '@earthworks/shared';
-import { useTranslation } from 'react-i18next';
+import i18next from 'i18next';
+import { useSyncExternalStore } from 'react';
 import { texts } from './texts';
 
 export interface Format {
@@ -63,7 +64,13 @@ export function formatFor(language: string): Format {
   return (formats.en ??= createFormat('en', 'en-GB', ':'));
 }
 
-export const useFormat = (): Format => formatFor(useTranslation().i18n.language);
+function watchLanguage(onChange: () => void): () => void {
+  i18next.on('languageChanged', onChange);
+  return () => i18next.off('languageChanged', onChange);
+}
+
+// Not through useTranslation, which copies the whole i18next object at each mount: a row would do so six times.
+export const useFormat = (): Format => useSyncExternalStore(watchLanguage, () => formatFor(i18next.language));
 
 /** Joins the parts of a line that are there, such as "Clay · out". */
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>

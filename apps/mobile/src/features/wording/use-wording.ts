@@ -1,6 +1,6 @@
 import type { Load, RegisterEntity, Shift, Total } from '@earthworks/shared';
+import i18next from 'i18next';
 import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dotted, useFormat } from '@/i18n/format';
 import { useRecords, type RecordsState } from '@/store/records';
 import { useMember } from '@/store/session';
@@ -30,8 +30,8 @@ export interface Wording {
 
 /** Records in words, the same on every screen. */
 export function useWording(): Wording {
-  const { t } = useTranslation();
   const format = useFormat();
+  const t = i18next.getFixedT(format.language);
   const other = useContext(OtherCompany);
   const { company } = useMember();
   const { timeZone } = other ?? company;
