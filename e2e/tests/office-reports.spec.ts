@@ -168,7 +168,7 @@ test.describe('with two weeks of work', () => {
     await filterBy(page, 'Aikaväli', 'Muu aikaväli');
     await field(page, 'Alkaen').fill('2026-03-01');
     await expect(part(page, 'unit-total')).toHaveText(['38,5 t', '12 m³']);
-    expect((await downloadCsv(page, 'Vie CSV')).content).toContain(';18,5;');
+    expect((await downloadCsv(page, 'Vie CSV')).content).toContain(';"18,5";');
   });
 
   test('an export shows that it is working, and says that it failed until the dates change', async ({

@@ -40,11 +40,11 @@ it('writes loads with commas and a decimal point in English', async () => {
   expect(headers.get('content-disposition')).toBe('attachment; filename="loads_2026-03-16_2026-03-22.csv"');
 });
 
-it('writes hours with semicolons and a decimal comma in Finnish', async () => {
+it('writes hours with semicolons and a quoted decimal comma in Finnish', async () => {
   expect(await admin.get(`/summary?${RANGE}&period=week&lang=fi`)).toBe(
     file(
       'Viikko;Henkilö;Tunnit;Minuutit;Henkilön tunnus;Alkaen;Päättyen',
-      `2026-W12;Driver 1;8,25;490;${worker.id};2026-03-16;2026-03-22`,
+      `2026-W12;Driver 1;"8,25";490;${worker.id};2026-03-16;2026-03-22`,
     ),
   );
 });
@@ -79,7 +79,7 @@ it('gives a shift the marks that the screen does', async () => {
 
 it('writes a grouping’s totals only when asked to', async () => {
   expect(await admin.get(`/loads?${RANGE}&groupBy=vehicle&totals=1&lang=fi`)).toBe(
-    file('Ajoneuvo;Kuormia;Määrä;Yksikkö', 'ABC-123;1;18,5;m³'),
+    file('Ajoneuvo;Kuormia;Määrä;Yksikkö', 'ABC-123;1;"18,5";m³'),
   );
   expect(await admin.get(`/loads?${RANGE}&groupBy=vehicle`)).toBe(await admin.get(`/loads?${RANGE}`));
   expect(await admin.refusal('GET', `/loads?${RANGE}&totals=1`)).toBe('422 invalid');

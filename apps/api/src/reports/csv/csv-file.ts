@@ -21,9 +21,13 @@ export interface CsvFile {
   chunks: AsyncIterable<string>;
 }
 
-const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
-  en: { delimiter: ',', decimalMark: '.' },
-  fi: { delimiter: ';', decimalMark: ',' },
+const DIALECTS: Record<Language, { delimiter: string; figure: (value: number) => string }> = {
+  en: { delimiter: ',', figure: String },
+  // Unless told otherwise, LibreOffice also splits on a comma that is not quoted.
+  fi: {
+    delimiter: ';',
+    figure: (value) => (Number.isInteger(value) ? String(value) : `"${String(value).replace('.', ',')}"`),
+  },
 };
 
 const QUOTING: Options = {
@@ -51,9 +55,9 @@ function csvHeadings(columns: { heading: keyof Words }[], language: Language): s
 }
 
 function csvLines<Row>(columns: CsvColumn<Row>[], rows: Row[], language: Language): string {
-  const { delimiter, decimalMark } = DIALECTS[language];
+  const { delimiter, figure } = DIALECTS[language];
   const bare = (value: Cell<string | number>): string =>
-    typeof value === 'number' ? String(value).replace('.', decimalMark) : (value ?? '');
+    typeof value === 'number' ? figure(value) : (value ?? '');
   const cells = columns.map((column) =>
     'text' in column ? quoted(rows.map(column.text)) : rows.map((row) => bare(column.value(row))),
   );
