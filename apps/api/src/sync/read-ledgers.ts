@@ -11,7 +11,7 @@ import {
 import { sql, type SQL } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
 import { jsonRows, jsonValues, uuidArray } from '../db/json-rows';
-import { queryPlanned } from '../db/planned-query';
+import { inCompany, queryPlanned } from '../db/planned-query';
 import { IS_OPEN_SHIFT, LONGEST_SHIFT, recordsById, SYNCED_JSON } from '../db/record-tables';
 import { shifts, users, writeLog } from '../db/schema';
 
@@ -29,7 +29,7 @@ function addRecords<E extends Entity>(maps: RecordMaps, entity: E, records: Sync
 const openStretches = (companyId: string, userIds: Iterable<string>): SQL =>
   sql`select ${SYNCED_JSON.shift}
     from (select user_id, start_at from ${shifts}
-        where user_id = any(${uuidArray(userIds)}) and ${IS_OPEN_SHIFT} and company_id = ${companyId}) as open,
+        where user_id = any(${uuidArray(userIds)}) and ${IS_OPEN_SHIFT} and ${inCompany(companyId)}) as open,
       lateral (select * from ${shifts} where user_id = open.user_id
         and start_at between open.start_at - ${LONGEST_SHIFT} and open.start_at offset 0) as ${shifts}
     where company_id = ${companyId}`;

@@ -5,7 +5,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { withCompanyLock } from '../db/company-lock';
 import { queryRows, type Database } from '../db/database';
 import { rowJson } from '../db/json-rows';
-import { queryPlanned } from '../db/planned-query';
+import { inCompany, queryPlanned } from '../db/planned-query';
 import { LONGEST_SHIFT } from '../db/record-tables';
 import { companies, feedMarks, shifts } from '../db/schema';
 
@@ -86,7 +86,7 @@ export function storeRecounts(
   return sql`recounted as (
       update ${shifts} set hours = given.hours, minutes = given.minutes, change = given.change
       from json_to_recordset(${JSON.stringify(rows)}::json) as given(id uuid, hours float8, minutes int, change bigint)
-      where ${shifts.id} = given.id and ${shifts.companyId} = ${companyId}
+      where ${shifts.id} = given.id and ${inCompany(companyId)}
     ), raised as (update ${companies} set last_change = ${raised} where id = ${companyId}
     ), marked as (update ${feedMarks} set last_change = ${raised} where company_id = ${companyId} and last_change = ${lastChange})`;
 }
