@@ -150,6 +150,18 @@ test.describe('at a desk', () => {
     expect((await downloadCsv(page)).content.trim().split('\r\n')).toHaveLength(2);
   });
 
+  test('a search is kept as it was typed, through a reload too', async ({ page }) => {
+    const typed = '50%25 & a+b';
+    await openLastMonth(page, 'Loads');
+    const asked = () =>
+      page.waitForRequest(
+        (each) => new URL(each.url()).searchParams.get('text') === typed && each.url().includes('/api/'),
+      );
+    await Promise.all([asked(), field(page, 'Ticket or note').fill(typed)]);
+    await Promise.all([asked(), page.reload()]);
+    await expect(field(page, 'Ticket or note')).toHaveValue(typed);
+  });
+
   test('the narrowest tables show their figures without scrolling', async ({ page }) => {
     await page.setViewportSize({ width: 840, height: 700 });
     for (const [path, columns] of [

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 import type { z } from 'zod';
 
 export interface Address<Values> {
@@ -11,7 +11,8 @@ export interface Address<Values> {
 export function useAddress<Shape extends Record<string, z.ZodType<string | undefined>>>(
   shape: Shape,
 ): Address<{ [Name in keyof Shape]: z.output<Shape[Name]> }> {
-  const params = useLocalSearchParams();
+  // Not useLocalSearchParams, which decodes a second time, so that a typed 50%25 would become 50%.
+  const params: Record<string, unknown> = { ...useRoute().params };
   const given = Object.entries(shape).flatMap(([name, schema]) => {
     const value = schema.safeParse(params[name]).data;
     return value ? [[name, value]] : [];
