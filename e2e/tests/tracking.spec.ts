@@ -1,4 +1,5 @@
 import { button, checkIn, part, signIn, tab, text } from '../support/app';
+import { at } from '../support/days';
 import { expect, test } from '../support/fixtures';
 
 test('the browser holds a wake lock while tracking, and says why no route is recorded', async ({
@@ -36,4 +37,29 @@ test('the browser holds a wake lock while tracking, and says why no route is rec
   await tab(page, 'Today').click();
   await expect(text(page, 'Consent withdrawn')).toBeVisible();
   await expect(button(page, 'Check out')).toBeEnabled();
+});
+
+test('a join asks before it drops the shift that has the route', async ({
+  page,
+  context,
+  server,
+  company,
+}) => {
+  await company.configure({ trackingPolicy: 'required' });
+  await company.admin.api.send('PATCH', '/me', { trackingConsent: true });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 60, longitude: 25, accuracy: 10 });
+  await page.clock.setFixedTime(at('07:05'));
+  await signIn(page, server, company.admin.email);
+  await context.setOffline(true);
+  await checkIn(page);
+  await expect(text(page, /^Tracking$/)).toBeVisible();
+  await company.addShift(company.admin, { startAt: at('07:00') });
+  await context.setOffline(false);
+
+  await part(page, 'overlap-notice').click();
+  await button(page, 'Same work: join them').click();
+  await expect(text(page, 'Erase 1 point of the route?')).toBeVisible();
+  await button(page, 'Erase and save').click();
+  await expect(part(page, 'overlap-notice')).toBeHidden();
 });

@@ -100,7 +100,11 @@ export function usePlanner(sheet: Timesheet, opened?: Shift): Planner {
       return false;
     }
     if (!(await agreesToShorten(shown))) return false;
-    if (!(await agreesToErasePoints(editedShifts(shown.saves)))) return false;
+    // An open shift loses points only at ends that the user has just given, unless a join drops it.
+    const mayLoseRoute = editedShifts(shown.saves).filter(
+      (edit) => edit.shown.endAt !== null || change.kind === 'join',
+    );
+    if (!(await agreesToErasePoints(mayLoseRoute))) return false;
 
     const full = planDay(await withLoadsOf(sheet, shiftsConcerned(sheet, change, shown)), change);
     const isOpenToUser = (each: Save): boolean =>

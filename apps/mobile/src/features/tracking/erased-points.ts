@@ -11,9 +11,11 @@ interface Correction {
 }
 
 function narrowsRoute({ shown, changes }: Correction): boolean {
-  if (!shown.tracking || shown.endAt === null) return false;
+  if (!shown.tracking) return false;
   const { deleted, startAt, endAt } = { ...shown, ...changes };
-  return deleted || startAt > shown.startAt || (endAt !== null && endAt < shown.endAt);
+  return (
+    deleted || startAt > shown.startAt || (endAt !== null && shown.endAt !== null && endAt < shown.endAt)
+  );
 }
 
 async function storedTimes(shiftId: string): Promise<string[]> {
@@ -35,7 +37,7 @@ async function countErased({ shown, changes }: Correction): Promise<number> {
   return [...times].filter((at) => keepsPointAt(shown, at) && !keepsPointAt(corrected, at)).length;
 }
 
-/** Asks before a correction erases points of a closed shift. With no signal their number is unknown, and it asks anyway. */
+/** Asks before a correction erases points. With no signal their number is unknown, and it asks anyway. */
 export async function agreesToErasePoints(corrections: readonly Correction[]): Promise<boolean> {
   const count = await Promise.all(corrections.filter(narrowsRoute).map(countErased)).then(
     (counts) => counts.reduce((sum, each) => sum + each, 0),
