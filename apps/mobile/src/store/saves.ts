@@ -27,6 +27,7 @@ type Correction = Extract<Save, { shown: unknown }>;
 interface NewWrite {
   writeId: string;
   now: number;
+  userId: string;
 }
 
 /** Puts a write in place of the one that is waiting. Earlier edits of other fields travel on with it. */
@@ -77,7 +78,21 @@ function overrules({ notice, write }: Slot, { shown, opened }: Correction, field
   );
 }
 
-function corrected(stored: Slot | undefined, save: Correction, { writeId, now }: NewWrite): Slot | undefined {
+/** A restore may bring back a value that this user's edit beat unseen, and its author must then be told again. */
+function hasBeatenOthers({ confirmed }: Slot, userId: string, fields: string[]): boolean {
+  return (confirmed?.trail?.losses ?? []).some(
+    (loss) =>
+      loss.to?.userId === userId &&
+      loss.userId !== userId &&
+      (fields.includes('deleted') || shareField(fields, Object.keys(loss.values))),
+  );
+}
+
+function corrected(
+  stored: Slot | undefined,
+  save: Correction,
+  { writeId, now, userId }: NewWrite,
+): Slot | undefined {
   const { entity, shown, changes, isSuggested } = save;
   const slot = stored ?? { entity, confirmed: toLocal(entity, shown) };
   const wanted = { ...shown, ...changes };
@@ -93,7 +108,7 @@ function corrected(stored: Slot | undefined, save: Correction, { writeId, now }:
     at,
     ...versionSeen(slot, shown, fields),
     ...(isSuggested && { suggested: true }),
-    ...(overrules(slot, save, fields) && { overrules: true }),
+    ...((overrules(slot, save, fields) || hasBeatenOthers(slot, userId, fields)) && { overrules: true }),
   }));
   // An edit of a record that has just been deleted is still sent, so that its author is told.
   const base = isDeleted(current) && !isDeleted(wanted) ? shown : current;
@@ -123,7 +138,7 @@ export async function storeSaves(replica: Replica, saves: readonly Save[]): Prom
       const writeId = replica.newId();
       const given = 'draft' in save ? save.draft : save.shown;
       function change(stored: Slot | undefined): Slot | undefined {
-        const slot = saved(stored, save, { writeId, now });
+        const slot = saved(stored, save, { writeId, now, userId: replica.userId });
         records[index] = currentVersion(slot) ?? (given as LocalRecord);
         return slot;
       }
@@ -145,7 +160,7 @@ function discarded(slot: Slot, { writeId, now }: NewWrite): Slot | undefined {
 
 /** Brings back the server's version. A shift that has none is sent as deleted. */
 export function discardWriteOf(replica: Replica, recordId: string): Promise<void> {
-  const write = { writeId: replica.newId(), now: replica.now() };
+  const write = { writeId: replica.newId(), now: replica.now(), userId: replica.userId };
   return replica.update([[recordId, (slot) => slot && discarded(slot, write)]]);
 }
 

@@ -44,3 +44,35 @@ describe(
     });
   },
 );
+
+describe('histories that once undid a change silently', () => {
+  const editLoad = (seat: number, ...fields: string[]) => ({ kind: 'editLoad', pick: 0, fields, seat });
+  const sync = (seat: number) => ({ kind: 'sync', faults: [], meanwhile: [], during: 0, seat });
+  const [DRIVER, FOREMAN, OLD_APP] = [0, 5, 6];
+
+  it('an upgraded device edits the field that it had overwritten as 0.1.0', () =>
+    play(standInServer(), [
+      editLoad(DRIVER, 'note'),
+      sync(DRIVER),
+      editLoad(OLD_APP, 'quantity'),
+      sync(OLD_APP),
+      { kind: 'upgrade', seat: OLD_APP },
+      editLoad(OLD_APP, 'note'),
+      sync(OLD_APP),
+    ]));
+
+  it.each([editLoad(DRIVER, 'note'), { kind: 'deleteLoad', pick: 0, seat: DRIVER }])(
+    'a restore brings back a beaten value just before the winner’s $kind',
+    (last) =>
+      play(standInServer(), [
+        editLoad(FOREMAN, 'note'),
+        sync(FOREMAN),
+        { kind: 'backUp', seat: DRIVER },
+        editLoad(DRIVER, 'note'),
+        sync(DRIVER),
+        last,
+        { kind: 'restore', seat: DRIVER },
+        sync(DRIVER),
+      ]),
+  );
+});

@@ -62,12 +62,16 @@ export function trailAfter(
     }
     const isChange = !agreeOn(fields, stored, write.payload);
     const standing = marks.filter((mark) => shareField(mark.fields, fields));
+    // A copy from release 0.1.0 has no trail, so it showed nothing of what its own write undid.
+    const sawLosses = claim.edit.heard !== undefined || !standing.some(({ whole }) => whole);
     const isAnswered = (loss: Loss): boolean =>
+      sawLosses &&
       loss.userId === writer.userId &&
       loss.since <= (claim.edit.seen ?? '') &&
       shareField(Object.keys(loss.values), fields);
     losses = losses.filter((loss) => !isAnswered(loss));
-    const overruled = claim.edit.overrules ? standing.filter(({ by }) => by.userId !== writer.userId) : [];
+    const replaced = fields.includes('deleted') ? marks : standing;
+    const overruled = claim.edit.overrules ? replaced.filter(({ by }) => by.userId !== writer.userId) : [];
     for (const undone of isChange ? [...overruled, ...rivals] : []) {
       lose(undone.by.userId, valuesOf(stored, undone.fields), writer);
     }
