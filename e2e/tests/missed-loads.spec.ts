@@ -37,6 +37,24 @@ test('a weighed load remembered after check-out takes 5 taps, with no signal', a
     .toMatchObject({ quantity: 18.95, at: pastTime('08:40'), shiftId: shift.id, enteredBy: null });
 });
 
+test('a digit typed before the page’s timers have run replaces the quantity, and is kept', async ({
+  page,
+  server,
+  company,
+}) => {
+  await midShift({ page, server, company }, [{ quantity: 12 }], { endAt: pastTime('09:30') });
+  await part(page, 'shift-row').click();
+  await button(page, 'Add a missed load').click();
+  await expect(field(page, 'Quantity')).toHaveValue('12');
+  await page.evaluate(() => {
+    const soon = setTimeout;
+    Object.assign(window, { setTimeout: (work: () => void, ms = 0) => soon(work, Math.max(ms, 300)) });
+  });
+  await field(page, 'Quantity').focus();
+  await page.keyboard.type('18.95', { delay: 120 });
+  await expect(field(page, 'Quantity')).toHaveValue('18.95');
+});
+
 test('a foreman enters a driver’s paper slips in a row, and they say who entered them', async ({
   page,
   context,

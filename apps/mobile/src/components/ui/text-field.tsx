@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { space, usePalette } from '@/theme';
 import { useDefaultAction } from './default-action';
 import { Field, useInputStyles, type FieldProps } from './field';
+import { SELECT_ON_FOCUS } from './select-on-focus';
 import { Text } from './text';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -23,6 +24,7 @@ export function Input({
   chosen,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...props
 }: InputProps & Omit<FieldProps, 'hint'>): ReactElement {
   const styles = useInputStyles();
@@ -30,16 +32,19 @@ export function Input({
   const [isFocused, setFocused] = useState(false);
   const submit = useDefaultAction();
   const savesOnEnter = props.inputMode !== 'search' && !props.multiline;
+  const selecting = selectTextOnFocus ? SELECT_ON_FOCUS : {};
   return (
     <TextInput
       onSubmitEditing={savesOnEnter ? submit : undefined}
       {...props}
+      {...selecting}
       aria-label={label}
       aria-invalid={Boolean(error)}
       aria-disabled={disabled}
       readOnly={disabled}
       onFocus={(event) => {
         setFocused(true);
+        selecting.onFocus?.(event);
         onFocus?.(event);
       }}
       onBlur={(event) => {
