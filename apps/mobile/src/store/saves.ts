@@ -57,7 +57,9 @@ function versionSeen(
     return { seen: null };
   // A waiting edit hides whatever has arrived for its fields since. The oldest comes first.
   const covering = write?.edits.find((edit) => isDeletion || shareField(edit.fields, fields));
-  if (covering) return { seen: covering.seen, heard: covering.heard };
+  // One made on a search's newer version saw more of the other fields than the device shows now.
+  const isAheadOfShown = isDeletion && (covering?.seen ?? '') > (confirmed?.updatedAt ?? '');
+  if (covering && !isAheadOfShown) return { seen: covering.seen, heard: covering.heard };
   // A copy that release 0.1.0 stored has no trail, and left out the fields that it did not know.
   const wasLeftOut = !confirmed?.trail && shareField(fields, LATER_FIELDS[entity] ?? []);
   if (!confirmed || wasLeftOut || !agreeOn(fields, shown, confirmed)) return { seen: null };
@@ -79,7 +81,7 @@ function overrules({ notice, write }: Slot, { shown, opened }: Correction, field
 }
 
 /** A restore may bring back a value that this user's edit beat unseen, and its author must then be told again. */
-function hasBeatenOthers({ confirmed }: Slot, userId: string, fields: string[]): boolean {
+export function hasBeatenOthers({ confirmed }: Slot, userId: string, fields: string[]): boolean {
   return (confirmed?.trail?.losses ?? []).some(
     (loss) =>
       loss.to?.userId === userId &&

@@ -48,7 +48,7 @@ describe(
 describe('histories that once undid a change silently', () => {
   const editLoad = (seat: number, ...fields: string[]) => ({ kind: 'editLoad', pick: 0, fields, seat });
   const sync = (seat: number) => ({ kind: 'sync', faults: [], meanwhile: [], during: 0, seat });
-  const [DRIVER, FOREMAN, OLD_APP] = [0, 5, 6];
+  const [DRIVER, OTHER_PHONE, FOREMAN, OLD_APP] = [0, 2, 5, 6];
 
   it('an upgraded device edits the field that it had overwritten as 0.1.0', () =>
     play(standInServer(), [
@@ -61,18 +61,40 @@ describe('histories that once undid a change silently', () => {
       sync(OLD_APP),
     ]));
 
-  it.each([editLoad(DRIVER, 'note'), { kind: 'deleteLoad', pick: 0, seat: DRIVER }])(
-    'a restore brings back a beaten value just before the winner’s $kind',
-    (last) =>
-      play(standInServer(), [
-        editLoad(FOREMAN, 'note'),
-        sync(FOREMAN),
-        { kind: 'backUp', seat: DRIVER },
-        editLoad(DRIVER, 'note'),
-        sync(DRIVER),
-        last,
-        { kind: 'restore', seat: DRIVER },
-        sync(DRIVER),
-      ]),
+  it('a third device beats the stale value that 0.1.0 put back', () =>
+    play(standInServer(), [
+      editLoad(DRIVER, 'quantity'),
+      sync(DRIVER),
+      editLoad(OLD_APP, 'note'),
+      sync(OLD_APP),
+      editLoad(OTHER_PHONE, 'quantity'),
+      sync(OTHER_PHONE),
+    ]));
+
+  it('a foreman edits a newer version than his device holds, and then deletes it', () =>
+    play(standInServer(), [
+      editLoad(FOREMAN, 'note'),
+      sync(FOREMAN),
+      editLoad(DRIVER, 'ticket'),
+      sync(DRIVER),
+      editLoad(FOREMAN, 'quantity'),
+      { kind: 'deleteLoad', pick: 0, seat: FOREMAN },
+    ]));
+
+  it.each([
+    ['before', []],
+    ['after', [sync(DRIVER)]],
+  ])('a restore brings back a beaten value %s its winner’s deletion is sent', (_, sending) =>
+    play(standInServer(), [
+      editLoad(FOREMAN, 'note'),
+      sync(FOREMAN),
+      { kind: 'backUp', seat: DRIVER },
+      editLoad(DRIVER, 'note'),
+      sync(DRIVER),
+      { kind: 'deleteLoad', pick: 0, seat: DRIVER },
+      ...sending,
+      { kind: 'restore', seat: DRIVER },
+      sync(DRIVER),
+    ]),
   );
 });

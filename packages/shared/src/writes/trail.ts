@@ -73,7 +73,15 @@ export function trailAfter(
     const replaced = fields.includes('deleted') ? marks : standing;
     const overruled = claim.edit.overrules ? replaced.filter(({ by }) => by.userId !== writer.userId) : [];
     for (const undone of isChange ? [...overruled, ...rivals] : []) {
-      lose(undone.by.userId, valuesOf(stored, undone.fields), writer);
+      // A whole record may only have put a stale value back over its author's own edit, which is then the loss.
+      const own = losses.find(
+        (loss) =>
+          undone.whole &&
+          loss.userId === undone.by.userId &&
+          loss.since === undone.since &&
+          shareField(Object.keys(loss.values), undone.fields),
+      );
+      lose(undone.by.userId, own?.values ?? valuesOf(stored, undone.fields), writer);
     }
     marks = [
       ...marks.filter((mark) => !standing.includes(mark) || (!isChange && mark.by.userId !== writer.userId)),

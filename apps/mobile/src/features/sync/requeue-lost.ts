@@ -13,7 +13,7 @@ import { currentVersion, editedFields, type LocalRecord, type Slot } from '@/sto
 import type { Reader } from '@/store/notices';
 import { isOthers } from '@/store/records-view';
 import type { Replica } from '@/store/replica';
-import { queued } from '@/store/saves';
+import { hasBeatenOthers, queued } from '@/store/saves';
 import { withServerVersion } from '@/store/server-versions';
 import { confirmedEdits } from './own-edits';
 
@@ -42,7 +42,9 @@ function missingEdits(
     edits.push(...groups.map((fields) => ({ id: writeId, fields, at: held.updatedAt, seen: null })));
   }
   const isMissing = ({ fields }: Edit): boolean => !onServer || !agreeOn(fields, held, onServer);
-  return edits.filter((edit) => isMissing(edit) && !shareField(edit.fields, editedFields(slot.write)));
+  return edits
+    .filter((edit) => isMissing(edit) && !shareField(edit.fields, editedFields(slot.write)))
+    .map((edit) => (hasBeatenOthers(slot, reader.userId, edit.fields) ? { ...edit, overrules: true } : edit));
 }
 
 function recovered(slot: Slot, onServer: LocalRecord | undefined, recovery: Recovery): Slot {
