@@ -103,6 +103,7 @@ test('a draft left at check-out is saved on its own day, site and truck', async 
   await button(page, 'Repeat last').click();
   await button(page, 'Done').click();
   await button(page, 'Keep as a draft').click();
+  await expect(page).toHaveURL('/');
   await page.clock.setFixedTime(pastTime('15:00'));
   await page.reload();
   await button(page, 'Check out').click();
