@@ -2,15 +2,18 @@ import { button, checkIn, part, signIn, tab, text } from '../support/app';
 import { at } from '../support/days';
 import { expect, test } from '../support/fixtures';
 
+test.beforeEach(async ({ context, company }) => {
+  await company.configure({ trackingPolicy: 'required' });
+  await company.admin.api.send('PATCH', '/me', { trackingConsent: true });
+  await context.grantPermissions(['geolocation']);
+});
+
 test('the browser holds a wake lock while tracking, and says why no route is recorded', async ({
   page,
   context,
   server,
   company,
 }) => {
-  await company.configure({ trackingPolicy: 'required' });
-  await company.admin.api.send('PATCH', '/me', { trackingConsent: true });
-  await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 60, longitude: 25, accuracy: 3000 });
   // A headless browser has no screen to keep on.
   await context.addInitScript(() => {
@@ -45,9 +48,6 @@ test('a join asks before it drops the shift that has the route', async ({
   server,
   company,
 }) => {
-  await company.configure({ trackingPolicy: 'required' });
-  await company.admin.api.send('PATCH', '/me', { trackingConsent: true });
-  await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 60, longitude: 25, accuracy: 10 });
   await page.clock.setFixedTime(at('07:05'));
   await signIn(page, server, company.admin.email);
