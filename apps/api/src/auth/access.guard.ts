@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { DATABASE, type Database } from '../db/database';
 import { ApiError, conflict, forbidden } from '../http/api-error';
 import { requestOf, routeSpecOf } from '../http/route';
-import { AccountsService, deactivated, type Standing } from './accounts.service';
+import { AccountsService, deactivated, type TokenHolder } from './accounts.service';
 import { bearerOf, callers, identities, type KeyHolder } from './caller';
 import { findKeyHolder } from './key-holder';
 import { SESSIONS, type Identity, type Sessions } from './sessions';
@@ -57,12 +57,12 @@ export class AccessGuard implements CanActivate {
     return holder;
   }
 
-  private async holderOf(request: FastifyRequest): Promise<Standing & { identity: Identity }> {
+  private async holderOf(request: FastifyRequest): Promise<TokenHolder & { identity: Identity }> {
     const identity = await this.sessions.identify(bearerOf(request));
     if (!identity) throw badToken();
-    const standing = await this.accounts.read(identity);
-    if (standing.token === 'closed') throw badToken();
-    return { identity, ...standing };
+    const holder = await this.accounts.read(identity);
+    if (holder.token === 'closed') throw badToken();
+    return { identity, ...holder };
   }
 
   private async admitUser(request: FastifyRequest): Promise<Account> {

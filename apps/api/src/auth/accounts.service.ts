@@ -22,7 +22,7 @@ export const COMPANY_FIELDS = { id, name, timeZone, defaultUnit, trackingPolicy,
 export const deactivated = (): ApiError =>
   new ApiError(403, { code: 'user_deactivated', message: 'This account has been deactivated.' });
 
-export interface Standing {
+export interface TokenHolder {
   account: Account;
   isDeactivated: boolean;
   /** `ended` by `endTokens`, so that its holder can be told why, or `closed` by signing out. */
@@ -59,7 +59,7 @@ export class AccountsService {
   }
 
   /** A deactivated person has no company. */
-  async read({ authId, email, sessionId }: Identity): Promise<Standing> {
+  async read({ authId, email, sessionId }: Identity): Promise<TokenHolder> {
     const id = userIdOf(email);
     const { ownName, place, company, session } = onlyRow(
       await this.person.execute({ id, authId, sessionId }),
